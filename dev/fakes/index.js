@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createFakeAppState,
+  createFakeConnectivity,
+  createFakePermissions,
+} from './deviceState';
+import FakeDatePicker from './FakeDatePicker';
+import { createFakeImageAdapters } from './images';
+import { createFakeNotifier, createFakePushGateway } from './notifications';
+import {
+  createFakeAsyncStorage,
+  createFakeEncryptedFiles,
+  createFakeEncryptedStorage,
+} from './storage';
+import { createFakeWebSocketClass } from './webSocket';
+
+/** Returns a fresh set of in-memory adapters, each with the controls that tests need. */
+export const createFakeAdapters = (overrides = {}) => {
+  const pushGateway = createFakePushGateway();
+
+  return {
+    ...createFakeImageAdapters(),
+    appState: createFakeAppState(),
+    connectivity: createFakeConnectivity(),
+    createPushGateway: () => pushGateway,
+    datePicker: { DatePicker: FakeDatePicker, isDialog: false },
+    device: { getName: () => 'Test phone', getLanguage: () => 'en' },
+    encryptedFiles: createFakeEncryptedFiles(),
+    encryptedStorage: createFakeEncryptedStorage(),
+    fetch: () => Promise.reject(new TypeError('Network request failed')),
+    haptics: { notifySuccess: () => {}, notifyImpact: () => {} },
+    ids: { createUuid: () => randomUUID() },
+    keychain: createFakeAsyncStorage(),
+    notifier: createFakeNotifier(),
+    permissions: createFakePermissions(),
+    preferenceStorage: createFakeAsyncStorage(),
+    pushGateway,
+    uploads: {
+      appendJpeg: (formData, fieldName, bytes) =>
+        formData.append(fieldName, new Blob([bytes], { type: 'image/jpeg' })),
+    },
+    WebSocket: createFakeWebSocketClass(),
+    ...overrides,
+  };
+};

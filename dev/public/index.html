@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Arnica</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+
+      #root {
+        display: flex;
+        height: 100%;
+        overflow: hidden;
+      }
+
+      /* Phones draw neither: fields show their own focus state. */
+      input,
+      textarea {
+        outline: none;
+      }
+
+      * {
+        scrollbar-width: none;
+      }
+
+      @media (min-width: 600px) {
+        body {
+          display: grid;
+          place-items: center;
+          background: light-dark(#e9e5e0, #000);
+        }
+
+        #root {
+          width: 390px;
+          height: min(844px, 100vh - 48px);
+          border: 8px solid #2b2b2b;
+          border-radius: 32px;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

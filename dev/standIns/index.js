@@ -1,0 +1,47 @@
+import { createSocketPushGateway } from '../../src/adapters/socketPushGateway';
+import { appState } from './appState';
+import CameraView from './CameraView';
+import { connectivity } from './connectivity';
+import { cropper } from './cropper';
+import DatePicker from './DatePicker';
+import { encryptedFiles } from './encryptedFiles';
+import { gallery } from './gallery';
+import { notifier } from './notifier';
+import { permissions } from './permissions';
+import { resizer } from './resizer';
+import { encryptedStorage, keychain, preferenceStorage } from './storage';
+import { temporaryFiles } from './temporaryFiles';
+
+/** @type {import('../../src/adapters/interfaces').Adapters} */
+export const browserAdapters = {
+  appState,
+  camera: { CameraView },
+  connectivity,
+  createPushGateway: createSocketPushGateway,
+  cropper,
+  datePicker: { DatePicker, isDialog: false },
+  device: {
+    getName: () => 'Browser preview',
+    getLanguage: () => new Intl.Locale(navigator.language).language,
+  },
+  encryptedFiles,
+  encryptedStorage,
+  fetch: window.fetch.bind(window),
+  gallery,
+  haptics: { notifySuccess: () => {}, notifyImpact: () => {} },
+  ids: { createUuid: () => crypto.randomUUID() },
+  keychain,
+  notifier,
+  permissions,
+  preferenceStorage,
+  resizer,
+  temporaryFiles,
+  uploads: {
+    appendJpeg: (formData, fieldName, bytes) =>
+      formData.append(
+        fieldName,
+        new File([bytes], 'image.jpg', { type: 'image/jpeg' }),
+      ),
+  },
+  WebSocket,
+};

@@ -1,0 +1,29 @@
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@bam.tech',
+  '@expo',
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'expo',
+  'immer',
+  'nanoid',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/server/target/', '<rootDir>/dev/dist/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  clearMocks: true,
+  // React Native loads its modules lazily, so on a cold cache the first test of a file pays for their transformation.
+  testTimeout: 120_000,
+};

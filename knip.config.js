@@ -1,0 +1,7 @@
+module.exports = {
+  entry: [
+    'dev/{browser,phone,metro.config}.js',
+    'e2e/**/*.{spec,screenshots}.js',
+  ],
+  project: ['**/*.js', '!{android,ios,server}/**'],
+};
