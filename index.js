@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import Config from 'react-native-config';
+import { nativeAdapters } from './src/adapters';
+import App from './App';
+import packageJson from './package.json';
+
+const config = { apiUrl: Config.API_URL, appVersion: packageJson.version };
+
+registerRootComponent(() => <App adapters={nativeAdapters} config={config} />);

@@ -1,0 +1,55 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { lightFormat, parseISO } from 'date-fns';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+// `parseISO` reads a date as local midnight; `new Date` would read it as UTC and shift the day.
+const parseDate = date => (date ? parseISO(date) : undefined);
+
+const buildPickerOptions = ({
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onDismiss,
+}) => ({
+  mode: 'date',
+  value: parseDate(value) ?? new Date(),
+  minimumDate: parseDate(minimumDate),
+  maximumDate: parseDate(maximumDate),
+  onValueChange: (_event, date) => onChange(lightFormat(date, 'yyyy-MM-dd')),
+  onDismiss,
+});
+
+const InlineDatePicker = props => (
+  <DateTimePicker
+    {...buildPickerOptions(props)}
+    display="spinner"
+    accessibilityLabel={props.label}
+  />
+);
+
+// The library's component reopens the dialog, and so resets the selection, on each render with new handlers.
+const DialogDatePicker = props => {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open(buildPickerOptions(props)),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, []);
+
+  return null;
+};
+
+const isDialog = Platform.OS === 'android';
+
+export const datePicker = {
+  DatePicker: isDialog ? DialogDatePicker : InlineDatePicker,
+  isDialog,
+};

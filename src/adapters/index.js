@@ -1,0 +1,47 @@
+// nanoid reads `crypto.getRandomValues`, which Hermes lacks.
+import 'react-native-get-random-values';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fetch } from 'expo/fetch';
+import { randomUUID } from 'expo-crypto';
+import { appState } from './appState';
+import CameraView from './CameraView';
+import { connectivity } from './connectivity';
+import { cropper } from './cropper';
+import { datePicker } from './datePicker';
+import { device } from './device';
+import { encryptedFiles } from './encryptedFiles';
+import { encryptedStorage } from './encryptedStorage';
+import { gallery } from './gallery';
+import { haptics } from './haptics';
+import { keychain } from './keychain';
+import { notifier } from './notifier';
+import { permissions } from './permissions';
+import { resizer } from './resizer';
+import { createSocketPushGateway } from './socketPushGateway';
+import { temporaryFiles } from './temporaryFiles';
+import { uploads } from './uploads';
+
+/** @type {import('./interfaces').Adapters} */
+export const nativeAdapters = {
+  appState,
+  camera: { CameraView },
+  connectivity,
+  createPushGateway: createSocketPushGateway,
+  cropper,
+  datePicker,
+  device,
+  encryptedFiles,
+  encryptedStorage,
+  fetch,
+  gallery,
+  haptics,
+  ids: { createUuid: randomUUID },
+  keychain,
+  notifier,
+  permissions,
+  preferenceStorage: AsyncStorage,
+  resizer,
+  temporaryFiles,
+  uploads,
+  WebSocket,
+};

@@ -1,0 +1,174 @@
+/**
+ * Everything that touches the device. An entry file passes one implementation to `<App>`.
+ *
+ * @typedef {object} Adapters
+ * @property {AppState} appState
+ * @property {{CameraView: React.ComponentType<CameraViewProps>}} camera
+ * @property {Connectivity} connectivity
+ * @property {CreatePushGateway} createPushGateway
+ * @property {Cropper} cropper
+ * @property {DatePicker} datePicker
+ * @property {Device} device
+ * @property {EncryptedFiles} encryptedFiles
+ * @property {EncryptedStorage} encryptedStorage
+ * @property {typeof fetch} fetch
+ * @property {Gallery} gallery
+ * @property {{notifySuccess: () => void, notifyImpact: () => void}} haptics
+ * @property {{createUuid: () => string}} ids
+ * @property {AsyncStringStorage} keychain Secrets, which never leave this device.
+ * @property {Notifier} notifier
+ * @property {Permissions} permissions
+ * @property {AsyncStringStorage} preferenceStorage Unencrypted, so it holds no health data.
+ * @property {Resizer} resizer
+ * @property {TemporaryFiles} temporaryFiles
+ * @property {Uploads} uploads
+ * @property {typeof WebSocket} WebSocket
+ */
+
+/** @typedef {() => void} Unsubscribe */
+
+/** @typedef {{uri: string}} Image An unencrypted temporary file, which its receiver removes after use. */
+
+/**
+ * @typedef {object} AppState
+ * @property {(listener: (state: 'active'|'inactive'|'background') => void) => Unsubscribe} subscribe
+ */
+
+/**
+ * @typedef {object} AsyncStringStorage
+ * @property {(key: string) => Promise<string|null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} removeItem
+ */
+
+/**
+ * @typedef {object} CameraViewProps
+ * @property {React.Ref<{takePhoto: () => Promise<Image>}>} ref
+ * @property {boolean} isActive
+ * @property {boolean} isTorchOn Ignored by a camera without a torch.
+ * @property {() => void} onUnavailable Called when there is no back camera or it fails to start.
+ * @property {object} style
+ */
+
+/**
+ * @typedef {object} Connectivity
+ * @property {(listener: (isOnline: boolean) => void) => Unsubscribe} subscribe Reports the current value first.
+ */
+
+/**
+ * @callback CreatePushGateway
+ * @param {{onEvent: (listener: (event: object) => void) => Unsubscribe}} realtimeClient
+ * @returns {PushGateway}
+ */
+
+/**
+ * @typedef {object} PushGateway
+ * @property {() => Promise<void>} register No message is delivered before this call.
+ * @property {(listener: (notification: object) => void) => Unsubscribe} onMessage
+ */
+
+/**
+ * @typedef {object} Cropper
+ * @property {(image: Image, labels: {title: string, confirmLabel: string, cancelLabel: string}) => Promise<Image|null>} cropImage
+ *   Lets the user crop and rotate `image`. Resolves a new image, or null when cancelled.
+ */
+
+/**
+ * @typedef {object} DatePicker
+ * @property {React.ComponentType<DatePickerProps>} DatePicker
+ * @property {boolean} isDialog True when mounting opens a system dialog; false when the picker draws inline.
+ */
+
+/**
+ * Dates are `YYYY-MM-DD`.
+ *
+ * @typedef {object} DatePickerProps
+ * @property {string|null} value
+ * @property {string} [minimumDate]
+ * @property {string} [maximumDate]
+ * @property {string} label
+ * @property {(value: string) => void} onChange
+ * @property {() => void} onDismiss Called when the dialog is cancelled.
+ */
+
+/**
+ * @typedef {object} Device
+ * @property {() => string} getName The model, such as "iPhone 15".
+ * @property {() => string} getLanguage The preferred language's code, such as "fr".
+ */
+
+/**
+ * @typedef {object} EncryptedFiles
+ * @property {() => Promise<string>} createKey
+ * @property {(accountId: string, key: string) => AccountFiles} open
+ * @property {(accountId: string) => Promise<void>} destroy
+ */
+
+/**
+ * Names are flat and match `[A-Za-z0-9_.-]+`.
+ *
+ * @typedef {object} AccountFiles
+ * @property {(name: string, bytes: Uint8Array) => Promise<void>} write
+ * @property {(name: string) => Promise<Uint8Array|null>} read
+ * @property {(name: string) => Promise<void>} remove
+ * @property {() => Promise<string[]>} getAllNames
+ */
+
+/**
+ * @typedef {object} EncryptedStorage
+ * @property {() => string} createKey
+ * @property {(accountId: string, key: string) => AccountStorage} open
+ * @property {(accountId: string) => void} destroy
+ */
+
+/**
+ * @typedef {object} AccountStorage
+ * @property {(name: string) => string|null} getString
+ * @property {(name: string, value: string) => void} setString
+ * @property {(name: string) => void} remove
+ * @property {() => string[]} getAllNames
+ */
+
+/**
+ * @typedef {object} Gallery
+ * @property {(options: {limit: number}) => Promise<Image[]>} pickImages Resolves an empty array when cancelled.
+ */
+
+/**
+ * @typedef {object} Notifier
+ * @property {(notification: {id: string, title: string, body: string, channelName: string, data: Record<string, string>}) => Promise<void>} displayNotification
+ * @property {() => Promise<void>} cancelAll
+ * @property {(listener: (data: Record<string, string>) => void) => Unsubscribe} onPress
+ *   Also reports the press that launched the app.
+ */
+
+/** @typedef {'camera'|'location'|'notifications'} PermissionName */
+
+/** @typedef {'granted'|'denied'|'blocked'} PermissionStatus Only the system settings can change `blocked`. */
+
+/**
+ * @typedef {object} Permissions
+ * @property {(name: PermissionName) => Promise<PermissionStatus>} check Never resolves `blocked` on Android.
+ * @property {(name: PermissionName) => Promise<PermissionStatus>} request
+ * @property {() => Promise<void>} openSettings
+ */
+
+/**
+ * @typedef {object} Resizer
+ * @property {(image: Image, options: {maxSide: number, quality: number}) => Promise<Image>} resizeToJpeg
+ *   Resolves a new image, never enlarged. `quality` is from 0 to 100.
+ */
+
+/**
+ * @typedef {object} TemporaryFiles
+ * @property {(uri: string) => Promise<Uint8Array>} readBytes
+ * @property {(uri: string) => Promise<void>} remove Accepts a file that is already gone.
+ * @property {() => Promise<void>} removeAll
+ */
+
+/**
+ * @typedef {object} Uploads
+ * @property {(formData: FormData, fieldName: string, bytes: Uint8Array) => void} appendJpeg
+ */
+
+export {};
