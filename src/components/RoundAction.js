@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { radii, spacing } from '../styles/metrics';
+import AppText from './AppText';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+
+/** Several of these share the width of a row equally. */
+const RoundAction = ({ icon, label, disabled, onPress }) => (
+  <Touchable disabled={disabled} onPress={onPress} style={styles.action}>
+    <IconTile
+      icon={icon}
+      tone={disabled ? 'neutral' : 'primary'}
+      style={styles.circle}
+    />
+    <AppText
+      variant="captionStrong"
+      color={disabled ? 'textMuted' : 'text'}
+      align="center"
+      maxFontSizeMultiplier={1.4}
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  circle: { borderRadius: radii.pill },
+  label: { fontSize: 13, lineHeight: 20 },
+});
+
+export default RoundAction;

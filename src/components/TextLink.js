@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { sizes } from '../styles/metrics';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+/** A text action with no horizontal padding, which aligns with the text around it. */
+const TextLink = ({
+  label,
+  accessibilityLabel,
+  color = 'primaryText',
+  onPress,
+  style,
+}) => (
+  <Touchable
+    aria-label={accessibilityLabel}
+    onPress={() => onPress()}
+    style={[styles.link, style]}
+  >
+    <AppText variant="secondaryStrong" color={color}>
+      {label}
+    </AppText>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  link: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+});
+
+export default TextLink;

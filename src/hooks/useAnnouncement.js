@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `message` when it appears or changes; iOS has no live regions. */
+const useAnnouncement = message => {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+};
+
+export default useAnnouncement;

@@ -1,0 +1,23 @@
+import account from './account.json';
+import auth from './auth.json';
+import common from './common.json';
+import home from './home.json';
+import legal from './legal.json';
+import pharmacies from './pharmacies.json';
+import prescriptions from './prescriptions.json';
+import profiles from './profiles.json';
+import scan from './scan.json';
+import staffPrescriptions from './staffPrescriptions.json';
+
+export default {
+  account,
+  auth,
+  common,
+  home,
+  legal,
+  pharmacies,
+  prescriptions,
+  profiles,
+  scan,
+  staffPrescriptions,
+};

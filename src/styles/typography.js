@@ -1,0 +1,20 @@
+// Each name is both the PostScript name (iOS) and the file name (Android).
+export const fonts = {
+  regular: 'Lato-Regular',
+  bold: 'Lato-Bold',
+  black: 'Lato-Black',
+};
+
+export const typography = {
+  display: { fontFamily: fonts.black, fontSize: 30, lineHeight: 36 },
+  title: { fontFamily: fonts.black, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  secondary: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  secondaryStrong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  captionStrong: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+};
+
+export const MAX_FONT_SCALE = 2;

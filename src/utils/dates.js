@@ -1,0 +1,72 @@
+// Metro does not tree-shake, so date-fns is imported one function at a time.
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
+import { isYesterday } from 'date-fns/isYesterday';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { parseISO } from 'date-fns/parseISO';
+import i18n from '../i18n';
+
+const LOCALES = { en: enGB, fr };
+
+const formatInLocale = (date, pattern) =>
+  format(date, pattern, { locale: LOCALES[i18n.resolvedLanguage] });
+
+/** "09:12", in the phone's time zone. */
+export const formatTime = instant => formatInLocale(instant, 'HH:mm');
+
+/** "today", "yesterday", "tomorrow", "14 Dec", or "14 Dec 2024" in another year. */
+export const formatDay = instant => {
+  if (isToday(instant)) {
+    return i18n.t('dates.today');
+  }
+  if (isYesterday(instant)) {
+    return i18n.t('dates.yesterday');
+  }
+  if (isTomorrow(instant)) {
+    return i18n.t('dates.tomorrow');
+  }
+  return formatInLocale(instant, isThisYear(instant) ? 'd MMM' : 'd MMM yyyy');
+};
+
+/** "today, 09:12". */
+export const formatDayAndTime = instant =>
+  i18n.t('dates.dayAndTime', {
+    day: formatDay(instant),
+    time: formatTime(instant),
+  });
+
+/**
+ * "14 Feb 1951" for "1951-02-14". `parseISO` reads a date without a time as
+ * local; `new Date` would read it as UTC and shift it west of Greenwich.
+ */
+export const formatCalendarDate = calendarDate =>
+  formatInLocale(parseISO(calendarDate), 'd MMM yyyy');
+
+/** "42 min", "3 h" or "2 d", rounded down. */
+export const formatDuration = minutes => {
+  if (minutes >= minutesInDay) {
+    return i18n.t('durations.days', {
+      count: Math.floor(minutes / minutesInDay),
+    });
+  }
+  if (minutes >= minutesInHour) {
+    return i18n.t('durations.hours', {
+      count: Math.floor(minutes / minutesInHour),
+    });
+  }
+  return i18n.t('durations.minutes', {
+    count: Math.max(0, Math.floor(minutes)),
+  });
+};
+
+/** Full years since `birthDate` ("YYYY-MM-DD"). */
+export const getAge = birthDate =>
+  differenceInYears(new Date(), parseISO(birthDate));
+
+/** The phone's current date as "YYYY-MM-DD". */
+export const getTodayDate = () => format(new Date(), 'yyyy-MM-dd');
