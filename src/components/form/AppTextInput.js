@@ -42,8 +42,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));
 

@@ -3,6 +3,7 @@ import useFocusState from '../../hooks/useFocusState';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/metrics';
 import useTheme from '../../styles/useTheme';
+import { CODE_LENGTH } from '../../utils/credentialRules';
 import AppText from '../AppText';
 import AppTextInput from './AppTextInput';
 import FieldMessage from './FieldMessage';
@@ -13,7 +14,8 @@ const CodeInput = ({
   label,
   value,
   onChangeText,
-  length = 6,
+  onComplete,
+  length = CODE_LENGTH,
   error,
   hint,
   ...inputProps
@@ -26,8 +28,12 @@ const CodeInput = ({
   // `maxLength` would truncate a pasted "123 456" before its space is removed.
   const handleChangeText = text => {
     const digits = text.replace(/\D/g, '').slice(0, length);
-    if (digits !== value) {
-      onChangeText(digits);
+    if (digits === value) {
+      return;
+    }
+    onChangeText(digits);
+    if (digits.length === length) {
+      onComplete?.(digits);
     }
   };
 
