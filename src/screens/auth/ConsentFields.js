@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FormCheckbox from '../../components/form/FormCheckbox';
+import { spacing } from '../../styles/metrics';
 
 const CONSENTS = [
   { name: 'acceptsTerms', documentName: 'terms' },
