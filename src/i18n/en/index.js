@@ -3,6 +3,7 @@ import auth from './auth.json';
 import common from './common.json';
 import home from './home.json';
 import legal from './legal.json';
+import offline from './offline.json';
 import pharmacies from './pharmacies.json';
 import prescriptions from './prescriptions.json';
 import profiles from './profiles.json';
@@ -15,6 +16,7 @@ export default {
   common,
   home,
   legal,
+  offline,
   pharmacies,
   prescriptions,
   profiles,

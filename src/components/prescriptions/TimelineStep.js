@@ -1,0 +1,91 @@
+import { isToday } from 'date-fns/isToday';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import createThemedStyles from '../../styles/createThemedStyles';
+import { spacing } from '../../styles/metrics';
+import { formatDayAndTime, formatTime } from '../../utils/dates';
+import AppText from '../AppText';
+import Icon from '../Icon';
+
+const MARKER_SIZE = 24;
+const MARKER_ICONS = {
+  completed: 'check',
+  current: 'circle-medium',
+  rejected: 'close',
+  cancelled: 'close',
+};
+
+const TimelineStep = ({ step: { status, state, createdAt }, isLast }) => {
+  const { t } = useTranslation('prescriptions');
+  const styles = useStyles();
+  const isFuture = state === 'future';
+
+  return (
+    <View role="listitem" accessible style={styles.row}>
+      <View style={styles.track}>
+        <Animated.View
+          key={state}
+          entering={ZoomIn.duration(200)}
+          style={[styles.marker, styles[state]]}
+        >
+          {!isFuture && (
+            <Icon
+              name={MARKER_ICONS[state]}
+              size={state === 'current' ? 24 : 16}
+              color="surface"
+            />
+          )}
+        </Animated.View>
+        {!isLast && (
+          <View
+            style={[
+              styles.connector,
+              state === 'completed' && styles.completed,
+            ]}
+          />
+        )}
+      </View>
+      <AppText
+        variant={isFuture ? 'body' : 'bodyStrong'}
+        color={isFuture ? 'textMuted' : 'text'}
+        style={[styles.label, !isLast && styles.spacedLabel]}
+      >
+        {t(`timeline.${status}`)}
+      </AppText>
+      {createdAt && (
+        <AppText variant="secondary" color="textMuted">
+          {isToday(createdAt)
+            ? formatTime(createdAt)
+            : formatDayAndTime(createdAt)}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.md },
+  track: { alignItems: 'center' },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: MARKER_SIZE / 2,
+  },
+  completed: { backgroundColor: colors.success },
+  current: {
+    backgroundColor: colors.primary,
+    boxShadow: `0 0 0 4px ${colors.primaryTint}`,
+  },
+  rejected: { backgroundColor: colors.danger },
+  cancelled: { backgroundColor: colors.textMuted },
+  future: { borderWidth: 2, borderColor: colors.border },
+  connector: { flex: 1, width: 2, backgroundColor: colors.border },
+  label: { flex: 1 },
+  spacedLabel: { paddingBottom: spacing.xl },
+}));
+
+export default TimelineStep;

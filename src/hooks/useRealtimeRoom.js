@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { joinRoom } from '../sync/realtime/rooms';
+
+/** Receives the events of `room` while the component is mounted. */
+const useRealtimeRoom = room => {
+  const dispatch = useDispatch();
+
+  useEffect(() => dispatch(joinRoom(room)), [dispatch, room]);
+};
+
+export default useRealtimeRoom;

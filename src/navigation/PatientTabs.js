@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import HomeScreen from '../screens/patient/home/HomeScreen';
+import PrescriptionListScreen from '../screens/patient/prescriptions/PrescriptionListScreen';
+import ScreenTabs from './ScreenTabs';
+import useNotificationPress from './useNotificationPress';
+
+const PatientTabs = () => {
+  const { t } = useTranslation();
+  useNotificationPress();
+
+  return (
+    <ScreenTabs
+      tabs={[
+        {
+          name: 'Home',
+          component: HomeScreen,
+          title: t('home:title'),
+          icon: 'home-variant-outline',
+          selectedIcon: 'home-variant',
+        },
+        {
+          name: 'Prescriptions',
+          component: PrescriptionListScreen,
+          title: t('prescriptions:list.title'),
+          icon: 'file-document-outline',
+          selectedIcon: 'file-document',
+        },
+      ]}
+    />
+  );
+};
+
+export default PatientTabs;

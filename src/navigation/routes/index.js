@@ -1,0 +1,16 @@
+import { accountRoutes } from './accountRoutes';
+import { pharmacyRoutes } from './pharmacyRoutes';
+import { prescriptionRoutes } from './prescriptionRoutes';
+
+/**
+ * Each feature gives `patient` and `staff` (route name to screen), and
+ * `notifications` (notification kind to a function from the target id to a route).
+ */
+const FEATURE_ROUTES = [accountRoutes, pharmacyRoutes, prescriptionRoutes];
+
+const mergeRoutes = group =>
+  Object.assign({}, ...FEATURE_ROUTES.map(routes => routes[group]));
+
+export const PATIENT_ROUTES = mergeRoutes('patient');
+export const STAFF_ROUTES = mergeRoutes('staff');
+export const NOTIFICATION_ROUTES = mergeRoutes('notifications');

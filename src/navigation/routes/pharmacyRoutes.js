@@ -1,0 +1,5 @@
+import PharmacyPickerScreen from '../../screens/patient/pharmacies/PharmacyPickerScreen';
+
+export const pharmacyRoutes = {
+  patient: { PharmacyPicker: PharmacyPickerScreen },
+};

@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { PROFILES_RECORD_KEY } from '../../api/profiles';
+import { upsertById } from '../../utils/collections';
+import { selectOfflineRecord } from '../slices/offlineRecordsSlice';
+import { selectOutboxEntries } from '../slices/outboxSlice';
+
+const isSelf = profile => profile.relationship === 'self';
+
+export const selectServerProfiles = state =>
+  selectOfflineRecord(state, PROFILES_RECORD_KEY)?.data.items;
+
+/** The server's profiles with queued edits applied, `self` first; undefined before the first load. */
+export const selectProfiles = createSelector(
+  [selectServerProfiles, selectOutboxEntries],
+  (serverProfiles, entries) => {
+    if (!serverProfiles) {
+      return undefined;
+    }
+    const profiles = entries
+      .filter(entry => entry.kind === 'profile')
+      .map(({ payload }) => ({ id: payload.profileId, ...payload.fields }))
+      .reduce(upsertById, serverProfiles);
+    return [
+      ...profiles.filter(isSelf),
+      ...profiles.filter(profile => !isSelf(profile)),
+    ];
+  },
+);
+
+export const selectProfile = (state, profileId) =>
+  selectProfiles(state)?.find(profile => profile.id === profileId);
+
+export const selectSelfProfile = state => selectProfiles(state)?.find(isSelf);

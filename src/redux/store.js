@@ -1,0 +1,53 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+
+import { baseApi } from '../api/baseApi';
+import { sessionEnded, sessionStarted } from '../api/sessionActions';
+import { connectionSlice } from './slices/connectionSlice';
+import { offlineRecordsSlice } from './slices/offlineRecordsSlice';
+import { outboxSlice } from './slices/outboxSlice';
+import { scanSlice } from './slices/scanSlice';
+import { sessionSlice } from './slices/sessionSlice';
+
+const combinedReducer = combineSlices(
+  baseApi,
+  connectionSlice,
+  offlineRecordsSlice,
+  outboxSlice,
+  scanSlice,
+  sessionSlice,
+);
+
+const rootReducer = (state, action) => {
+  if (sessionStarted.match(action)) {
+    return combinedReducer(
+      { ...state, ...action.payload.persistedState },
+      action,
+    );
+  }
+  if (sessionEnded.match(action)) {
+    // Every slice that is not named here belongs to the account and returns to its initial state.
+    const { api, connection } = state;
+    return combinedReducer({ api, connection }, action);
+  }
+  return combinedReducer(state, action);
+};
+
+/**
+ * Thunks and the base query receive `extra`. While a user is signed in, `extra.account`
+ * holds the account's services: `{ realtime, stop }`, plus `{ files, outbox }` for a patient.
+ */
+export const createStore = ({ adapters, config }) => {
+  const extra = { adapters, config, account: null, pendingRefresh: null };
+
+  return configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ thunk: { extraArgument: extra } })
+        .prepend(createListenerMiddleware({ extra }).middleware)
+        .concat(baseApi.middleware),
+  });
+};

@@ -1,0 +1,31 @@
+import { useGetHomeSummaryQuery, HOME_RECORD_KEY } from '../../../api/home';
+import ListSkeleton from '../../../components/ListSkeleton';
+import OfflineNotice from '../../../components/OfflineNotice';
+import QueryBoundary from '../../../components/QueryBoundary';
+import ScrollScreen from '../../../components/ScrollScreen';
+import useOfflineQuery from '../../../hooks/useOfflineQuery';
+import ActivePrescriptions from './ActivePrescriptions';
+import HomeHeader from './HomeHeader';
+import ProfileInvitation from './ProfileInvitation';
+import ScanCallToAction from './ScanCallToAction';
+
+const HomeScreen = () => {
+  const query = useOfflineQuery(useGetHomeSummaryQuery(), HOME_RECORD_KEY);
+
+  return (
+    <ScrollScreen header={<HomeHeader />} onRefresh={query.refetch}>
+      <ScanCallToAction />
+      <OfflineNotice query={query} />
+      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {summary => (
+          <>
+            <ProfileInvitation />
+            <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+          </>
+        )}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+};
+
+export default HomeScreen;

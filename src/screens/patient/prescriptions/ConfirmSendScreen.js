@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ErrorBanner from '../../../components/ErrorBanner';
+import SpotIllustration from '../../../components/illustrations/SpotIllustration';
+import ListRow from '../../../components/ListRow';
+import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
+import ProfileAvatar from '../../../components/profiles/ProfileAvatar';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScrollScreen from '../../../components/ScrollScreen';
+import useAdapters from '../../../hooks/useAdapters';
+import { selectProfile } from '../../../redux/selectors/profiles';
+import { spacing } from '../../../styles/metrics';
+import { submitToPharmacy } from '../../../sync/drafts';
+import { formatCalendarDate } from '../../../utils/dates';
+import { formatFullName } from '../../../utils/names';
+import PharmacySummary from './PharmacySummary';
+
+const ConfirmSendScreen = ({ navigation, route }) => {
+  const { submission, pharmacy } = route.params;
+  const { prescriptionId, profileId, pageCount } = submission;
+  const { t } = useTranslation('prescriptions');
+  const dispatch = useDispatch();
+  const { haptics, permissions } = useAdapters();
+  const profile = useSelector(state => selectProfile(state, profileId));
+  const [submitError, setSubmitError] = useState(null);
+
+  const confirmSubmission = async () => {
+    try {
+      await dispatch(submitToPharmacy(submission, pharmacy));
+    } catch (error) {
+      setSubmitError(error);
+      return;
+    }
+    haptics.notifySuccess();
+    const [tabsRoute] = navigation.getState().routes;
+    navigation.reset({
+      index: 1,
+      routes: [
+        tabsRoute,
+        { name: 'PrescriptionDetail', params: { prescriptionId } },
+      ],
+    });
+    await permissions.request('notifications');
+  };
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t('confirm.title')} />}
+      footer={
+        <Button
+          icon="send-outline"
+          label={t('confirm.action')}
+          onPress={confirmSubmission}
+        />
+      }
+    >
+      <ErrorBanner error={submitError} />
+      <View style={styles.introduction}>
+        <SpotIllustration icon="send-outline" tone="primary" />
+        <AppText variant="title" align="center">
+          {t('confirm.heading')}
+        </AppText>
+        <AppText color="textMuted" align="center">
+          {t('confirm.message')}
+        </AppText>
+      </View>
+      {profile && (
+        <Card>
+          <ListRow
+            leading={<ProfileAvatar profile={profile} />}
+            title={formatFullName(profile)}
+            subtitle={`${t('profiles:born', { date: formatCalendarDate(profile.birthDate) })} · ${t('pageCount', { count: pageCount })}`}
+          />
+        </Card>
+      )}
+      <PharmacySummary pharmacy={pharmacy} />
+      <BringOriginalBanner />
+    </ScrollScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+});
+
+export default ConfirmSendScreen;

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { getPageSource } from '../../../api/prescriptions';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import PrescriptionRow from '../../../components/prescriptions/PrescriptionRow';
+import StatusBadge from '../../../components/prescriptions/StatusBadge';
+import StatusProgress from '../../../components/prescriptions/StatusProgress';
+import Touchable from '../../../components/Touchable';
+import { selectProfile } from '../../../redux/selectors/profiles';
+import { spacing } from '../../../styles/metrics';
+import { retryEntry } from '../../../sync/outbox/entries';
+import { getErrorMessage } from '../../../utils/errors';
+import { formatFullName } from '../../../utils/names';
+import { formatLastChange } from '../../../utils/prescriptionTexts';
+
+const getThumbnail = ({ id, firstPageId, draft }) => {
+  if (draft) {
+    return { fileName: draft.pageFileNames[0] };
+  }
+  return (
+    firstPageId &&
+    getPageSource({
+      prescriptionId: id,
+      pageId: firstPageId,
+      size: 'thumbnail',
+    })
+  );
+};
+
+const PrescriptionCard = ({ prescription }) => {
+  const {
+    id: prescriptionId,
+    profileId,
+    status,
+    title,
+    pharmacyName,
+    pageCount,
+    draft,
+  } = prescription;
+  const { t } = useTranslation('prescriptions');
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const profile = useSelector(state => selectProfile(state, profileId));
+  const description = [
+    title,
+    pharmacyName ?? t('pageCount', { count: pageCount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Card>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('PrescriptionDetail', { prescriptionId })
+        }
+        style={styles.content}
+      >
+        <PrescriptionRow
+          thumbnail={getThumbnail(prescription)}
+          title={profile ? formatFullName(profile) : t('name.unknown')}
+          lines={[
+            description,
+            draft?.error
+              ? getErrorMessage(draft.error)
+              : formatLastChange(prescription),
+          ]}
+          badge={<StatusBadge status={status} />}
+        />
+        <StatusProgress status={status} />
+      </Touchable>
+      {status === 'stored' && pageCount > 0 && (
+        <Button
+          variant="tinted"
+          size="compact"
+          icon="send-outline"
+          label={t('sendToPharmacy')}
+          onPress={() =>
+            navigation.navigate('PharmacyPicker', {
+              submission: {
+                origin: 'stored',
+                prescriptionId,
+                profileId,
+                pageCount,
+              },
+            })
+          }
+        />
+      )}
+      {status === 'waiting' && (
+        <Button
+          variant="tinted"
+          size="compact"
+          icon="refresh"
+          label={t('draft.retry')}
+          onPress={() => dispatch(retryEntry(draft.entryId))}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});
+
+export default PrescriptionCard;

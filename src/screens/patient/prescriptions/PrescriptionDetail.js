@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  getPageSource,
+  getPrescriptionRecordKey,
+  useDeletePrescriptionMutation,
+  useGetPrescriptionQuery,
+} from '../../../api/prescriptions';
+import Banner from '../../../components/Banner';
+import Divider from '../../../components/Divider';
+import OfflineNotice from '../../../components/OfflineNotice';
+import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
+import PrescriptionSkeleton from '../../../components/prescriptions/PrescriptionSkeleton';
+import StatusTimeline from '../../../components/prescriptions/StatusTimeline';
+import QueryBoundary from '../../../components/QueryBoundary';
+import ScrollScreen from '../../../components/ScrollScreen';
+import useOfflineQuery from '../../../hooks/useOfflineQuery';
+import useRealtimeRoom from '../../../hooks/useRealtimeRoom';
+import { buildPageSources, isInProgress } from '../../../utils/prescriptions';
+import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
+import CancelButton from './CancelButton';
+import DetailHeader from './DetailHeader';
+import PagesCard from './PagesCard';
+import PharmacySummary from './PharmacySummary';
+import SendButton from './SendButton';
+import StatusCard from './StatusCard';
+
+const renderFooter = prescription => {
+  if (prescription?.status === 'stored' && prescription.pages.length > 0) {
+    return <SendButton prescription={prescription} />;
+  }
+  return prescription?.status === 'sent' ? (
+    <CancelButton prescriptionId={prescription.id} />
+  ) : null;
+};
+
+const PrescriptionDetail = ({ prescriptionId }) => {
+  const { t } = useTranslation('prescriptions');
+  const navigation = useNavigation();
+  const query = useOfflineQuery(
+    useGetPrescriptionQuery({ prescriptionId }),
+    getPrescriptionRecordKey({ prescriptionId }),
+  );
+  const [deletePrescription] = useDeletePrescriptionMutation();
+  useRealtimeRoom(`prescription:${prescriptionId}`);
+  const prescription = query.currentData;
+
+  const submitDeletion = async () => {
+    const { error } = await deletePrescription({ prescriptionId });
+    if (error) {
+      showErrorToast(error);
+      return;
+    }
+    navigation.goBack();
+    showSuccessToast(t('delete.success'));
+  };
+
+  return (
+    <ScrollScreen
+      header={
+        <DetailHeader
+          profileId={prescription?.profileId}
+          subtitle={prescription?.title}
+          onDelete={
+            prescription && !isInProgress(prescription.status)
+              ? submitDeletion
+              : null
+          }
+        />
+      }
+      footer={renderFooter(prescription)}
+      onRefresh={query.refetch}
+    >
+      <OfflineNotice query={query} />
+      <QueryBoundary query={query} skeleton={<PrescriptionSkeleton />}>
+        {({ status, pharmacy, note, rejectReason }) => (
+          <>
+            {pharmacy && !pharmacy.offersApp && (
+              <Banner
+                tone="warning"
+                icon="alert-outline"
+                message={t('detail.pharmacyUnavailable')}
+              />
+            )}
+            {status === 'rejected' && (
+              <Banner
+                tone="danger"
+                icon="alert-circle-outline"
+                title={t('detail.rejectReason')}
+                message={rejectReason}
+              />
+            )}
+            <StatusCard status={status}>
+              {status !== 'stored' && (
+                <>
+                  <Divider />
+                  <StatusTimeline prescription={prescription} />
+                </>
+              )}
+            </StatusCard>
+            {pharmacy && <PharmacySummary pharmacy={pharmacy} />}
+            <PagesCard
+              pages={buildPageSources(prescription, getPageSource)}
+              note={note}
+            />
+            {isInProgress(status) && <BringOriginalBanner />}
+          </>
+        )}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+};
+
+export default PrescriptionDetail;

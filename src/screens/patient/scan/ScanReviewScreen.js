@@ -1,0 +1,129 @@
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import FormTextField from '../../../components/form/FormTextField';
+import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScrollScreen from '../../../components/ScrollScreen';
+import SectionHeader from '../../../components/SectionHeader';
+import DiscardGuard from '../../../components/sheets/DiscardGuard';
+import useAdapters from '../../../hooks/useAdapters';
+import { selectProfiles } from '../../../redux/selectors/profiles';
+import { selectScanPages } from '../../../redux/slices/scanSlice';
+import { saveDraft } from '../../../sync/drafts';
+import { discardScan } from '../../../sync/scanPages';
+import {
+  MAX_NOTE_LENGTH,
+  MAX_PAGE_COUNT,
+  MAX_TITLE_LENGTH,
+} from '../../../utils/prescriptions';
+import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
+import PageGrid from './PageGrid';
+import ProfileSelector from './ProfileSelector';
+
+const ScanReviewScreen = ({ navigation }) => {
+  const { t } = useTranslation('scan');
+  const dispatch = useDispatch();
+  const { haptics, ids } = useAdapters();
+  const pages = useSelector(selectScanPages);
+  const profiles = useSelector(selectProfiles);
+  const [prescriptionId] = useState(() => ids.createUuid());
+  // With several profiles none is preselected, so that a scan never goes under the wrong name by default.
+  const { control, handleSubmit } = useForm({
+    defaultValues: {
+      profileId: profiles?.length === 1 ? profiles[0].id : null,
+      title: '',
+      note: '',
+    },
+  });
+
+  useEffect(() => {
+    return () => {
+      dispatch(discardScan());
+    };
+  }, [dispatch]);
+
+  const buildScan = ({ profileId, title, note }) => ({
+    prescriptionId,
+    profileId,
+    title: title.trim() || null,
+    note: note.trim() || null,
+  });
+
+  const storeScan = handleSubmit(async fields => {
+    try {
+      await dispatch(saveDraft({ ...buildScan(fields), pharmacy: null }));
+    } catch {
+      showErrorToast(t('review.saveFailed'));
+      return;
+    }
+    haptics.notifySuccess();
+    navigation.popTo('PatientTabs', { screen: 'Prescriptions', params: {} });
+    showSuccessToast(t('review.saved'));
+  });
+
+  const choosePharmacy = handleSubmit(fields =>
+    navigation.navigate('PharmacyPicker', {
+      submission: {
+        origin: 'scan',
+        ...buildScan(fields),
+        pageCount: pages.length,
+      },
+    }),
+  );
+
+  return (
+    <ScrollScreen
+      background="surface"
+      header={<ScreenHeader title={t('review.title')} />}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('prescriptions:saveOnly')}
+            disabled={pages.length === 0}
+            onPress={storeScan}
+          />
+          <Button
+            label={t('prescriptions:sendToPharmacy')}
+            disabled={pages.length === 0}
+            onPress={choosePharmacy}
+          />
+        </ButtonRow>
+      }
+    >
+      <SectionHeader
+        title={t('review.pages')}
+        detail={t('review.pageCount', {
+          number: pages.length,
+          total: MAX_PAGE_COUNT,
+        })}
+      />
+      <PageGrid pages={pages} />
+      <SectionHeader title={t('review.profile')} />
+      <ProfileSelector control={control} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('review.titleField')}
+        maxLength={MAX_TITLE_LENGTH}
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('review.noteField')}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+      />
+      <BringOriginalBanner />
+      <DiscardGuard isDirty={pages.length > 0} />
+    </ScrollScreen>
+  );
+};
+
+export default ScanReviewScreen;

@@ -1,0 +1,97 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import {
+  useCountStaffPrescriptionsQuery,
+  usePageStaffPrescriptionsInfiniteQuery,
+} from '../../../api/staffPrescriptions';
+import EmptyState from '../../../components/EmptyState';
+import SearchField from '../../../components/form/SearchField';
+import SpotIllustration from '../../../components/illustrations/SpotIllustration';
+import OfflineNotice from '../../../components/OfflineNotice';
+import PagedList from '../../../components/PagedList';
+import Screen from '../../../components/Screen';
+import TabHeader from '../../../components/TabHeader';
+import UnderlineTabs from '../../../components/UnderlineTabs';
+import useAdapters from '../../../hooks/useAdapters';
+import useDebouncedValue from '../../../hooks/useDebouncedValue';
+import { selectUser } from '../../../redux/slices/sessionSlice';
+import { CLOSED_STATUSES } from '../../../utils/prescriptions';
+import InboxCard from './InboxCard';
+
+const TAB_STATUSES = {
+  sent: ['sent'],
+  received: ['received'],
+  inPreparation: ['in_preparation'],
+  ready: ['ready'],
+  past: CLOSED_STATUSES,
+};
+
+const renderCard = ({ item }) => <InboxCard prescription={item} />;
+
+const StaffInboxScreen = () => {
+  const { t } = useTranslation('staffPrescriptions');
+  const { permissions } = useAdapters();
+  const { pharmacyName } = useSelector(selectUser);
+  const [tab, setTab] = useState('sent');
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText).trim() || undefined;
+  const { data: counts } = useCountStaffPrescriptionsQuery();
+  const query = usePageStaffPrescriptionsInfiniteQuery({
+    status: TAB_STATUSES[tab].join(','),
+    search,
+  });
+  const emptyKey = search ? 'inbox.noMatch' : `inbox.empty.${tab}`;
+
+  useEffect(() => {
+    permissions.request('notifications');
+  }, [permissions]);
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('inbox.title')} subtitle={pharmacyName}>
+          <UnderlineTabs
+            options={Object.keys(TAB_STATUSES).map(value => ({
+              value,
+              label: t(`inbox.tabs.${value}`),
+              count: counts?.[value],
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </TabHeader>
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={renderCard}
+        header={
+          <>
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('inbox.search')}
+            />
+            <OfflineNotice query={query} />
+          </>
+        }
+        empty={
+          <EmptyState
+            illustration={
+              <SpotIllustration
+                icon={search ? 'account-search-outline' : 'inbox-outline'}
+                tone="primary"
+              />
+            }
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default StaffInboxScreen;

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  getStaffPageSource,
+  useGetStaffPrescriptionQuery,
+} from '../../../api/staffPrescriptions';
+import Banner from '../../../components/Banner';
+import Card from '../../../components/Card';
+import OfflineNotice from '../../../components/OfflineNotice';
+import PageThumbnails from '../../../components/prescriptions/PageThumbnails';
+import PrescriptionSkeleton from '../../../components/prescriptions/PrescriptionSkeleton';
+import StatusTimeline from '../../../components/prescriptions/StatusTimeline';
+import QueryBoundary from '../../../components/QueryBoundary';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScrollScreen from '../../../components/ScrollScreen';
+import useRealtimeRoom from '../../../hooks/useRealtimeRoom';
+import { formatCalendarDate, getAge } from '../../../utils/dates';
+import { formatFullName } from '../../../utils/names';
+import { buildPageSources } from '../../../utils/prescriptions';
+import { getQueryData } from '../../../utils/queries';
+import HandlingCard from './HandlingCard';
+import PatientNote from './PatientNote';
+import StatusActions from './StatusActions';
+
+const StaffPrescriptionScreen = ({ route }) => {
+  const { prescriptionId } = route.params;
+  const { t } = useTranslation('staffPrescriptions');
+  const query = useGetStaffPrescriptionQuery({ prescriptionId });
+  useRealtimeRoom(`prescription:${prescriptionId}`);
+  const prescription = getQueryData(query);
+  const patient = prescription?.patient;
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={
+            patient ? formatFullName(patient) : t('prescriptions:name.unknown')
+          }
+          subtitle={
+            patient &&
+            `${t('profiles:born', { date: formatCalendarDate(patient.birthDate) })} · ${t('profiles:age', { count: getAge(patient.birthDate) })}`
+          }
+        />
+      }
+      footer={
+        prescription?.allowedStatuses.length > 0 ? (
+          <StatusActions prescription={prescription} />
+        ) : null
+      }
+      onRefresh={query.refetch}
+    >
+      <OfflineNotice query={query} />
+      <QueryBoundary query={query} skeleton={<PrescriptionSkeleton />}>
+        {({ status, note, rejectReason }) => (
+          <>
+            <HandlingCard prescription={prescription} />
+            {status === 'rejected' && (
+              <Banner
+                tone="danger"
+                icon="alert-circle-outline"
+                title={t('detail.rejectReason')}
+                message={rejectReason}
+              />
+            )}
+            {status === 'cancelled' ? (
+              <Banner
+                tone="neutral"
+                icon="eye-off-outline"
+                message={t('detail.cancelled')}
+              />
+            ) : (
+              <Card>
+                <PageThumbnails
+                  isLarge
+                  pages={buildPageSources(prescription, getStaffPageSource)}
+                />
+                {note && <PatientNote note={note} />}
+              </Card>
+            )}
+            <Card>
+              <StatusTimeline prescription={prescription} />
+            </Card>
+          </>
+        )}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+};
+
+export default StaffPrescriptionScreen;

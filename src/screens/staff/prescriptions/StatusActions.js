@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdatePrescriptionStatusMutation } from '../../../api/staffPrescriptions';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import useAdapters from '../../../hooks/useAdapters';
+import { showErrorToast } from '../../../utils/toasts';
+import RejectSheet from './RejectSheet';
+
+/** The server's `allowedStatuses` decides which buttons exist. */
+const StatusActions = ({
+  prescription: { id: prescriptionId, allowedStatuses },
+}) => {
+  const { t } = useTranslation('staffPrescriptions');
+  const { haptics } = useAdapters();
+  const [updateStatus] = useUpdatePrescriptionStatusMutation();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const canReject = allowedStatuses.includes('rejected');
+  const nextStatus = allowedStatuses.find(status => status !== 'rejected');
+
+  const advanceStatus = async () => {
+    const { error } = await updateStatus({
+      prescriptionId,
+      body: { status: nextStatus },
+    });
+    if (error) {
+      showErrorToast(error);
+    } else {
+      haptics.notifySuccess();
+    }
+  };
+
+  return (
+    <>
+      <ButtonRow>
+        {canReject && (
+          <Button
+            variant="secondary"
+            label={t('reject.action')}
+            onPress={() => setIsRejecting(true)}
+          />
+        )}
+        <Button
+          icon="check"
+          label={t(`advance.${nextStatus}`)}
+          onPress={advanceStatus}
+        />
+      </ButtonRow>
+      <RejectSheet
+        isVisible={isRejecting && canReject}
+        prescriptionId={prescriptionId}
+        onClose={() => setIsRejecting(false)}
+      />
+    </>
+  );
+};
+
+export default StatusActions;
