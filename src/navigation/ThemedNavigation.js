@@ -6,6 +6,7 @@ import AppToast from '../components/AppToast';
 import SheetProvider from '../components/sheets/SheetProvider';
 import createThemedStyles from '../styles/createThemedStyles';
 import useTheme from '../styles/useTheme';
+import { navigationRef } from './navigationRef';
 
 /** The navigation container in the current theme, with the hosts of sheets and toasts. */
 const ThemedNavigation = ({ children }) => {
@@ -29,7 +30,7 @@ const ThemedNavigation = ({ children }) => {
 
   return (
     <View style={styles.root}>
-      <NavigationContainer theme={navigationTheme}>
+      <NavigationContainer ref={navigationRef} theme={navigationTheme}>
         <SheetProvider>{children}</SheetProvider>
       </NavigationContainer>
       <AppToast />

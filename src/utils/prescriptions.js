@@ -1,5 +1,5 @@
 export const MAX_PAGE_COUNT = 5;
-export const MAX_TITLE_LENGTH = 100;
+export const MAX_TITLE_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_REJECT_REASON_LENGTH = 500;
 

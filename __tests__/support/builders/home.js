@@ -1,0 +1,7 @@
+import { SELF_PROFILE } from './profiles';
+
+export const buildHomeSummary = overrides => ({
+  profiles: [SELF_PROFILE],
+  activePrescriptions: [],
+  ...overrides,
+});

@@ -1,0 +1,34 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import App from '../../App';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { CONFIG, createPhone } from './phone';
+import { advanceTime } from './startStore';
+
+/** Runs `action`, then lets its requests and animations finish. */
+export const runAndSettle = async (action = () => {}) => {
+  await act(async () => {
+    await action();
+    await advanceTime();
+  });
+  await act(() => advanceTime(500));
+};
+
+/** Renders the whole app on a new phone (see `createPhone`), and opens `route` if given. */
+export const renderApp = async ({ route, params, ...phoneOptions } = {}) => {
+  const phone = await createPhone(phoneOptions);
+  render(<App adapters={phone.adapters} config={CONFIG} />);
+  await runAndSettle();
+  if (route) {
+    await runAndSettle(() => navigationRef.navigate(route, params));
+  }
+  return phone;
+};
+
+export const pressControl = (role, name) =>
+  runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
+
+export const pressButton = name => pressControl('button', name);
+
+export const typeText = (label, text) =>
+  runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
