@@ -1,0 +1,42 @@
+const { findFreePort, LOOPBACK_ADDRESS, waitForService } = require('./network');
+const { startProcess } = require('./processes');
+const { waitUntil } = require('./waitUntil');
+
+const CODE_PATTERN = /\b\d{6}\b/;
+
+const startMailInbox = async webPort => {
+  const smtpPort = await findFreePort();
+  const inboxUrl = `http://${LOOPBACK_ADDRESS}:${webPort}`;
+  const inboxProcess = startProcess(process.execPath, [
+    require.resolve('maildev/bin/maildev'),
+    `--ip=${LOOPBACK_ADDRESS}`,
+    `--smtp=${smtpPort}`,
+    `--web=${webPort}`,
+    '--silent',
+  ]);
+  await waitForService(inboxProcess, `${inboxUrl}/healthz`);
+  return {
+    inboxProcess,
+    inboxUrl,
+    smtpUrl: `smtp://${LOOPBACK_ADDRESS}:${smtpPort}`,
+  };
+};
+
+const findUnreadCodeEmails = async (inboxUrl, address) => {
+  const query = new URLSearchParams({ 'to.0.address': address });
+  const emails = await (await fetch(`${inboxUrl}/email?${query}`)).json();
+  return emails.filter(email => !email.read && CODE_PATTERN.test(email.text));
+};
+
+/** Waits for an unread code sent to `address` and resolves the newest. A later call waits for a new code. */
+const readEmailedCode = ({ inboxUrl }, address) =>
+  waitUntil(async () => {
+    const emails = await findUnreadCodeEmails(inboxUrl, address);
+    // Requesting an email marks it as read.
+    await Promise.all(
+      emails.map(email => fetch(`${inboxUrl}/email/${email.id}`)),
+    );
+    return emails.at(-1)?.text.match(CODE_PATTERN)[0];
+  }, `an email with a code to ${address}`);
+
+module.exports = { readEmailedCode, startMailInbox };

@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { test } from '@playwright/test';
+import { ROOT_DIRECTORY } from '../../dev/services/settings';
+
+/** Resolves once the DOM has been still for 200 ms, or after 1.5 s for a screen that keeps moving, as a skeleton does. */
+const waitForStableScreen = page =>
+  page.evaluate(
+    () =>
+      new Promise(resolve => {
+        let timer = setTimeout(resolve, 200);
+        new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, 200);
+        }).observe(document.body, {
+          attributes: true,
+          childList: true,
+          subtree: true,
+        });
+        setTimeout(resolve, 1500);
+      }),
+  );
+
+/** Writes `screenshots/<feature>/<name>.<project>.<colour scheme>.png` for each colour scheme of the project. */
+export const captureScreen = async (page, name) => {
+  const { file, project } = test.info();
+  const outputDirectory = path.join(
+    ROOT_DIRECTORY,
+    'screenshots',
+    path.basename(file, '.screenshots.js'),
+  );
+
+  // A phone has no pointer that could leave a control hovered.
+  await page.mouse.move(0, 0);
+  for (const colorScheme of project.metadata.colorSchemes) {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableScreen(page);
+    await page.screenshot({
+      path: path.join(
+        outputDirectory,
+        `${name}.${project.name}.${colorScheme}.png`,
+      ),
+    });
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+};

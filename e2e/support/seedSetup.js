@@ -1,0 +1,6 @@
+import { seedNetwork } from '../../dev/seed';
+import { getEnvironment } from './environment';
+
+const seedEnvironment = () => seedNetwork(getEnvironment().backend);
+
+export default seedEnvironment;
