@@ -23,7 +23,7 @@ const importPharmacies = async ({ backend, database }, filePath) => {
 };
 
 /** Imports one pharmacy with a unique name. `fields` are CSV columns in camelCase; a known `externalId` updates. */
-const createPharmacy = async (context, fields) => {
+const createPharmacy = async (context, { id: _id, ...fields } = {}) => {
   const suffix = createUniqueSuffix();
   const pharmacy = {
     externalId: suffix,

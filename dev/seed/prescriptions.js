@@ -2,15 +2,15 @@ const { addMinutes, sub } = require('date-fns');
 const { createPrescription } = require('../factories/prescriptions');
 const { encodeUuid } = require('../services/database');
 
-const MINUTES_FROM_CREATION_TO_STATUS = {
-  stored: 0,
-  sent: 1,
-  cancelled: 4,
-  received: 9,
-  rejected: 15,
-  in_preparation: 26,
-  ready: 44,
-  collected: 190,
+const TIMELINE = {
+  stored: { column: 'created_at', minutesAfterCreation: 0 },
+  sent: { column: 'sent_at', minutesAfterCreation: 1 },
+  received: { column: 'received_at', minutesAfterCreation: 9 },
+  in_preparation: { column: 'in_preparation_at', minutesAfterCreation: 26 },
+  ready: { column: 'ready_at', minutesAfterCreation: 44 },
+  collected: { column: 'closed_at', minutesAfterCreation: 190 },
+  rejected: { column: 'closed_at', minutesAfterCreation: 15 },
+  cancelled: { column: 'closed_at', minutesAfterCreation: 4 },
 };
 
 const listFamilyPrescriptions = ({
@@ -122,26 +122,17 @@ const listOtherPrescriptions = ({
     firstSpecimenIndex: index,
   }));
 
-const backdatePrescription = async (database, prescription, createdAt) => {
-  const id = encodeUuid(prescription.id);
-  const getStatusTime = status =>
-    addMinutes(createdAt, MINUTES_FROM_CREATION_TO_STATUS[status]);
-
-  await database.query(
-    'UPDATE prescriptions SET created_at = ?, sent_at = ?, updated_at = ? WHERE id = ?',
-    [
-      createdAt,
-      prescription.sentAt && getStatusTime('sent'),
-      getStatusTime(prescription.status),
-      id,
-    ],
-  );
+const backdatePrescription = (database, prescription, createdAt) => {
+  const times = { created_at: createdAt, updated_at: createdAt };
   for (const { status } of prescription.events) {
-    await database.query(
-      'UPDATE prescription_events SET created_at = ? WHERE prescription_id = ? AND status = ?',
-      [getStatusTime(status), id, status],
-    );
+    const { column, minutesAfterCreation } = TIMELINE[status];
+    times[column] = addMinutes(createdAt, minutesAfterCreation);
+    times.updated_at = times[column];
   }
+  return database.query('UPDATE prescriptions SET ? WHERE id = ?', [
+    times,
+    encodeUuid(prescription.id),
+  ]);
 };
 
 const seedPrescriptions = async context => {

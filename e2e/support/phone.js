@@ -20,7 +20,7 @@ export const submitSignIn = async (
 ) => {
   const translate = createTranslator(locale);
   await page
-    .getByRole('button', { name: translate('auth:welcome.signIn') })
+    .getByRole('button', { name: translate('auth:actions.signIn') })
     .click();
   await page
     .getByLabel(translate('auth:fields.email'), { exact: true })

@@ -3,7 +3,9 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { lightFormat, parseISO } from 'date-fns';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import useTheme from '../styles/useTheme';
 
 // `parseISO` reads a date as local midnight; `new Date` would read it as UTC and shift the day.
 const parseDate = date => (date ? parseISO(date) : undefined);
@@ -23,13 +25,20 @@ const buildPickerOptions = ({
   onDismiss,
 });
 
-const InlineDatePicker = props => (
-  <DateTimePicker
-    {...buildPickerOptions(props)}
-    display="spinner"
-    accessibilityLabel={props.label}
-  />
-);
+const InlineDatePicker = props => {
+  const { i18n } = useTranslation();
+  const { isDark } = useTheme();
+
+  return (
+    <DateTimePicker
+      {...buildPickerOptions(props)}
+      display="spinner"
+      locale={i18n.language}
+      themeVariant={isDark ? 'dark' : 'light'}
+      accessibilityLabel={props.label}
+    />
+  );
+};
 
 // The library's component reopens the dialog, and so resets the selection, on each render with new handlers.
 const DialogDatePicker = props => {

@@ -1,0 +1,33 @@
+import { check, request, requestNotifications } from 'react-native-permissions';
+import { permissions } from '../../src/adapters/permissions';
+
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+
+it.each([
+  ['granted', 'granted'],
+  ['limited', 'granted'],
+  ['denied', 'denied'],
+  ['blocked', 'blocked'],
+  ['unavailable', 'blocked'],
+])('maps the result %s to %s', async (result, expected) => {
+  check.mockResolvedValue(result);
+
+  expect(await permissions.check('camera')).toBe(expected);
+});
+
+it.each([
+  ['camera', 'ios.permission.CAMERA'],
+  ['location', 'ios.permission.LOCATION_WHEN_IN_USE'],
+])('requests %s as %s', async (name, expected) => {
+  await permissions.request(name);
+
+  expect(request).toHaveBeenCalledWith(expected);
+});
+
+it('requests notifications through their own call', async () => {
+  requestNotifications.mockResolvedValue({ status: 'blocked', settings: {} });
+
+  expect(await permissions.request('notifications')).toBe('blocked');
+});
