@@ -6,10 +6,17 @@ const { pathToFileURL } = require('node:url');
 const { generateEndpoints } = require('@rtk-query/codegen-openapi');
 const prettier = require('prettier');
 const typescript = require('typescript');
+const {
+  ROOT_DIRECTORY,
+  SERVER_DIRECTORY,
+} = require('../dev/services/settings');
 
-const SERVER_DIRECTORY = path.join(__dirname, '../server');
 const SCHEMA_PATH = path.join(SERVER_DIRECTORY, 'openapi.json');
-const OUTPUT_DIRECTORY = path.join(__dirname, '../src/api/generated');
+const ENDPOINTS_SCHEMA_PATH = path.join(
+  ROOT_DIRECTORY,
+  'dist/endpoints.openapi.json',
+);
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'src/api/generated');
 const HEADER =
   '// Generated from server/openapi.json by `npm run generate:api`. Do not edit.\n';
 
@@ -19,15 +26,30 @@ const exportSchema = () =>
     ['run', '--quiet', '--bin', 'arnica-server', '--', 'openapi', 'export'],
     {
       cwd: SERVER_DIRECTORY,
+      encoding: 'utf8',
       maxBuffer: Infinity,
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
 
-const generateEndpointsSource = async () => {
+/** Returns `schemaText` with each request body anonymous, so that the generator names every body argument `body`. */
+const anonymizeRequestBodies = schemaText => {
+  const schema = JSON.parse(schemaText);
+  Object.values(schema.paths)
+    .flatMap(pathItem => Object.values(pathItem))
+    .flatMap(operation => Object.values(operation.requestBody?.content ?? {}))
+    .forEach(mediaType => {
+      mediaType.schema = { allOf: [mediaType.schema] };
+    });
+  return JSON.stringify(schema);
+};
+
+const generateEndpointsSource = async schemaText => {
+  await fs.mkdir(path.dirname(ENDPOINTS_SCHEMA_PATH), { recursive: true });
+  await fs.writeFile(ENDPOINTS_SCHEMA_PATH, anonymizeRequestBodies(schemaText));
   // Each resource module in src/api adds its own tags and hooks.
   const source = await generateEndpoints({
-    schemaFile: SCHEMA_PATH,
+    schemaFile: ENDPOINTS_SCHEMA_PATH,
     apiFile: '../baseApi',
     apiImport: 'baseApi',
     exportName: 'generatedApi',
@@ -53,9 +75,13 @@ const writeGeneratedFile = async (fileName, source) => {
 };
 
 const generateApi = async () => {
-  await fs.writeFile(SCHEMA_PATH, exportSchema());
+  const schemaText = exportSchema();
+  await fs.writeFile(SCHEMA_PATH, schemaText);
   await fs.mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await writeGeneratedFile('endpoints.js', await generateEndpointsSource());
+  await writeGeneratedFile(
+    'endpoints.js',
+    await generateEndpointsSource(schemaText),
+  );
   await writeGeneratedFile('schema.d.ts', await generateTypesSource());
 };
 
