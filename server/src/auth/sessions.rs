@@ -1,0 +1,157 @@
+//! A session is one signed-in device. Its row is checked on every request.
+
+use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
+use chrono::{DateTime, TimeDelta, Utc};
+use serde::{Deserialize, Serialize};
+use sha2::{Digest, Sha256};
+use sqlx::MySqlConnection;
+use uuid::Uuid;
+
+use super::models::SessionTokens;
+use super::{AuthError, Caller, SessionEvent, SigningKey};
+use crate::account;
+use crate::error::ApiResult;
+use crate::infra::event_bus::Room;
+use crate::infra::transaction::Transaction;
+
+/// A session expires this long after its latest refresh.
+const SESSION_IDLE_TIMEOUT: TimeDelta = TimeDelta::days(90);
+
+#[derive(Clone, Copy, Debug, Deserialize, Serialize, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum SessionEndReason {
+    /// The phone asks for the password again and keeps its unsent work.
+    Expired,
+    /// The phone wipes the account's data.
+    Revoked,
+}
+
+impl From<SessionEndReason> for AuthError {
+    fn from(reason: SessionEndReason) -> Self {
+        match reason {
+            SessionEndReason::Expired => Self::SessionExpired,
+            SessionEndReason::Revoked => Self::SessionRevoked,
+        }
+    }
+}
+
+pub async fn start_session(
+    connection: &mut MySqlConnection,
+    signing_key: &SigningKey,
+    user_id: Uuid,
+    device_name: Option<&str>,
+    now: DateTime<Utc>,
+) -> ApiResult<SessionTokens> {
+    let session_id = Uuid::now_v7();
+    let refresh_token = BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
+    sqlx::query!(
+        "INSERT INTO sessions (id, user_id, refresh_token_hash, device_name, created_at, refreshed_at)
+         VALUES (?, ?, ?, ?, ?, ?)",
+        session_id, user_id, hash_refresh_token(&refresh_token), device_name, now, now,
+    )
+    .execute(&mut *connection)
+    .await?;
+    Ok(SessionTokens {
+        access_token: signing_key.issue_access_token(session_id, now)?,
+        refresh_token,
+        user: account::get_user(connection, user_id).await?,
+    })
+}
+
+/// The refresh token is not rotated, so that a lost response never signs the user out.
+pub async fn extend_session(
+    connection: &mut MySqlConnection,
+    signing_key: &SigningKey,
+    refresh_token: String,
+    now: DateTime<Utc>,
+) -> ApiResult<SessionTokens> {
+    let session_id = sqlx::query_scalar!(
+        "SELECT id FROM sessions WHERE refresh_token_hash = ?",
+        hash_refresh_token(&refresh_token)
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or(AuthError::SessionExpired)?;
+    let caller = check_session(connection, session_id, now).await?;
+    sqlx::query!(
+        "UPDATE sessions SET refreshed_at = ? WHERE id = ?",
+        now,
+        session_id
+    )
+    .execute(&mut *connection)
+    .await?;
+    Ok(SessionTokens {
+        access_token: signing_key.issue_access_token(session_id, now)?,
+        refresh_token,
+        user: account::get_user(connection, caller.user_id).await?,
+    })
+}
+
+/// Returns the session's user, or the error that says why the session is over.
+pub async fn check_session(
+    connection: &mut MySqlConnection,
+    session_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<Caller> {
+    let session = sqlx::query!(
+        "SELECT sessions.user_id, sessions.refreshed_at,
+                sessions.end_reason AS `end_reason: SessionEndReason`, users.pharmacy_id
+         FROM sessions
+         JOIN users ON users.id = sessions.user_id
+         WHERE sessions.id = ?",
+        session_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(AuthError::SessionRevoked)?;
+
+    if let Some(reason) = session.end_reason {
+        return Err(AuthError::from(reason).into());
+    }
+    if session.refreshed_at + SESSION_IDLE_TIMEOUT <= now {
+        return Err(AuthError::SessionExpired.into());
+    }
+    Ok(Caller {
+        user_id: session.user_id,
+        session_id,
+        pharmacy_id: session.pharmacy_id,
+    })
+}
+
+/// Ends the session and closes its sockets.
+pub async fn end_session(
+    transaction: &mut Transaction,
+    session_id: Uuid,
+    reason: SessionEndReason,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE sessions SET ended_at = ?, end_reason = ? WHERE id = ? AND ended_at IS NULL",
+        now,
+        reason,
+        session_id,
+    )
+    .execute(&mut **transaction)
+    .await?;
+    transaction.queue_event(
+        [Room::for_session(session_id)],
+        &SessionEvent::Ended { reason },
+    )
+}
+
+pub async fn list_open_session_ids(
+    connection: &mut MySqlConnection,
+    user_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM sessions WHERE user_id = ? AND ended_at IS NULL",
+        user_id
+    )
+    .fetch_all(connection)
+    .await
+}
+
+fn hash_refresh_token(refresh_token: &str) -> Vec<u8> {
+    Sha256::digest(refresh_token).to_vec()
+}

@@ -1,0 +1,15 @@
+//! The HTTP plumbing that every feature's handlers use.
+
+mod error_body;
+mod extractors;
+mod images;
+mod middleware;
+pub mod openapi;
+mod pagination;
+pub mod server;
+pub mod text;
+
+pub use self::error_body::{ErrorBody, FieldErrors};
+pub use self::extractors::{Json, Path, Query};
+pub use self::images::{ImageQuery, ImageUpload, Jpeg};
+pub use self::pagination::{Page, PageQuery, SortOrder, TimeCursor};

@@ -1,0 +1,13 @@
+//! Plumbing that features build on. Nothing here imports a feature.
+
+pub mod blocking_pool;
+pub mod clock;
+pub mod database;
+pub mod email;
+pub mod encryption;
+pub mod event_bus;
+pub mod language;
+pub mod media;
+pub mod scheduler;
+pub mod search;
+pub mod transaction;

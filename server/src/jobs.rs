@@ -1,0 +1,17 @@
+//! The background work of every feature.
+
+use crate::infra::scheduler::Job;
+use crate::infra::{email, media};
+
+/// Jobs that carry out the side effects which transactions queue.
+pub fn list_workers() -> Vec<Job> {
+    vec![
+        Job::on_commit(email::deliver_due_emails),
+        Job::on_commit(media::delete_queued_files),
+    ]
+}
+
+/// Jobs on a cron schedule: second, minute, hour, day, month and weekday, in UTC.
+pub fn list_scheduled_jobs() -> Vec<Job> {
+    vec![Job::on_schedule("0 17 3 * * *", media::sweep_orphan_files)]
+}

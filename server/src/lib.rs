@@ -1,0 +1,19 @@
+//! The Arnica API server. `docs/server.md` describes its layout.
+
+pub mod account;
+pub mod auth;
+pub mod cli;
+pub mod config;
+pub mod error;
+pub mod home;
+pub mod http;
+pub mod infra;
+pub mod jobs;
+pub mod notifications;
+pub mod operations;
+pub mod pharmacies;
+pub mod prescriptions;
+pub mod profiles;
+pub mod realtime;
+pub mod router;
+pub mod state;

@@ -1,0 +1,45 @@
+//! Scanned prescriptions: patients store and send them, and staff prepare them.
+
+mod errors;
+mod events;
+mod handlers;
+mod models;
+mod page_handlers;
+mod page_queries;
+mod queries;
+mod staff_handlers;
+mod staff_models;
+mod staff_queries;
+mod status;
+mod status_transitions;
+mod views;
+
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+pub use self::errors::PrescriptionError;
+pub use self::events::{ROOM_KIND, authorize_room};
+pub use self::models::PrescriptionSummary;
+pub use self::views::list_active_prescriptions;
+use crate::state::AppState;
+
+pub fn router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(
+            handlers::list_prescriptions,
+            handlers::create_prescription
+        ))
+        .routes(routes!(
+            handlers::get_prescription,
+            handlers::delete_prescription
+        ))
+        .routes(routes!(handlers::send_prescription))
+        .routes(routes!(handlers::cancel_prescription))
+        .routes(routes!(page_handlers::upload_prescription_page))
+        .routes(routes!(page_handlers::get_prescription_page))
+        .routes(routes!(page_handlers::get_staff_prescription_page))
+        .routes(routes!(staff_handlers::list_staff_prescriptions))
+        .routes(routes!(staff_handlers::count_staff_prescriptions))
+        .routes(routes!(staff_handlers::get_staff_prescription))
+        .routes(routes!(staff_handlers::update_prescription_status))
+}

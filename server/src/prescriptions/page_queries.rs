@@ -1,0 +1,57 @@
+//! Each function takes the prescription's row, which only an authorised caller can have.
+
+use chrono::{DateTime, Utc};
+use sqlx::MySqlConnection;
+use uuid::Uuid;
+
+use super::models::PrescriptionPage;
+use super::queries::PrescriptionRow;
+
+pub async fn list_pages(
+    connection: &mut MySqlConnection,
+    row: &PrescriptionRow,
+) -> sqlx::Result<Vec<PrescriptionPage>> {
+    sqlx::query_as!(
+        PrescriptionPage,
+        "SELECT id, page_order AS `order`, media_file_id FROM prescription_pages
+         WHERE prescription_id = ? ORDER BY page_order",
+        row.id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn insert_page(
+    connection: &mut MySqlConnection,
+    row: &PrescriptionRow,
+    order: u8,
+    media_file_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<PrescriptionPage> {
+    let id = Uuid::new_v4();
+    sqlx::query!(
+        "INSERT INTO prescription_pages (prescription_id, page_order, id, media_file_id)
+         VALUES (?, ?, ?, ?)",
+        row.id,
+        order,
+        id,
+        media_file_id,
+    )
+    .execute(&mut *connection)
+    .await?;
+    sqlx::query!(
+        "UPDATE prescriptions
+         SET page_count = page_count + 1, first_page_id = COALESCE(first_page_id, ?), updated_at = ?
+         WHERE id = ?",
+        (order == 1).then_some(id),
+        now,
+        row.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(PrescriptionPage {
+        id,
+        order,
+        media_file_id,
+    })
+}

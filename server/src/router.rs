@@ -1,0 +1,17 @@
+//! The routes of every feature.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::default()
+        .merge(crate::account::router())
+        .merge(crate::auth::router())
+        .merge(crate::home::router())
+        .merge(crate::operations::router())
+        .merge(crate::pharmacies::router())
+        .merge(crate::prescriptions::router())
+        .merge(crate::profiles::router())
+        .merge(crate::realtime::router())
+}
