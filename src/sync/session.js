@@ -46,7 +46,6 @@ const endSession =
       return;
     }
 
-    // Persistence stops first, or it would store the emptied state over the unsent work.
     extra.account.stop();
     extra.account = null;
     dispatch(sessionEnded());

@@ -1,5 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 
+import { selectUser } from '../../redux/slices/sessionSlice';
 import { removeOrphanedFiles } from '../outbox/files';
 import { migrateRecords } from './migrations';
 import { createOutboxStorage, removeOutboxIndex } from './outboxStorage';
@@ -49,13 +50,19 @@ export const openAccountStorage = async (adapters, userId) => {
   };
   await removeOrphanedFiles(files, persistedState.outbox.entries);
 
-  const writeChanges = (_action, { getOriginalState, getState }) => {
-    const previousState = getOriginalState();
+  let writtenState = persistedState;
+  const writeChanges = async (_action, { getState }) => {
     const state = getState();
+    // Listeners of the action that ended the session still run, and see the emptied state.
+    if (selectUser(state)?.id !== userId) {
+      return;
+    }
+    const previousState = writtenState;
+    writtenState = state;
     PERSISTED_SLICE_NAMES.filter(
       name => state[name] !== previousState[name],
     ).forEach(name => records.setString(name, JSON.stringify(state[name])));
-    return outboxStorage.writeEntries(
+    await outboxStorage.writeEntries(
       previousState.outbox.entries,
       state.outbox.entries,
     );
