@@ -23,7 +23,7 @@ const startMailInbox = async webPort => {
 };
 
 const findUnreadCodeEmails = async (inboxUrl, address) => {
-  const query = new URLSearchParams({ 'to.0.address': address });
+  const query = new URLSearchParams({ 'to.address': address });
   const emails = await (await fetch(`${inboxUrl}/email?${query}`)).json();
   return emails.filter(email => !email.read && CODE_PATTERN.test(email.text));
 };

@@ -1,7 +1,7 @@
 const { setTimeout: sleep } = require('node:timers/promises');
 
 const POLL_INTERVAL_MS = 50;
-const TIMEOUT_MS = 90_000;
+const TIMEOUT_MS = 30_000;
 
 /** Resolves the first truthy result of `getValue`. */
 const waitUntil = async (getValue, description) => {
