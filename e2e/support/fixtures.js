@@ -71,6 +71,12 @@ export const test = baseTest.extend({
         page.on('pageerror', error =>
           pageErrors.push(error.stack || error.message),
         );
+        // Redux Toolkit and React catch errors and log them. Chromium's own network messages have no arguments.
+        page.on('console', message => {
+          if (message.type() === 'error' && message.args().length > 0) {
+            pageErrors.push(message.text());
+          }
+        });
         await launchApp(page, permissions);
         if (user) {
           await submitSignIn(page, user, locale);
@@ -80,6 +86,6 @@ export const test = baseTest.extend({
     );
 
     await Promise.all(contexts.map(context => context.close()));
-    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+    expect(pageErrors, 'errors in the app').toEqual([]);
   },
 });

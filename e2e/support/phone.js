@@ -42,6 +42,8 @@ export const relaunchApp = async page => {
   await page.route(`${getEnvironment().previewUrl}/**`, async route =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // Chromium treats a page served by a route as a public site, which needs this permission to call the API.
+  await page.context().grantPermissions(['local-network-access']);
   await page.reload();
 };
 
