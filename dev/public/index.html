@@ -15,6 +15,7 @@
       }
 
       #root {
+        position: relative;
         display: flex;
         height: 100%;
         overflow: hidden;
@@ -48,5 +49,14 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // react-native-web reads the window's size from visualViewport, and the app's window is the frame.
+      const frame = document.getElementById('root');
+      Object.defineProperties(window.visualViewport, {
+        width: { get: () => frame.clientWidth },
+        height: { get: () => frame.clientHeight },
+        scale: { value: 1 },
+      });
+    </script>
   </body>
 </html>

@@ -20,7 +20,7 @@ runScript(async () => {
   const metroUrl = `http://localhost:${ports.metroPort}`;
   const env = { EXPO_PUBLIC_API_URL: backend.apiUrl };
   const metro = startExpo(
-    ['start', '--dev-client', '--port', ports.metroPort],
+    ['start', '--port', ports.metroPort],
     env,
   );
   const preview = startExpo(

@@ -45,8 +45,8 @@ const styles = StyleSheet.create({
     backgroundColor: '#3B332C',
     justifyContent: 'center',
   },
-  specimen: { height: '70%', width: '72%' },
-  controls: { flexDirection: 'row', gap: 8, position: 'absolute', top: '60%' },
+  specimen: { height: '72%', width: '80%' },
+  controls: { flexDirection: 'row', gap: 8, position: 'absolute', bottom: 36 },
 });
 
 export default CameraView;
