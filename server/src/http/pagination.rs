@@ -1,7 +1,7 @@
 //! Keyset pagination. A cursor is the sort key of a page's last row, as JSON in base64url.
 
 use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDateTime, Utc};
 use garde::Validate;
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
@@ -35,13 +35,17 @@ pub enum SortOrder {
 /// The sort key of a list that is ordered by an instant and then by id.
 #[derive(Clone, Copy, Deserialize, Serialize)]
 pub struct TimeCursor {
-    pub time: DateTime<Utc>,
+    /// In UTC. SQLx binds a `DateTime<Utc>` as a `TIMESTAMP`, which on MariaDB ends in 2038.
+    pub time: NaiveDateTime,
     pub id: Uuid,
 }
 
 impl TimeCursor {
     pub fn new(time: DateTime<Utc>, id: Uuid) -> Self {
-        Self { time, id }
+        Self {
+            time: time.naive_utc(),
+            id,
+        }
     }
 }
 
@@ -75,8 +79,8 @@ impl PageQuery {
             SortOrder::OldestFirst => TimeCursor::new(DateTime::UNIX_EPOCH, Uuid::nil()),
             SortOrder::NewestFirst => TimeCursor::new(MAX_TIME, Uuid::max()),
         });
-        let time = cursor.time.clamp(DateTime::UNIX_EPOCH, MAX_TIME);
-        Ok(TimeCursor { time, ..cursor })
+        let time = cursor.time.and_utc().clamp(DateTime::UNIX_EPOCH, MAX_TIME);
+        Ok(TimeCursor::new(time, cursor.id))
     }
 
     /// Builds the page from rows that were fetched with `get_row_limit`.
