@@ -4,4 +4,10 @@ module.exports = {
     'e2e/**/*.{spec,screenshots}.js',
   ],
   project: ['**/*.js', '!{android,ios,server}/**'],
+  ignoreDependencies: [
+    // Knip's Expo plugin assumes it; the app has no over-the-air updates.
+    'expo-updates',
+    // React Native pins the compiler that matches its Hermes runtime.
+    'hermes-compiler',
+  ],
 };

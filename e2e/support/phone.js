@@ -33,10 +33,7 @@ export const submitSignIn = async (
   await expect(passwordField).toBeHidden();
 };
 
-/**
- * Kills and restarts the app, with its storage intact.
- * @public
- */
+/** Kills and restarts the app, with its storage intact. */
 export const relaunchApp = async page => {
   // A phone has the app installed, so its files must load while the context is offline.
   await page.route(`${getEnvironment().previewUrl}/**`, async route =>
@@ -60,16 +57,10 @@ export const setAppState = (page, state) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, state === 'background');
 
-/**
- * Locates the banner of the latest system notification.
- * @public
- */
+/** Locates the banner of the latest system notification. */
 export const getNotification = page => page.getByTestId('system-notification');
 
-/**
- * Presses `button`, which opens the gallery, and picks `files`: paths or `{name, mimeType, buffer}`.
- * @public
- */
+/** Presses `button`, which opens the gallery, and picks `files`: paths or `{name, mimeType, buffer}`. */
 export const pickFromGallery = async (button, files) => {
   const [fileChooser] = await Promise.all([
     button.page().waitForEvent('filechooser'),

@@ -7,10 +7,7 @@ const createUrlMatcher = pathPattern => url =>
     ? pathPattern.test(url.pathname)
     : url.pathname === pathPattern);
 
-/**
- * Leaves matching requests pending. Resolves a function that lets them, and later ones, through.
- * @public
- */
+/** Leaves matching requests pending. Resolves a function that lets them, and later ones, through. */
 export const holdRequests = async (page, pathPattern) => {
   let releaseRequests;
   const release = new Promise(resolve => {
@@ -23,10 +20,7 @@ export const holdRequests = async (page, pathPattern) => {
   return releaseRequests;
 };
 
-/**
- * Answers matching requests with a server error. Resolves a function that restores them.
- * @public
- */
+/** Answers matching requests with a server error. Resolves a function that restores them. */
 export const failRequests = async (page, pathPattern) => {
   const matchUrl = createUrlMatcher(pathPattern);
   await page.route(matchUrl, route =>
