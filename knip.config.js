@@ -9,5 +9,14 @@ module.exports = {
     'expo-updates',
     // React Native pins the compiler that matches its Hermes runtime.
     'hermes-compiler',
+    // Installed ahead of their features. Knip prints a hint once an entry here is unnecessary.
+    '@react-native-community/geolocation',
+    'expo-screen-capture',
+    'expo-sharing',
+    'react-native-calendars',
+    'react-native-maps',
+    'react-native-qrcode-svg',
+    'react-native-vision-camera-barcode-scanner',
+    'supercluster',
   ],
 };

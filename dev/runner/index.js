@@ -19,10 +19,7 @@ runScript(async () => {
 
   const metroUrl = `http://localhost:${ports.metroPort}`;
   const env = { EXPO_PUBLIC_API_URL: backend.apiUrl };
-  const metro = startExpo(
-    ['start', '--port', ports.metroPort],
-    env,
-  );
+  const metro = startExpo(['start', '--port', ports.metroPort], env);
   const preview = startExpo(
     ['start', 'dev', '--web', '--localhost', '--port', ports.previewPort],
     env,
