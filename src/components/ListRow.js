@@ -5,6 +5,9 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
+// `trailing` moves under the texts when it would leave them less than this.
+const MIN_TEXT_WIDTH = 136;
+
 /** A row of a card or a sheet. With `onPress` and no `trailing`, it ends in a chevron. */
 const ListRow = ({
   leading,
@@ -24,16 +27,18 @@ const ListRow = ({
     <Container style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
-        <AppText variant="bodyStrong" color={titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textMuted">
-            {subtitle}
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" color={titleColor}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="secondary" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {isPressable && trailing === undefined && (
         <Icon name="chevron-right" size={22} color="textMuted" />
       )}
@@ -48,8 +53,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  content: { flex: 1 },
-  trailing: { maxWidth: '45%' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
 });
 
 export default ListRow;

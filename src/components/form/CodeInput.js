@@ -9,6 +9,19 @@ import AppTextInput from './AppTextInput';
 import FieldMessage from './FieldMessage';
 import { getOutlineColor } from './getOutlineColor';
 
+/**
+ * Digits that are added to a full `previousCode` start a new code. The input has
+ * no `maxLength`, which would truncate a pasted "123 456" before its space is removed.
+ */
+const parseCode = ({ text, previousCode, length }) => {
+  const digits = text.replace(/\D/g, '');
+  const isNewCode =
+    previousCode.length === length &&
+    digits.length > length &&
+    digits.startsWith(previousCode);
+  return (isNewCode ? digits.slice(length) : digits).slice(0, length);
+};
+
 /** One invisible input lies over the digit cells, so paste and one-time-code autofill work. */
 const CodeInput = ({
   label,
@@ -25,9 +38,8 @@ const CodeInput = ({
   const [isFocused, focusHandlers] = useFocusState(inputProps);
   const activeIndex = isFocused ? Math.min(value.length, length - 1) : null;
 
-  // `maxLength` would truncate a pasted "123 456" before its space is removed.
   const handleChangeText = text => {
-    const digits = text.replace(/\D/g, '').slice(0, length);
+    const digits = parseCode({ text, previousCode: value, length });
     if (digits === value) {
       return;
     }
@@ -67,6 +79,7 @@ const CodeInput = ({
           inputMode="numeric"
           autoComplete="one-time-code"
           caretHidden
+          selection={{ start: value.length, end: value.length }}
           selectionColor={colors.transparent}
           style={[StyleSheet.absoluteFill, styles.input]}
           {...inputProps}

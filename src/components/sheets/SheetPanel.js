@@ -16,6 +16,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { durations, radii, spacing } from '../../styles/metrics';
 import HeaderTitle from '../HeaderTitle';
@@ -34,6 +35,7 @@ const SheetPanel = ({ isOpen, title, onClose, children }) => {
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
   const closeSheet = () => onClose();
+  useAnnouncement(title);
 
   useEffect(() => {
     openProgress.set(withTiming(isOpen ? 1 : 0, TIMING));
