@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -20,6 +20,7 @@ const ListRow = ({
   style,
   ...containerProps
 }) => {
+  const { fontScale } = useWindowDimensions();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
@@ -27,7 +28,7 @@ const ListRow = ({
     <Container style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default ListRow;

@@ -8,6 +8,9 @@ import { durations, sizes, spacing } from '../../styles/metrics';
 import { MAX_FONT_SCALE, typography } from '../../styles/typography';
 import AppText from '../AppText';
 
+// The label has one line, and a long one is truncated beyond this scale.
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 /** Rests on the field's first line, and moves onto its top border when `isFloating`. */
 const FloatingLabel = ({ label, color, isFloating, isBold }) => {
   const styles = useStyles();
@@ -31,6 +34,7 @@ const FloatingLabel = ({ label, color, isFloating, isBold }) => {
           variant={isFloating ? floatingVariant : 'body'}
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         >
           {label}
         </AppText>
