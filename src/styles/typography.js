@@ -1,5 +1,5 @@
 // Each name is both the PostScript name (iOS) and the file name (Android).
-export const fonts = {
+const fonts = {
   regular: 'Lato-Regular',
   bold: 'Lato-Bold',
   black: 'Lato-Black',
