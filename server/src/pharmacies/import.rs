@@ -3,6 +3,7 @@
 use std::io::Read;
 
 use anyhow::{Context, Result};
+use csv::StringRecord;
 use garde::Validate;
 use serde::Deserialize;
 
@@ -51,20 +52,29 @@ pub async fn import_pharmacies(database: &Database, csv: impl Read) -> Result<us
 
 fn parse_records(csv: impl Read) -> Result<Vec<PharmacyRecord>> {
     let mut reader = csv::ReaderBuilder::new()
+        .flexible(true)
         .trim(csv::Trim::All)
         .from_reader(csv);
     let header = reader.headers()?.clone();
     let mut records = Vec::new();
     for row in reader.records() {
         let row = row?;
-        let record: PharmacyRecord = row.deserialize(Some(&header))?;
         let line_number = row.position().map_or(0, csv::Position::line);
-        record
-            .validate()
-            .with_context(|| format!("line {line_number} is invalid"))?;
-        records.push(record);
+        let record = parse_record(&row, &header);
+        records.push(record.with_context(|| format!("line {line_number} is invalid"))?);
     }
     Ok(records)
+}
+
+fn parse_record(row: &StringRecord, header: &StringRecord) -> Result<PharmacyRecord> {
+    anyhow::ensure!(
+        row.len() == header.len(),
+        "expected {} fields",
+        header.len()
+    );
+    let record: PharmacyRecord = row.deserialize(Some(header))?;
+    record.validate()?;
+    Ok(record)
 }
 
 /// garde's `range` rule would accept NaN.

@@ -54,6 +54,8 @@ async fn serve_socket(socket: &mut WebSocket, state: AppState) -> ApiResult<()> 
             return Ok(());
         }
         outgoing = tokio::select! {
+            // Events go first, so a `pong` follows every event published before its `ping`.
+            biased;
             message = connection.receive_event() => Some(message?),
             frame = receive_frame(socket, idle_deadline) => {
                 let Some(frame) = frame else { return Ok(()) };

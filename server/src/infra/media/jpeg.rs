@@ -1,9 +1,11 @@
 //! Checks an uploaded JPEG, turns it upright and re-encodes it, which drops all its metadata.
 
-use std::io::Cursor;
-
-use image::codecs::jpeg::JpegDecoder;
-use image::{DynamicImage, ImageDecoder, ImageFormat};
+use image::metadata::Orientation;
+use image::{DynamicImage, RgbImage};
+use zune_jpeg::JpegDecoder;
+use zune_jpeg::zune_core::bytestream::ZCursor;
+use zune_jpeg::zune_core::colorspace::ColorSpace;
+use zune_jpeg::zune_core::options::DecoderOptions;
 
 use super::ImageError;
 use crate::error::ApiResult;
@@ -31,17 +33,30 @@ fn decode_upright(bytes: &[u8]) -> Result<DynamicImage, ImageError> {
     if bytes.len() > MAX_IMAGE_BYTES {
         return Err(ImageError::TooLarge);
     }
-    let mut header = JpegDecoder::new(Cursor::new(bytes)).map_err(|_| ImageError::NotJpeg)?;
-    let (width, height) = header.dimensions();
+    // The `image` crate's decoder is lenient: it would store a truncated page with a grey half.
+    let options = DecoderOptions::default()
+        .set_strict_mode(true)
+        .set_max_width(usize::MAX)
+        .set_max_height(usize::MAX)
+        .jpeg_set_out_colorspace(ColorSpace::RGB);
+    let mut decoder = JpegDecoder::new_with_options(ZCursor::new(bytes), options);
+    decoder.decode_headers().map_err(|_| ImageError::NotJpeg)?;
+    let header = decoder.info().ok_or(ImageError::NotJpeg)?;
+    let (width, height) = (u32::from(header.width), u32::from(header.height));
     if width.max(height) > MAX_IMAGE_SIDE {
         return Err(ImageError::DimensionsExceeded);
     }
-    let orientation = header.orientation().map_err(|_| ImageError::NotJpeg)?;
 
-    // Unlike `JpegDecoder`, this function is not generic, so a dev build runs it optimised.
-    let mut image = image::load_from_memory_with_format(bytes, ImageFormat::Jpeg)
-        .map_err(|_| ImageError::NotJpeg)?;
-    image.apply_orientation(orientation);
+    let pixels = decoder.decode().map_err(|_| ImageError::NotJpeg)?;
+    let mut image: DynamicImage = RgbImage::from_raw(width, height, pixels)
+        .ok_or(ImageError::NotJpeg)?
+        .into();
+    if let Some(orientation) = decoder
+        .exif()
+        .and_then(|exif| Orientation::from_exif_chunk(exif))
+    {
+        image.apply_orientation(orientation);
+    }
     Ok(image)
 }
 

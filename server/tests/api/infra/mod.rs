@@ -1,0 +1,4 @@
+mod email;
+mod media;
+mod scheduler;
+mod transactions;

@@ -1,0 +1,20 @@
+use arnica_server::infra::scheduler::{Job, Scheduler};
+use tokio::sync::mpsc;
+
+use crate::support::*;
+
+#[tokio::test]
+async fn scheduled_job_runs_with_the_injected_time() {
+    let app = TestApp::spawn().await;
+    app.clock.advance(TimeDelta::days(365));
+    let start_time = app.state.clock.now();
+    let (sender, mut receiver) = mpsc::unbounded_channel();
+    let job = Job::on_schedule("* * * * * *", move |_, now| {
+        sender.send(now).unwrap();
+        async { Ok(()) }
+    });
+
+    let _scheduler = Scheduler::start(&app.state, [job]).await.unwrap();
+
+    assert!(run_with_timeout(receiver.recv()).await.unwrap() >= start_time);
+}

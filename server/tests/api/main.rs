@@ -1,0 +1,14 @@
+//! Integration tests against a real listener and a real MySQL server, one module per feature.
+
+mod account;
+mod auth;
+mod cli;
+mod home;
+mod http;
+mod infra;
+mod notifications;
+mod pharmacies;
+mod prescriptions;
+mod profiles;
+mod realtime;
+mod support;

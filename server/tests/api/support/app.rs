@@ -1,0 +1,132 @@
+use std::collections::BTreeSet;
+use std::fs;
+use std::num::NonZeroU32;
+use std::path::PathBuf;
+use std::sync::Arc;
+
+use arnica_server::config::Config;
+use arnica_server::error::ApiResult;
+use arnica_server::http::server::serve_api;
+use arnica_server::infra::database::run_migrations;
+use arnica_server::infra::scheduler::Scheduler;
+use arnica_server::jobs::list_workers;
+use arnica_server::state::AppState;
+use chrono::{DateTime, Utc};
+use sqlx::{AssertSqlSafe, ConnectOptions, Decode, Executor, MySql, MySqlConnection, Type};
+use tempfile::TempDir;
+use tokio::net::TcpListener;
+
+use super::clock::TestClock;
+use super::mailer::TestMailer;
+use super::{TestClient, TestDatabase, wait_until};
+
+pub const ALLOWED_ORIGIN: &str = "https://preview.example.com";
+pub const POOL_SIZE: NonZeroU32 = NonZeroU32::new(4).unwrap();
+pub const JWT_SECRET: &str = "a test secret of at least 32 bytes";
+pub const ENCRYPTION_KEYS: &str = "1:AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA=";
+
+/// A server with its own database and media directory. Workers run; scheduled jobs do not.
+pub struct TestApp {
+    pub state: AppState,
+    /// A client without a token.
+    pub client: TestClient,
+    pub clock: Arc<TestClock>,
+    pub mailer: Arc<TestMailer>,
+    pub(super) database: TestDatabase,
+    media_directory: TempDir,
+    _scheduler: Scheduler,
+}
+
+impl TestApp {
+    pub async fn spawn() -> Self {
+        let subscriber = tracing_subscriber::fmt().with_env_filter("warn");
+        // Only the first test of the process can install it.
+        subscriber.with_test_writer().try_init().ok();
+
+        let database = TestDatabase::reserve().await;
+        run_migrations(&database.options).await.unwrap();
+        let media_directory = TempDir::new().unwrap();
+        let config = Config {
+            bind_address: "127.0.0.1:0".parse().unwrap(),
+            allowed_origins: vec![ALLOWED_ORIGIN.parse().unwrap()],
+            database_options: database.options.clone(),
+            database_pool_size: POOL_SIZE,
+            signing_key: JWT_SECRET.parse().unwrap(),
+            cipher: ENCRYPTION_KEYS.parse().unwrap(),
+            media_directory: media_directory.path().to_owned(),
+        };
+        let listener = TcpListener::bind(config.bind_address).await.unwrap();
+        let client = TestClient::new(listener.local_addr().unwrap());
+        let clock = Arc::new(TestClock::default());
+        let mailer = Arc::new(TestMailer::default());
+        let state = AppState::new(config, clock.clone(), mailer.clone())
+            .await
+            .unwrap();
+        tokio::spawn(serve_api(listener, state.clone(), std::future::pending()));
+
+        Self {
+            _scheduler: Scheduler::start(&state, list_workers()).await.unwrap(),
+            state,
+            client,
+            clock,
+            mailer,
+            database,
+            media_directory,
+        }
+    }
+
+    /// Runs a job once, at the test clock's time.
+    pub async fn run_job(&self, job: impl AsyncFn(AppState, DateTime<Utc>) -> ApiResult<()>) {
+        job(self.state.clone(), self.state.clock.now())
+            .await
+            .unwrap();
+    }
+
+    pub async fn execute_sql(&self, sql: &str) {
+        let mut connection = self.state.database.acquire().await.unwrap();
+        connection.execute(AssertSqlSafe(sql)).await.unwrap();
+    }
+
+    pub async fn query_scalar<T>(&self, sql: &str) -> T
+    where
+        T: for<'row> Decode<'row, MySql> + Type<MySql> + Send + Unpin,
+    {
+        let mut connection = self.state.database.acquire().await.unwrap();
+        let query = sqlx::query_scalar(AssertSqlSafe(sql));
+        query.fetch_one(&mut *connection).await.unwrap()
+    }
+
+    /// `source` is a table name, optionally followed by a `WHERE` clause.
+    pub async fn count_rows(&self, source: &str) -> i64 {
+        self.query_scalar(&format!("SELECT COUNT(*) FROM {source}"))
+            .await
+    }
+
+    pub async fn wait_until_empty(&self, table: &str) {
+        wait_until(async || (self.count_rows(table).await == 0).then_some(())).await;
+    }
+
+    /// Locks every row of `table` until the returned connection is dropped.
+    pub async fn lock_rows(&self, table: &str) -> MySqlConnection {
+        let mut connection = self.database.options.connect().await.unwrap();
+        let sql = format!("BEGIN; SELECT * FROM {table} FOR UPDATE");
+        connection.execute(AssertSqlSafe(sql)).await.unwrap();
+        connection
+    }
+
+    /// Waits until `count` statements that start with `prefix` are blocked or running.
+    pub async fn wait_for_statements(&self, prefix: &str, count: i64) {
+        let source = format!(
+            "information_schema.processlist WHERE db = DATABASE() AND info LIKE '{prefix}%'"
+        );
+        wait_until(async || (self.count_rows(&source).await == count).then_some(())).await;
+    }
+
+    pub fn list_media_paths(&self) -> BTreeSet<PathBuf> {
+        fs::read_dir(&self.media_directory)
+            .unwrap()
+            .flat_map(|shard| fs::read_dir(shard.unwrap().path()).unwrap())
+            .map(|file| file.unwrap().path())
+            .collect()
+    }
+}
