@@ -67,5 +67,4 @@ export const {
   useDeletePrescriptionMutation,
   useGetPrescriptionQuery,
   usePagePrescriptionsInfiniteQuery,
-  useSendPrescriptionMutation,
 } = prescriptionsApi;
