@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+
+// `trailing` moves under the texts when it would leave them less than this.
+const MIN_TEXT_WIDTH = 136;
 
 /** A row of a card or a sheet. With `onPress` and no `trailing`, it ends in a chevron. */
 const ListRow = ({
@@ -17,6 +20,7 @@ const ListRow = ({
   style,
   ...containerProps
 }) => {
+  const { fontScale } = useWindowDimensions();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
@@ -24,16 +28,18 @@ const ListRow = ({
     <Container style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
-        <AppText variant="bodyStrong" color={titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textMuted">
-            {subtitle}
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="bodyStrong" color={titleColor}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="secondary" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {isPressable && trailing === undefined && (
         <Icon name="chevron-right" size={22} color="textMuted" />
       )}
@@ -48,8 +54,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  content: { flex: 1 },
-  trailing: { maxWidth: '45%' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default ListRow;
