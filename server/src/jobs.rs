@@ -5,10 +5,7 @@ use crate::infra::{email, media};
 
 /// Jobs that carry out the side effects which transactions queue.
 pub fn list_workers() -> Vec<Job> {
-    vec![
-        Job::on_commit(email::deliver_due_emails),
-        Job::on_commit(media::delete_queued_files),
-    ]
+    vec![Job::on_commit(email::deliver_due_emails), Job::on_commit(media::delete_queued_files)]
 }
 
 /// Jobs on a cron schedule: second, minute, hour, day, month and weekday, in UTC.

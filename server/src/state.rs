@@ -68,12 +68,8 @@ impl FromRequestParts<AppState> for AppState {
     type Rejection = Infallible;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self, Infallible> {
-        let database = parts
-            .extensions
-            .get_or_insert_with(|| state.database.create_request_handle());
-        Ok(Self {
-            database: database.clone(),
-            services: state.services.clone(),
-        })
+        let database =
+            parts.extensions.get_or_insert_with(|| state.database.create_request_handle());
+        Ok(Self { database: database.clone(), services: state.services.clone() })
     }
 }

@@ -32,12 +32,8 @@ pub async fn update_language(
     user_id: Uuid,
     language: Language,
 ) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE users SET language = ? WHERE id = ?",
-        language,
-        user_id
-    )
-    .execute(connection)
-    .await?;
+    sqlx::query!("UPDATE users SET language = ? WHERE id = ?", language, user_id)
+        .execute(connection)
+        .await?;
     Ok(())
 }

@@ -45,10 +45,8 @@ pub fn build_code_email(language: Language, purpose: CodePurpose, code: String) 
 }
 
 pub fn build_existing_account_email(language: Language) -> EmailContent {
-    let subject = language.select_text(
-        "You already have an Arnica account",
-        "Vous avez déjà un compte Arnica",
-    );
+    let subject = language
+        .select_text("You already have an Arnica account", "Vous avez déjà un compte Arnica");
     let paragraphs = language.select_text(
         [
             "Someone tried to create an account with this address, which already has one.",
@@ -74,10 +72,8 @@ pub fn build_existing_account_email(language: Language) -> EmailContent {
 
 pub fn build_invitation_email(invitation: &StaffInvitation, pharmacy_name: &str) -> EmailContent {
     let (language, first_name) = (invitation.language, &invitation.first_name);
-    let subject = language.select_text(
-        "Your Arnica staff account",
-        "Votre compte professionnel Arnica",
-    );
+    let subject =
+        language.select_text("Your Arnica staff account", "Votre compte professionnel Arnica");
     let greeting = language.select_text(
         format!("Hello {first_name}, you now have an Arnica staff account for {pharmacy_name}."),
         format!("Bonjour {first_name}, votre compte Arnica est prêt pour : {pharmacy_name}."),

@@ -53,9 +53,7 @@ impl FromRequestParts<AppState> for Patient {
         if caller.pharmacy_id.is_some() {
             return Err(ApiError::Forbidden);
         }
-        Ok(Self {
-            user_id: caller.user_id,
-        })
+        Ok(Self { user_id: caller.user_id })
     }
 }
 

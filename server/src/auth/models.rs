@@ -130,7 +130,5 @@ fn validate_email_syntax(email: &str, _: &()) -> garde::Result {
 }
 
 fn validate_accepted(is_accepted: &bool, _: &()) -> garde::Result {
-    is_accepted
-        .then_some(())
-        .ok_or_else(|| garde::Error::new("must be true"))
+    is_accepted.then_some(()).ok_or_else(|| garde::Error::new("must be true"))
 }

@@ -44,10 +44,7 @@ pub async fn reset_password(
     state: AppState,
     Json(body): Json<ResetPasswordRequest>,
 ) -> ApiResult<NoContent> {
-    let password_hash = state
-        .password_hasher
-        .hash_password(body.password.as_str())
-        .await?;
+    let password_hash = state.password_hasher.hash_password(body.password.as_str()).await?;
     let (email, code) = (&body.email, &body.code);
     let now = state.clock.now();
     let response = state

@@ -40,13 +40,10 @@ pub async fn find_password_hash(
     connection: &mut MySqlConnection,
     email: &EmailAddress,
 ) -> sqlx::Result<Option<String>> {
-    sqlx::query_scalar!(
-        "SELECT password_hash FROM users WHERE email = ?",
-        email.as_str()
-    )
-    .fetch_optional(connection)
-    .await
-    .map(Option::flatten)
+    sqlx::query_scalar!("SELECT password_hash FROM users WHERE email = ?", email.as_str())
+        .fetch_optional(connection)
+        .await
+        .map(Option::flatten)
 }
 
 /// Leaves an existing user with that email unchanged.
@@ -135,9 +132,16 @@ pub async fn insert_pharmacist(
 ) -> sqlx::Result<Uuid> {
     let user_id = Uuid::now_v7();
     sqlx::query!(
-        "INSERT INTO users (id, email, role, language, pharmacy_id, first_name, last_name, created_at)
+        "INSERT INTO users (id, email, role, language, pharmacy_id, first_name, last_name,
+                            created_at)
          VALUES (?, ?, 'pharmacist', ?, ?, ?, ?, ?)",
-        user_id, invitation.email.as_str(), invitation.language, pharmacy_id, invitation.first_name, invitation.last_name, now,
+        user_id,
+        invitation.email.as_str(),
+        invitation.language,
+        pharmacy_id,
+        invitation.first_name,
+        invitation.last_name,
+        now,
     )
     .execute(connection)
     .await?;
@@ -145,8 +149,6 @@ pub async fn insert_pharmacist(
 }
 
 pub async fn delete_user(connection: &mut MySqlConnection, user_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM users WHERE id = ?", user_id)
-        .execute(connection)
-        .await?;
+    sqlx::query!("DELETE FROM users WHERE id = ?", user_id).execute(connection).await?;
     Ok(())
 }

@@ -22,10 +22,8 @@ pub async fn sign_in(
     let mut connection = state.database.acquire().await?;
     let password_hash = queries::find_password_hash(&mut connection, &body.email).await?;
     drop(connection);
-    let is_correct = state
-        .password_hasher
-        .verify_password(&body.password, password_hash.as_deref())
-        .await?;
+    let is_correct =
+        state.password_hasher.verify_password(&body.password, password_hash.as_deref()).await?;
     if !is_correct {
         return Err(AuthError::InvalidCredentials.into());
     }
@@ -75,13 +73,8 @@ pub async fn sign_out(state: AppState, caller: Caller) -> ApiResult<NoContent> {
     state
         .database
         .run_transaction(async |transaction| {
-            sessions::end_session(
-                transaction,
-                caller.session_id,
-                SessionEndReason::Revoked,
-                now,
-            )
-            .await
+            sessions::end_session(transaction, caller.session_id, SessionEndReason::Revoked, now)
+                .await
         })
         .await?;
     Ok(NoContent)

@@ -46,9 +46,15 @@ pub async fn start_session(
     let session_id = Uuid::now_v7();
     let refresh_token = BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
     sqlx::query!(
-        "INSERT INTO sessions (id, user_id, refresh_token_hash, device_name, created_at, refreshed_at)
+        "INSERT INTO sessions (id, user_id, refresh_token_hash, device_name, created_at,
+                               refreshed_at)
          VALUES (?, ?, ?, ?, ?, ?)",
-        session_id, user_id, hash_refresh_token(&refresh_token), device_name, now, now,
+        session_id,
+        user_id,
+        hash_refresh_token(&refresh_token),
+        device_name,
+        now,
+        now,
     )
     .execute(&mut *connection)
     .await?;
@@ -74,13 +80,9 @@ pub async fn extend_session(
     .await?
     .ok_or(AuthError::SessionExpired)?;
     let caller = check_session(connection, session_id, now).await?;
-    sqlx::query!(
-        "UPDATE sessions SET refreshed_at = ? WHERE id = ?",
-        now,
-        session_id
-    )
-    .execute(&mut *connection)
-    .await?;
+    sqlx::query!("UPDATE sessions SET refreshed_at = ? WHERE id = ?", now, session_id)
+        .execute(&mut *connection)
+        .await?;
     Ok(SessionTokens {
         access_token: signing_key.issue_access_token(session_id, now)?,
         refresh_token,
@@ -112,11 +114,7 @@ pub async fn check_session(
     if session.refreshed_at + SESSION_IDLE_TIMEOUT <= now {
         return Err(AuthError::SessionExpired.into());
     }
-    Ok(Caller {
-        user_id: session.user_id,
-        session_id,
-        pharmacy_id: session.pharmacy_id,
-    })
+    Ok(Caller { user_id: session.user_id, session_id, pharmacy_id: session.pharmacy_id })
 }
 
 /// Ends the session and closes its sockets.
@@ -134,22 +132,16 @@ pub async fn end_session(
     )
     .execute(&mut **transaction)
     .await?;
-    transaction.queue_event(
-        [Room::for_session(session_id)],
-        &SessionEvent::Ended { reason },
-    )
+    transaction.queue_event([Room::for_session(session_id)], &SessionEvent::Ended { reason })
 }
 
 pub async fn list_open_session_ids(
     connection: &mut MySqlConnection,
     user_id: Uuid,
 ) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        "SELECT id FROM sessions WHERE user_id = ? AND ended_at IS NULL",
-        user_id
-    )
-    .fetch_all(connection)
-    .await
+    sqlx::query_scalar!("SELECT id FROM sessions WHERE user_id = ? AND ended_at IS NULL", user_id)
+        .fetch_all(connection)
+        .await
 }
 
 fn hash_refresh_token(refresh_token: &str) -> Vec<u8> {

@@ -23,10 +23,7 @@ const LEGAL_TEXT_VERSION: &str = "2027-01";
     responses((status = NO_CONTENT)),
 )]
 pub async fn sign_up(state: AppState, Json(body): Json<SignUpRequest>) -> ApiResult<NoContent> {
-    let password_hash = state
-        .password_hasher
-        .hash_password(body.password.as_str())
-        .await?;
+    let password_hash = state.password_hasher.hash_password(body.password.as_str()).await?;
     let now = state.clock.now();
     state
         .database
@@ -92,10 +89,7 @@ pub async fn verify_email(
     state: AppState,
     Json(body): Json<VerifyEmailRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
-    let password_hash = state
-        .password_hasher
-        .hash_password(body.password.as_str())
-        .await?;
+    let password_hash = state.password_hasher.hash_password(body.password.as_str()).await?;
     let (email, code, device_name) = (&body.email, &body.code, body.device_name.as_deref());
     let now = state.clock.now();
     let tokens = state

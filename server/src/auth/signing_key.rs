@@ -34,10 +34,7 @@ impl SigningKey {
         session_id: Uuid,
         now: DateTime<Utc>,
     ) -> anyhow::Result<String> {
-        let claims = Claims {
-            session_id,
-            expires_at: now + ACCESS_TOKEN_LIFETIME,
-        };
+        let claims = Claims { session_id, expires_at: now + ACCESS_TOKEN_LIFETIME };
         let header = Header::new(Algorithm::HS256);
         Ok(jsonwebtoken::encode(&header, &claims, &self.encoding_key)?)
     }
@@ -55,23 +52,15 @@ impl SigningKey {
 
     /// The hash is keyed because a million codes are quickly tried against a plain one.
     pub(super) fn hash_code(&self, user_id: Uuid, code: &str) -> Vec<u8> {
-        self.build_code_mac(user_id, code)
-            .finalize()
-            .into_bytes()
-            .to_vec()
+        self.build_code_mac(user_id, code).finalize().into_bytes().to_vec()
     }
 
     pub(super) fn verify_code(&self, user_id: Uuid, code: &str, code_hash: &[u8]) -> bool {
-        self.build_code_mac(user_id, code)
-            .verify_slice(code_hash)
-            .is_ok()
+        self.build_code_mac(user_id, code).verify_slice(code_hash).is_ok()
     }
 
     fn build_code_mac(&self, user_id: Uuid, code: &str) -> Hmac<Sha256> {
-        self.code_mac
-            .clone()
-            .chain_update(user_id)
-            .chain_update(code)
+        self.code_mac.clone().chain_update(user_id).chain_update(code)
     }
 }
 

@@ -27,16 +27,11 @@ pub async fn run_command() -> anyhow::Result<()> {
         .with_context(|| format!("cannot listen on {bind_address} (ARNICA_BIND_ADDRESS)"))?;
     tracing::info!("listening on http://{}", listener.local_addr()?);
 
-    let jobs = jobs::list_workers()
-        .into_iter()
-        .chain(jobs::list_scheduled_jobs());
+    let jobs = jobs::list_workers().into_iter().chain(jobs::list_scheduled_jobs());
     let scheduler = Scheduler::start(&state, jobs).await?;
     let shutdown = CancellationToken::new();
-    let server = tokio::spawn(serve_api(
-        listener,
-        state.clone(),
-        shutdown.clone().cancelled_owned(),
-    ));
+    let server =
+        tokio::spawn(serve_api(listener, state.clone(), shutdown.clone().cancelled_owned()));
 
     tokio::select! {
         _ = interrupt.recv() => {}

@@ -30,13 +30,7 @@ pub struct ErrorBody {
 
 impl ErrorBody {
     pub fn new(status: StatusCode, code: &'static str, message: impl ToString) -> Self {
-        Self {
-            status,
-            code,
-            message: message.to_string(),
-            fields: None,
-            details: None,
-        }
+        Self { status, code, message: message.to_string(), fields: None, details: None }
     }
 
     /// For an error whose cause must not reach the client.
@@ -45,17 +39,11 @@ impl ErrorBody {
     }
 
     pub fn with_fields(self, fields: &FieldErrors) -> Self {
-        Self {
-            fields: Some(fields.clone()),
-            ..self
-        }
+        Self { fields: Some(fields.clone()), ..self }
     }
 
     pub fn with_details(self, details: serde_json::Value) -> Self {
-        Self {
-            details: Some(details),
-            ..self
-        }
+        Self { details: Some(details), ..self }
     }
 }
 

@@ -77,9 +77,7 @@ async fn read_body(mut request: Request) -> ApiResult<Bytes> {
         }
     };
     result.map_err(|rejection| match rejection.status() {
-        StatusCode::PAYLOAD_TOO_LARGE => ApiError::PayloadTooLarge {
-            max_bytes: MAX_JSON_BYTES,
-        },
+        StatusCode::PAYLOAD_TOO_LARGE => ApiError::PayloadTooLarge { max_bytes: MAX_JSON_BYTES },
         _ => ApiError::MalformedRequest(rejection.body_text()),
     })
 }
@@ -90,12 +88,9 @@ where
     T: DeserializeOwned + Validate<Context = ()>,
     Text: AsRef<str>,
 {
-    let present_fields = fields
-        .into_iter()
-        .filter(|(_, value)| !value.as_ref().is_empty());
-    let encoded = form_urlencoded::Serializer::new(String::new())
-        .extend_pairs(present_fields)
-        .finish();
+    let present_fields = fields.into_iter().filter(|(_, value)| !value.as_ref().is_empty());
+    let encoded =
+        form_urlencoded::Serializer::new(String::new()).extend_pairs(present_fields).finish();
     let pairs = form_urlencoded::parse(encoded.as_bytes());
     deserialize_valid(serde_urlencoded::Deserializer::new(pairs))
 }
@@ -122,9 +117,7 @@ fn convert_serde_error(error: serde_path_to_error::Error<impl Display>) -> ApiEr
 }
 
 fn convert_report(report: garde::Report) -> ApiError {
-    let fields = report
-        .iter()
-        .map(|(path, error)| (format_json_path(path), error.to_string()));
+    let fields = report.iter().map(|(path, error)| (format_json_path(path), error.to_string()));
     ApiError::Validation(fields.collect())
 }
 
@@ -134,9 +127,5 @@ fn format_json_path(path: &garde::Path) -> String {
         let (name, indexes) = segment.split_at(segment.find('[').unwrap_or(segment.len()));
         name.to_lower_camel_case() + indexes
     };
-    path.to_string()
-        .split('.')
-        .map(format_segment)
-        .collect::<Vec<_>>()
-        .join(".")
+    path.to_string().split('.').map(format_segment).collect::<Vec<_>>().join(".")
 }

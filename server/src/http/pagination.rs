@@ -42,10 +42,7 @@ pub struct TimeCursor {
 
 impl TimeCursor {
     pub fn new(time: DateTime<Utc>, id: Uuid) -> Self {
-        Self {
-            time: time.naive_utc(),
-            id,
-        }
+        Self { time: time.naive_utc(), id }
     }
 }
 

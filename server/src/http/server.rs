@@ -32,9 +32,7 @@ pub async fn serve_api(
             tracing::warn!("cannot set TCP_NODELAY: {error}");
         }
     });
-    axum::serve(listener, build_service(state))
-        .with_graceful_shutdown(shutdown)
-        .await
+    axum::serve(listener, build_service(state)).with_graceful_shutdown(shutdown).await
 }
 
 fn build_service(state: AppState) -> Router {

@@ -12,9 +12,7 @@ pub struct BlockingPool {
 impl Default for BlockingPool {
     fn default() -> Self {
         let core_count = std::thread::available_parallelism().map_or(1, NonZeroUsize::get);
-        Self {
-            permits: Arc::new(Semaphore::new(core_count)),
-        }
+        Self { permits: Arc::new(Semaphore::new(core_count)) }
     }
 }
 

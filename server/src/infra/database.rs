@@ -35,10 +35,7 @@ impl Database {
         pool_size: NonZeroU32,
     ) -> anyhow::Result<Self> {
         // The pool would retry a refused connection until its timeout and then hide the cause.
-        let connection = options
-            .connect()
-            .await
-            .with_context(|| describe_failure(&options))?;
+        let connection = options.connect().await.with_context(|| describe_failure(&options))?;
         connection.close().await?;
 
         let pool = MySqlPoolOptions::new()
@@ -104,10 +101,7 @@ impl Database {
     }
 
     pub(crate) fn create_request_handle(&self) -> Self {
-        Self {
-            retained_connection: Arc::default(),
-            ..self.clone()
-        }
+        Self { retained_connection: Arc::default(), ..self.clone() }
     }
 
     /// Keeps `connection` for the next `acquire` on this request's handle.
@@ -123,9 +117,8 @@ impl Database {
 /// Creates the database if it is missing and applies the pending migrations.
 pub async fn run_migrations(options: &MySqlConnectOptions) -> anyhow::Result<()> {
     let url = options.to_url_lossy();
-    let exists = MySql::database_exists(url.as_str())
-        .await
-        .with_context(|| describe_failure(options))?;
+    let exists =
+        MySql::database_exists(url.as_str()).await.with_context(|| describe_failure(options))?;
     if !exists {
         MySql::create_database(url.as_str()).await?;
     }

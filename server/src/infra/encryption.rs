@@ -1,7 +1,7 @@
 //! Encryption at rest with XChaCha20-Poly1305.
 //!
 //! A ciphertext is `key id (4 bytes, big-endian) | nonce (24) | data | tag (16)`. Its `label`
-//! (`table.column`) and `record_id` are authenticated, so it cannot be moved to another field or row.
+//! (`table.column`) and `record_id` are authenticated, which binds it to one field of one row.
 
 use std::str::FromStr;
 use std::sync::Arc;
@@ -29,14 +29,9 @@ impl Cipher {
     pub fn encrypt_bytes(&self, label: &str, record_id: Uuid, plaintext: &[u8]) -> Vec<u8> {
         let key = &self.keys[0];
         let nonce: [u8; NONCE_LENGTH] = rand::random();
-        let payload = Payload {
-            msg: plaintext,
-            aad: &build_associated_data(label, record_id),
-        };
-        let data = key
-            .aead
-            .encrypt(&nonce.into(), payload)
-            .expect("plaintext is below the 256 GiB limit");
+        let payload = Payload { msg: plaintext, aad: &build_associated_data(label, record_id) };
+        let data =
+            key.aead.encrypt(&nonce.into(), payload).expect("plaintext is below the 256 GiB limit");
         [&key.id.to_be_bytes()[..], &nonce, &data].concat()
     }
 
@@ -48,22 +43,16 @@ impl Cipher {
     ) -> Result<Vec<u8>> {
         let build_error = || anyhow!("ciphertext of {label} for record {record_id} is corrupt");
         let (key_id, remainder) = ciphertext.split_first_chunk().ok_or_else(build_error)?;
-        let (nonce, data) = remainder
-            .split_first_chunk::<NONCE_LENGTH>()
-            .ok_or_else(build_error)?;
+        let (nonce, data) =
+            remainder.split_first_chunk::<NONCE_LENGTH>().ok_or_else(build_error)?;
         let key_id = u32::from_be_bytes(*key_id);
         let key = self
             .keys
             .iter()
             .find(|key| key.id == key_id)
             .with_context(|| format!("encryption key {key_id} is not configured"))?;
-        let payload = Payload {
-            msg: data,
-            aad: &build_associated_data(label, record_id),
-        };
-        key.aead
-            .decrypt(nonce.into(), payload)
-            .map_err(|_| build_error())
+        let payload = Payload { msg: data, aad: &build_associated_data(label, record_id) };
+        key.aead.decrypt(nonce.into(), payload).map_err(|_| build_error())
     }
 
     pub fn decrypt_text(&self, label: &str, record_id: Uuid, ciphertext: &[u8]) -> Result<String> {
@@ -86,9 +75,7 @@ impl Cipher {
         record_id: Uuid,
         ciphertext: Option<Vec<u8>>,
     ) -> Result<Option<String>> {
-        ciphertext
-            .map(|ciphertext| self.decrypt_text(label, record_id, &ciphertext))
-            .transpose()
+        ciphertext.map(|ciphertext| self.decrypt_text(label, record_id, &ciphertext)).transpose()
     }
 }
 
@@ -108,10 +95,7 @@ impl FromStr for Cipher {
                 .split_once(':')
                 .context("each entry must have the form id:base64key")?;
             let id = id.parse().context("each key id must be a number")?;
-            ensure!(
-                keys.iter().all(|key| key.id != id),
-                "key id {id} appears twice"
-            );
+            ensure!(keys.iter().all(|key| key.id != id), "key id {id} appears twice");
             let aead = BASE64_STANDARD
                 .decode(encoded_key)
                 .ok()
@@ -138,9 +122,7 @@ mod tests {
     }
 
     fn encrypt_note(key_ids: &[u8]) -> Vec<u8> {
-        build_cipher(key_ids)
-            .unwrap()
-            .encrypt_bytes("note", RECORD_ID, b"asthma")
+        build_cipher(key_ids).unwrap().encrypt_bytes("note", RECORD_ID, b"asthma")
     }
 
     #[test]
@@ -168,16 +150,8 @@ mod tests {
 
         let ciphertext = encrypt_note(&[1]);
 
-        assert!(
-            cipher
-                .decrypt_text("title", RECORD_ID, &ciphertext)
-                .is_err()
-        );
-        assert!(
-            cipher
-                .decrypt_text("note", Uuid::nil(), &ciphertext)
-                .is_err()
-        );
+        assert!(cipher.decrypt_text("title", RECORD_ID, &ciphertext).is_err());
+        assert!(cipher.decrypt_text("note", Uuid::nil(), &ciphertext).is_err());
     }
 
     #[test]

@@ -49,10 +49,7 @@ pub struct Event {
 
 impl Event {
     pub fn new(rooms: Vec<Room>, payload: &impl Serialize) -> anyhow::Result<Self> {
-        Ok(Self {
-            rooms,
-            json: serde_json::to_string(payload)?.into(),
-        })
+        Ok(Self { rooms, json: serde_json::to_string(payload)?.into() })
     }
 }
 
@@ -63,10 +60,7 @@ pub struct EventBus {
 
 impl EventBus {
     pub fn create_subscriber(&self) -> Subscriber {
-        Subscriber {
-            bus: self.clone(),
-            streams: StreamMap::new(),
-        }
+        Subscriber { bus: self.clone(), streams: StreamMap::new() }
     }
 
     pub(super) fn publish_event(&self, event: Event) {
@@ -97,19 +91,14 @@ impl Subscriber {
             return;
         }
         let mut channels = self.bus.channels.lock();
-        let sender = channels
-            .entry(room)
-            .or_insert_with(|| broadcast::Sender::new(ROOM_CAPACITY));
+        let sender = channels.entry(room).or_insert_with(|| broadcast::Sender::new(ROOM_CAPACITY));
         self.streams.insert(room, sender.subscribe().into());
     }
 
     pub fn leave_room(&mut self, room: Room) {
         self.streams.remove(&room);
         let mut channels = self.bus.channels.lock();
-        if channels
-            .get(&room)
-            .is_some_and(|sender| sender.receiver_count() == 0)
-        {
+        if channels.get(&room).is_some_and(|sender| sender.receiver_count() == 0) {
             channels.remove(&room);
         }
     }
@@ -121,10 +110,7 @@ impl Subscriber {
             let Ok(event) = result else {
                 return Delivery::Lagged;
             };
-            let first_joined_room = event
-                .rooms
-                .iter()
-                .find(|room| self.streams.contains_key(room));
+            let first_joined_room = event.rooms.iter().find(|room| self.streams.contains_key(room));
             if first_joined_room == Some(&room) {
                 return Delivery::Event(event.json.clone());
             }

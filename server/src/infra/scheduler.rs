@@ -51,10 +51,7 @@ impl Job {
     where
         Run: Future<Output = ApiResult<()>> + Send + 'static,
     {
-        Self {
-            trigger: Trigger::Schedule(cron_expression),
-            ..Self::on_commit(function)
-        }
+        Self { trigger: Trigger::Schedule(cron_expression), ..Self::on_commit(function) }
     }
 }
 
@@ -75,11 +72,8 @@ impl Scheduler {
 
         let worker_signal = state.database.worker_signal.clone();
         let wake_workers = move |_, _| worker_signal.send_replace(());
-        cron.add(tokio_cron_scheduler::Job::new_repeated(
-            WORKER_POLL_INTERVAL,
-            wake_workers,
-        )?)
-        .await?;
+        cron.add(tokio_cron_scheduler::Job::new_repeated(WORKER_POLL_INTERVAL, wake_workers)?)
+            .await?;
 
         for job in jobs {
             let signal = match job.trigger {
@@ -87,19 +81,14 @@ impl Scheduler {
                 Trigger::Schedule(cron_expression) => {
                     let (sender, receiver) = watch::channel(());
                     let wake_job = move |_, _| sender.send_replace(());
-                    cron.add(tokio_cron_scheduler::Job::new(cron_expression, wake_job)?)
-                        .await?;
+                    cron.add(tokio_cron_scheduler::Job::new(cron_expression, wake_job)?).await?;
                     receiver
                 }
             };
             tasks.spawn(run_job_loop(job, state.clone(), signal, shutdown.clone()));
         }
         cron.start().await?;
-        Ok(Self {
-            cron,
-            tasks,
-            shutdown,
-        })
+        Ok(Self { cron, tasks, shutdown })
     }
 
     /// Starts no further run and waits for those in progress.
@@ -120,9 +109,7 @@ async fn run_job_loop(
     while let Some(Ok(())) = shutdown.run_until_cancelled(signal.changed()).await {
         // A task per run keeps this loop alive when the job panics.
         let run = tokio::spawn((job.function)(state.clone(), state.clock.now()));
-        let result = run
-            .await
-            .unwrap_or_else(|panic| Err(anyhow::Error::from(panic).into()));
+        let result = run.await.unwrap_or_else(|panic| Err(anyhow::Error::from(panic).into()));
         if let Err(error) = result {
             tracing::error!(job = job.name, "job failed: {error:#}");
         }

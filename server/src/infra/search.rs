@@ -13,10 +13,8 @@ pub fn normalize_search_text(text: &str) -> String {
 
 /// Builds a `LIKE` pattern that matches normalised text containing the words of `search` in order.
 pub fn build_like_pattern(search: &str) -> String {
-    let escaped = normalize_search_text(search)
-        .replace('\\', r"\\")
-        .replace('%', r"\%")
-        .replace('_', r"\_");
+    let escaped =
+        normalize_search_text(search).replace('\\', r"\\").replace('%', r"\%").replace('_', r"\_");
     format!("%{}%", escaped.replace(' ', "%"))
 }
 
@@ -26,10 +24,7 @@ mod tests {
 
     #[test]
     fn normalization_folds_case_accents_ligatures_and_punctuation() {
-        assert_eq!(
-            normalize_search_text(" L’Étoile  du Sacré-Cœur "),
-            "l etoile du sacre coeur"
-        );
+        assert_eq!(normalize_search_text(" L’Étoile  du Sacré-Cœur "), "l etoile du sacre coeur");
     }
 
     #[test]

@@ -37,12 +37,8 @@ impl Transaction {
     }
 
     pub(super) async fn begin(connection: PoolConnection<MySql>) -> sqlx::Result<Self> {
-        let mut transaction = Self {
-            connection,
-            is_open: true,
-            events: Vec::new(),
-            wakes_workers: false,
-        };
+        let mut transaction =
+            Self { connection, is_open: true, events: Vec::new(), wakes_workers: false };
         transaction.connection.execute("BEGIN").await?;
         Ok(transaction)
     }

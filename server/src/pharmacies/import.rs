@@ -51,10 +51,7 @@ pub async fn import_pharmacies(database: &Database, csv: impl Read) -> Result<us
 }
 
 fn parse_records(csv: impl Read) -> Result<Vec<PharmacyRecord>> {
-    let mut reader = csv::ReaderBuilder::new()
-        .flexible(true)
-        .trim(csv::Trim::All)
-        .from_reader(csv);
+    let mut reader = csv::ReaderBuilder::new().flexible(true).trim(csv::Trim::All).from_reader(csv);
     let header = reader.headers()?.clone();
     let mut records = Vec::new();
     for row in reader.records() {
@@ -67,11 +64,7 @@ fn parse_records(csv: impl Read) -> Result<Vec<PharmacyRecord>> {
 }
 
 fn parse_record(row: &StringRecord, header: &StringRecord) -> Result<PharmacyRecord> {
-    anyhow::ensure!(
-        row.len() == header.len(),
-        "expected {} fields",
-        header.len()
-    );
+    anyhow::ensure!(row.len() == header.len(), "expected {} fields", header.len());
     let record: PharmacyRecord = row.deserialize(Some(header))?;
     record.validate()?;
     Ok(record)

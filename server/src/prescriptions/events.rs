@@ -15,26 +15,18 @@ pub const ROOM_KIND: &str = "prescription";
 #[serde(tag = "type", rename_all_fields = "camelCase")]
 enum PrescriptionEvent {
     #[serde(rename = "prescription:status")]
-    Status {
-        prescription_id: Uuid,
-        status: PrescriptionStatus,
-    },
+    Status { prescription_id: Uuid, status: PrescriptionStatus },
     #[serde(rename = "prescription:deleted")]
     Deleted { prescription_id: Uuid },
 }
 
 pub fn queue_status_event(transaction: &mut Transaction, row: &PrescriptionRow) -> ApiResult<()> {
-    let event = PrescriptionEvent::Status {
-        prescription_id: row.id,
-        status: row.status,
-    };
+    let event = PrescriptionEvent::Status { prescription_id: row.id, status: row.status };
     transaction.queue_event(list_rooms(row), &event)
 }
 
 pub fn queue_deleted_event(transaction: &mut Transaction, row: &PrescriptionRow) -> ApiResult<()> {
-    let event = PrescriptionEvent::Deleted {
-        prescription_id: row.id,
-    };
+    let event = PrescriptionEvent::Deleted { prescription_id: row.id };
     transaction.queue_event(list_rooms(row), &event)
 }
 
@@ -44,9 +36,7 @@ pub async fn authorize_room(
     caller: Caller,
     prescription_id: Uuid,
 ) -> ApiResult<Room> {
-    let scope = caller
-        .pharmacy_id
-        .map_or(Scope::Owner(caller.user_id), Scope::Pharmacy);
+    let scope = caller.pharmacy_id.map_or(Scope::Owner(caller.user_id), Scope::Pharmacy);
     let row = queries::get_prescription(connection, scope, prescription_id).await?;
     Ok(Room::new(ROOM_KIND, row.id))
 }

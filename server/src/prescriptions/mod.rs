@@ -25,14 +25,8 @@ use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .routes(routes!(
-            handlers::list_prescriptions,
-            handlers::create_prescription
-        ))
-        .routes(routes!(
-            handlers::get_prescription,
-            handlers::delete_prescription
-        ))
+        .routes(routes!(handlers::list_prescriptions, handlers::create_prescription))
+        .routes(routes!(handlers::get_prescription, handlers::delete_prescription))
         .routes(routes!(handlers::send_prescription))
         .routes(routes!(handlers::cancel_prescription))
         .routes(routes!(page_handlers::upload_prescription_page))

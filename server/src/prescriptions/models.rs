@@ -123,10 +123,7 @@ pub struct PageUploadFields {
 
 /// The multipart form of a page: a JPEG of at most 3 MiB and 2000 pixels on its longest side.
 #[derive(ToSchema)]
-#[expect(
-    dead_code,
-    reason = "describes `ImageUpload<PageUploadFields>` in OpenAPI"
-)]
+#[expect(dead_code, reason = "describes `ImageUpload<PageUploadFields>` in OpenAPI")]
 pub struct PageUploadForm {
     #[schema(minimum = 1, maximum = 5)]
     order: u8,

@@ -36,10 +36,7 @@ pub async fn upload_prescription_page(
         Some(page) => page,
         None => add_page(&state, patient, prescription_id, order, upload.file).await?,
     };
-    Ok(Json(UploadedPage {
-        id: page.id,
-        storage_path: page.media_file_id.to_string(),
-    }))
+    Ok(Json(UploadedPage { id: page.id, storage_path: page.media_file_id.to_string() }))
 }
 
 /// Returns the image of one of the caller's pages.
@@ -123,10 +120,8 @@ async fn add_page(
             if let Some(page) = check_upload(transaction, &row, order).await? {
                 return Ok(page);
             }
-            let owner = MediaOwner {
-                user_id: Some(row.owner_id),
-                profile_id: Some(row.profile_id),
-            };
+            let owner =
+                MediaOwner { user_id: Some(row.owner_id), profile_id: Some(row.profile_id) };
             media::register_file(transaction, &file, owner, now).await?;
             events::queue_status_event(transaction, &row)?;
             Ok(page_queries::insert_page(transaction, &row, order, file.id, now).await?)

@@ -49,9 +49,5 @@ pub async fn insert_page(
     )
     .execute(connection)
     .await?;
-    Ok(PrescriptionPage {
-        id,
-        order,
-        media_file_id,
-    })
+    Ok(PrescriptionPage { id, order, media_file_id })
 }

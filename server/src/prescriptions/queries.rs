@@ -220,8 +220,6 @@ pub async fn delete_prescription(
     connection: &mut MySqlConnection,
     row: &PrescriptionRow,
 ) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM prescriptions WHERE id = ?", row.id)
-        .execute(connection)
-        .await?;
+    sqlx::query!("DELETE FROM prescriptions WHERE id = ?", row.id).execute(connection).await?;
     Ok(())
 }

@@ -102,7 +102,8 @@ pub struct UpdatePrescriptionStatusRequest {
     #[garde(skip)]
     pub status: PrescriptionStatus,
     /// Required when `status` is `rejected`, and ignored otherwise.
-    #[garde(length(chars, max = 500), if(cond = self.status == PrescriptionStatus::Rejected, required))]
+    #[garde(length(chars, max = 500))]
+    #[garde(if(cond = self.status == PrescriptionStatus::Rejected, required))]
     #[schema(max_length = 500)]
     #[serde(default, deserialize_with = "trim_optional_text")]
     pub reject_reason: Option<String>,

@@ -43,6 +43,7 @@ pub async fn list_prescriptions(
     let status_set = format_status_set(&filter.status);
     let name_pattern = build_like_pattern(&filter.search);
     // The direction of `ORDER BY` cannot be a parameter, so each has its own statement.
+    // Without `STRAIGHT_JOIN`, MySQL starts by scanning every profile for the `LIKE` pattern.
     match filter.get_sort_order() {
         SortOrder::OldestFirst => {
             sqlx::query_as!(
@@ -52,7 +53,7 @@ pub async fn list_prescriptions(
                         profiles.first_name, profiles.last_name, profiles.birth_date,
                         users.first_name AS handler_first_name, users.last_name AS handler_last_name
                  FROM prescriptions p
-                 JOIN profiles ON profiles.id = p.profile_id
+                 STRAIGHT_JOIN profiles ON profiles.id = p.profile_id
                  LEFT JOIN users ON users.id = p.handler_id
                  WHERE p.pharmacy_id = ? AND p.is_closed IN (FALSE, ?)
                    AND (? IS NULL OR FIND_IN_SET(p.status, ?)) AND profiles.search_text LIKE ?
@@ -80,7 +81,7 @@ pub async fn list_prescriptions(
                         profiles.first_name, profiles.last_name, profiles.birth_date,
                         users.first_name AS handler_first_name, users.last_name AS handler_last_name
                  FROM prescriptions p
-                 JOIN profiles ON profiles.id = p.profile_id
+                 STRAIGHT_JOIN profiles ON profiles.id = p.profile_id
                  LEFT JOIN users ON users.id = p.handler_id
                  WHERE p.pharmacy_id = ? AND p.is_closed = TRUE
                    AND FIND_IN_SET(p.status, ?) AND profiles.search_text LIKE ?

@@ -29,11 +29,7 @@ pub async fn send_prescription(
     }
     pharmacies::check_offers_app(transaction, request.pharmacy_id).await?;
     let pages = page_queries::list_pages(transaction, row).await?;
-    if !pages
-        .iter()
-        .map(|page| page.order)
-        .eq(1..=request.page_count)
-    {
+    if !pages.iter().map(|page| page.order).eq(1..=request.page_count) {
         return Err(PrescriptionError::PagesIncomplete.into());
     }
 

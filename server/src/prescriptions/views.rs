@@ -145,9 +145,7 @@ pub async fn load_staff_detail(
             participants.handler_last_name,
         ),
         allowed_statuses: row.status.get_staff_transitions().to_vec(),
-        sent_at: row
-            .sent_at
-            .context("a prescription with a pharmacy has no sent_at")?,
+        sent_at: row.sent_at.context("a prescription with a pharmacy has no sent_at")?,
         updated_at: row.updated_at,
     })
 }

@@ -20,14 +20,8 @@ pub enum ClientFrame {
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum ServerFrame {
     Ready,
-    Joined {
-        room: String,
-    },
-    Error {
-        room: Option<String>,
-        code: &'static str,
-        status: u16,
-    },
+    Joined { room: String },
+    Error { room: Option<String>, code: &'static str, status: u16 },
     Pong,
     Lagged,
 }
@@ -35,11 +29,7 @@ pub enum ServerFrame {
 impl ServerFrame {
     pub fn from_error(room: Option<String>, error: &ApiError) -> Self {
         let body = error.report_error();
-        Self::Error {
-            room,
-            code: body.code,
-            status: body.status.as_u16(),
-        }
+        Self::Error { room, code: body.code, status: body.status.as_u16() }
     }
 
     pub fn to_message(&self) -> ApiResult<Message> {
@@ -54,8 +44,5 @@ pub fn build_close_message(error: &ApiError) -> Message {
         StatusCode::UNAUTHORIZED => UNAUTHORIZED_CLOSE_CODE,
         _ => close_code::ERROR,
     };
-    Message::Close(Some(CloseFrame {
-        code,
-        reason: body.code.into(),
-    }))
+    Message::Close(Some(CloseFrame { code, reason: body.code.into() }))
 }

@@ -28,13 +28,7 @@ impl ServerProcess {
         let address = stderr
             .by_ref()
             .lines()
-            .find_map(|line| {
-                line.unwrap()
-                    .split_once("listening on http://")?
-                    .1
-                    .parse()
-                    .ok()
-            })
+            .find_map(|line| line.unwrap().split_once("listening on http://")?.1.parse().ok())
             .expect("the server exited before listening");
         Self {
             client: TestClient::new(address),
@@ -129,10 +123,7 @@ async fn serve_delivers_email_over_smtp() {
     let smtp_server = TestSmtpServer::start("250 ok");
     let server = ServerProcess::start(&smtp_server).await;
 
-    server
-        .client
-        .post("/auth/signup", build_sign_up(EMAIL, PASSWORD))
-        .await;
+    server.client.post("/auth/signup", build_sign_up(EMAIL, PASSWORD)).await;
 
     let message = run_with_timeout(smtp_server.message).await.unwrap();
     assert!(message.contains(&format!("To: {EMAIL}")), "{message}");

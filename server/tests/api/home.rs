@@ -26,14 +26,7 @@ async fn summary_lists_the_profiles() {
 #[tokio::test]
 async fn active_prescriptions_are_those_in_progress_or_just_rejected() {
     let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
-    for status in [
-        "stored",
-        "sent",
-        "ready",
-        "collected",
-        "rejected",
-        "cancelled",
-    ] {
+    for status in ["stored", "sent", "ready", "collected", "rejected", "cancelled"] {
         fixture.create_prescription(status).await;
     }
 
@@ -53,9 +46,6 @@ async fn rejected_prescription_stays_active_for_three_days() {
         fixture.patient.renew_access_token().await;
         let summary = fixture.patient.get("/home-summary").await.expect_json();
 
-        assert_eq!(
-            collect_field(&summary["activePrescriptions"], "id"),
-            expected_ids
-        );
+        assert_eq!(collect_field(&summary["activePrescriptions"], "id"), expected_ids);
     }
 }

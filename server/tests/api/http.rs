@@ -136,10 +136,7 @@ async fn cors_allows_only_the_configured_origins() {
             .header("access-control-request-method", "PATCH");
         let headers = TestResponse::fetch(request).await.headers;
 
-        assert_eq!(
-            headers.contains_key("access-control-allow-origin"),
-            is_allowed
-        );
+        assert_eq!(headers.contains_key("access-control-allow-origin"), is_allowed);
     }
 }
 

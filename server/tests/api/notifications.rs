@@ -2,10 +2,7 @@ use crate::support::*;
 
 async fn drain_notifications(socket: &mut TestSocket) -> Value {
     let events = socket.drain_events_of_type("notification:new").await;
-    events
-        .iter()
-        .map(|event| event["notification"].clone())
-        .collect()
+    events.iter().map(|event| event["notification"].clone()).collect()
 }
 
 #[tokio::test]
@@ -14,10 +11,7 @@ async fn status_notification_holds_no_health_details() {
     let id = fixture.create_prescription("received").await;
     let mut socket = fixture.patient.open_socket().await;
 
-    let response = fixture
-        .pharmacist
-        .set_prescription_status(&id, "rejected")
-        .await;
+    let response = fixture.pharmacist.set_prescription_status(&id, "rejected").await;
 
     let notifications = drain_notifications(&mut socket).await;
     let expected = json!([{
@@ -34,18 +28,10 @@ async fn status_notification_holds_no_health_details() {
 async fn each_pharmacist_is_notified_of_a_new_prescription_in_their_language() {
     let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
     let colleague = app.create_pharmacist(&fixture.pharmacy).await;
-    colleague
-        .patch("/account", json!({ "language": "fr" }))
-        .await;
+    colleague.patch("/account", json!({ "language": "fr" })).await;
     let cases = [
-        (
-            fixture.pharmacist.open_socket().await,
-            "A new prescription has arrived.",
-        ),
-        (
-            colleague.open_socket().await,
-            "Une nouvelle ordonnance est arrivée.",
-        ),
+        (fixture.pharmacist.open_socket().await, "A new prescription has arrived."),
+        (colleague.open_socket().await, "Une nouvelle ordonnance est arrivée."),
     ];
 
     fixture.create_prescription("sent").await;

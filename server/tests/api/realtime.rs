@@ -116,9 +116,7 @@ async fn socket_holds_at_most_100_joined_rooms() {
     }
 
     let reply_at_limit = socket.join_room(&rooms[100]).await;
-    socket
-        .send_frame(json!({ "type": "leave", "room": rooms[0] }))
-        .await;
+    socket.send_frame(json!({ "type": "leave", "room": rooms[0] })).await;
     let reply_after_leave = socket.join_room(&rooms[100]).await;
 
     assert_eq!(reply_at_limit["code"], "validation_failed");
@@ -141,9 +139,7 @@ async fn frame_over_4096_bytes_drops_the_connection() {
     let app = TestApp::spawn().await;
     let mut socket = app.create_patient().await.open_socket().await;
 
-    socket
-        .send_frame(json!({ "type": "join", "room": "a".repeat(4096) }))
-        .await;
+    socket.send_frame(json!({ "type": "join", "room": "a".repeat(4096) })).await;
 
     assert_eq!(socket.receive_message().await, None);
 }

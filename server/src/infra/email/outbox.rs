@@ -64,9 +64,7 @@ pub async fn deliver_due_emails(state: AppState, now: DateTime<Utc>) -> ApiResul
 }
 
 async fn deliver_email(state: &AppState, email: QueuedEmail, now: DateTime<Utc>) -> ApiResult<()> {
-    let json = state
-        .cipher
-        .decrypt_bytes(CONTENT_LABEL, email.id, &email.content)?;
+    let json = state.cipher.decrypt_bytes(CONTENT_LABEL, email.id, &email.content)?;
     let content = serde_json::from_slice(&json).map_err(anyhow::Error::from)?;
     match state.mailer.send_email(email.recipient, content).await {
         Ok(()) => {}

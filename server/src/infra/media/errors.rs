@@ -21,11 +21,10 @@ impl ImageError {
             Self::TooLarge => build_body(StatusCode::PAYLOAD_TOO_LARGE, "image_too_large")
                 .with_details(json!({ "maxBytes": MAX_IMAGE_BYTES })),
             Self::NotJpeg => build_body(StatusCode::UNSUPPORTED_MEDIA_TYPE, "image_not_jpeg"),
-            Self::DimensionsExceeded => build_body(
-                StatusCode::UNPROCESSABLE_ENTITY,
-                "image_dimensions_exceeded",
-            )
-            .with_details(json!({ "maxPixels": MAX_IMAGE_SIDE })),
+            Self::DimensionsExceeded => {
+                build_body(StatusCode::UNPROCESSABLE_ENTITY, "image_dimensions_exceeded")
+                    .with_details(json!({ "maxPixels": MAX_IMAGE_SIDE }))
+            }
         }
     }
 }

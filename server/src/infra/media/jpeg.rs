@@ -48,13 +48,9 @@ fn decode_upright(bytes: &[u8]) -> Result<DynamicImage, ImageError> {
     }
 
     let pixels = decoder.decode().map_err(|_| ImageError::NotJpeg)?;
-    let mut image: DynamicImage = RgbImage::from_raw(width, height, pixels)
-        .ok_or(ImageError::NotJpeg)?
-        .into();
-    if let Some(orientation) = decoder
-        .exif()
-        .and_then(|exif| Orientation::from_exif_chunk(exif))
-    {
+    let mut image: DynamicImage =
+        RgbImage::from_raw(width, height, pixels).ok_or(ImageError::NotJpeg)?.into();
+    if let Some(orientation) = decoder.exif().and_then(|exif| Orientation::from_exif_chunk(exif)) {
         image.apply_orientation(orientation);
     }
     Ok(image)

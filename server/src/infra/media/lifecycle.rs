@@ -47,12 +47,9 @@ pub async fn queue_file_deletion(transaction: &mut Transaction, file_id: Uuid) -
         .execute(&mut **transaction)
         .await?;
     if result.rows_affected() == 1 {
-        sqlx::query!(
-            "INSERT INTO media_deletions (media_file_id) VALUES (?)",
-            file_id
-        )
-        .execute(&mut **transaction)
-        .await?;
+        sqlx::query!("INSERT INTO media_deletions (media_file_id) VALUES (?)", file_id)
+            .execute(&mut **transaction)
+            .await?;
         transaction.wake_workers_on_commit();
     }
     Ok(())
@@ -65,12 +62,9 @@ pub async fn delete_queued_files(state: AppState, _now: DateTime<Utc>) -> ApiRes
         .await?;
     for file_id in file_ids {
         state.media_store.remove_image(file_id).await?;
-        sqlx::query!(
-            "DELETE FROM media_deletions WHERE media_file_id = ?",
-            file_id
-        )
-        .execute(&mut *connection)
-        .await?;
+        sqlx::query!("DELETE FROM media_deletions WHERE media_file_id = ?", file_id)
+            .execute(&mut *connection)
+            .await?;
     }
     Ok(())
 }
@@ -79,10 +73,7 @@ pub async fn delete_queued_files(state: AppState, _now: DateTime<Utc>) -> ApiRes
 pub async fn sweep_orphan_files(state: AppState, now: DateTime<Utc>) -> ApiResult<()> {
     let mut connection = state.database.acquire().await?;
     for shard in 0..=u8::MAX {
-        let file_ids = state
-            .media_store
-            .list_file_ids(shard, now - MIN_ORPHAN_AGE)
-            .await?;
+        let file_ids = state.media_store.list_file_ids(shard, now - MIN_ORPHAN_AGE).await?;
         let registered_ids = list_registered_ids(&mut connection, shard).await?;
         for file_id in file_ids {
             if !registered_ids.contains(&file_id) {

@@ -50,11 +50,7 @@ pub struct MediaStore {
 
 impl MediaStore {
     pub fn open(directory: &Path, cipher: Cipher) -> anyhow::Result<Self> {
-        let store = Self {
-            directory: directory.into(),
-            cipher,
-            image_pool: Arc::default(),
-        };
+        let store = Self { directory: directory.into(), cipher, image_pool: Arc::default() };
         (0..=u8::MAX)
             .try_for_each(|shard| fs::create_dir_all(store.get_shard_path(shard)))
             .and_then(|()| File::open(directory)?.sync_all())
@@ -132,8 +128,7 @@ impl MediaStore {
     }
 
     fn get_file_path(&self, id: Uuid, size: ImageSize) -> PathBuf {
-        self.get_shard_path(get_shard(id))
-            .join(format!("{id}.{}", size.as_str()))
+        self.get_shard_path(get_shard(id)).join(format!("{id}.{}", size.as_str()))
     }
 }
 

@@ -51,10 +51,7 @@ async fn code_is_single_use_under_concurrency() {
     let app = TestApp::spawn().await;
     let code = app.request_verification_code(EMAIL).await;
 
-    let responses = tokio::join!(
-        app.verify_email(EMAIL, &code),
-        app.verify_email(EMAIL, &code)
-    );
+    let responses = tokio::join!(app.verify_email(EMAIL, &code), app.verify_email(EMAIL, &code));
 
     let (_, refused) = split_race(responses);
     assert_invalid_code(&refused);

@@ -22,10 +22,7 @@ async fn reset_ends_existing_sessions() {
 
     app.set_password(&patient.email, OTHER_PASSWORD).await;
 
-    for response in [
-        patient.get("/account").await,
-        patient.refresh_session().await,
-    ] {
+    for response in [patient.get("/account").await, patient.refresh_session().await] {
         response.assert_error(StatusCode::UNAUTHORIZED, "session_expired");
     }
 }
@@ -65,10 +62,7 @@ async fn reset_refuses_a_short_password() {
 async fn forgot_answers_204_and_sends_nothing_for_an_unknown_email() {
     let app = TestApp::spawn().await;
 
-    let response = app
-        .client
-        .post("/auth/forgot", json!({ "email": EMAIL }))
-        .await;
+    let response = app.client.post("/auth/forgot", json!({ "email": EMAIL })).await;
 
     response.assert_status(StatusCode::NO_CONTENT);
     assert_eq!(app.take_emails(EMAIL).await.len(), 0);

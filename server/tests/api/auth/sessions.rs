@@ -135,10 +135,7 @@ async fn sign_out_revokes_both_tokens_at_once() {
 
     patient.sign_out().await;
 
-    for response in [
-        patient.get("/account").await,
-        patient.refresh_session().await,
-    ] {
+    for response in [patient.get("/account").await, patient.refresh_session().await] {
         response.assert_error(StatusCode::UNAUTHORIZED, "session_revoked");
     }
 }

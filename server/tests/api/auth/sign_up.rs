@@ -8,9 +8,7 @@ async fn verification_signs_the_patient_in() {
 
     let tokens = app.verify_email(EMAIL, &code).await.expect_json();
 
-    let client = app
-        .client
-        .with_token(tokens["accessToken"].as_str().unwrap());
+    let client = app.client.with_token(tokens["accessToken"].as_str().unwrap());
     assert_eq!(client.get("/account").await.expect_json(), tokens["user"]);
 }
 
@@ -31,10 +29,7 @@ async fn sign_up_names_each_invalid_field() {
     let app = TestApp::spawn().await;
     let cases = [
         ("email", json!("camille")),
-        (
-            "email",
-            json!("camille@example.com\r\nBcc: other@example.com"),
-        ),
+        ("email", json!("camille@example.com\r\nBcc: other@example.com")),
         ("password", json!("é".repeat(9))),
         ("password", json!("a".repeat(257))),
         ("acceptsTerms", json!(false)),

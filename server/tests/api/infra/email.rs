@@ -7,9 +7,7 @@ use crate::support::*;
 async fn spawn_with_failed_email(build_error: fn(String) -> DeliveryError) -> TestApp {
     let app = TestApp::spawn().await;
     let error = build_error("SMTP failure".to_owned());
-    app.mailer
-        .fail_delivery(error, app.sign_up(EMAIL, PASSWORD))
-        .await;
+    app.mailer.fail_delivery(error, app.sign_up(EMAIL, PASSWORD)).await;
     app
 }
 
@@ -27,10 +25,7 @@ async fn transient_failure_is_retried_once_by_concurrent_workers() {
     let app = spawn_with_failed_email(DeliveryError::Transient).await;
     app.clock.advance(TimeDelta::minutes(1));
 
-    tokio::join!(
-        app.run_job(deliver_due_emails),
-        app.run_job(deliver_due_emails)
-    );
+    tokio::join!(app.run_job(deliver_due_emails), app.run_job(deliver_due_emails));
 
     assert_eq!(app.take_emails(EMAIL).await.len(), 1);
 }
@@ -71,14 +66,8 @@ async fn smtp_refusal_is_classified_and_omits_the_recipient() {
     app.sign_up(EMAIL, PASSWORD).await;
     let content = app.take_emails(EMAIL).await.remove(0);
     let cases = [
-        (
-            "550 camille@example.com is unknown",
-            r#"Permanent("SMTP reply 550")"#,
-        ),
-        (
-            "451 camille@example.com is busy",
-            r#"Transient("SMTP reply 451")"#,
-        ),
+        ("550 camille@example.com is unknown", r#"Permanent("SMTP reply 550")"#),
+        ("451 camille@example.com is busy", r#"Transient("SMTP reply 451")"#),
     ];
 
     for (reply, expected) in cases {

@@ -45,10 +45,7 @@ async fn sweep_keeps_a_recent_file_whose_row_may_still_commit() {
 
 #[tokio::test]
 async fn sweep_removes_the_files_of_a_deleted_owner() {
-    for sql in [
-        "DELETE FROM profiles",
-        "DELETE FROM users WHERE role = 'patient'",
-    ] {
+    for sql in ["DELETE FROM profiles", "DELETE FROM users WHERE role = 'patient'"] {
         let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
         fixture.create_prescription("received").await;
         app.execute_sql(sql).await;

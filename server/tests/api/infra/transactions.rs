@@ -11,10 +11,8 @@ use crate::support::*;
 /// Spawns an app with a table of two counters at zero.
 async fn spawn_with_counters() -> TestApp {
     let app = TestApp::spawn().await;
-    app.execute_sql("CREATE TABLE counters (id INT PRIMARY KEY, value INT NOT NULL)")
-        .await;
-    app.execute_sql("INSERT INTO counters VALUES (1, 0), (2, 0)")
-        .await;
+    app.execute_sql("CREATE TABLE counters (id INT PRIMARY KEY, value INT NOT NULL)").await;
+    app.execute_sql("INSERT INTO counters VALUES (1, 0), (2, 0)").await;
     app
 }
 
@@ -104,16 +102,12 @@ async fn mutation_commits_and_publishes_after_its_client_disconnects() {
     let id = fixture.create_prescription("sent").await;
     let mut socket = fixture.pharmacist.open_socket().await;
     let lock = app.lock_rows("prescriptions").await;
-    let mut stream = fixture
-        .patient
-        .send_request_head(&format!("/prescriptions/{id}/cancel"), &[])
-        .await;
+    let mut stream =
+        fixture.patient.send_request_head(&format!("/prescriptions/{id}/cancel"), &[]).await;
     app.wait_for_statements("UPDATE prescriptions", 1).await;
 
     stream.shutdown().await.unwrap();
-    run_with_timeout(stream.read_to_end(&mut Vec::new()))
-        .await
-        .unwrap();
+    run_with_timeout(stream.read_to_end(&mut Vec::new())).await.unwrap();
     drop(lock);
 
     assert_eq!(socket.receive_frame().await["status"], "cancelled");

@@ -9,9 +9,7 @@ async fn assert_hidden_from_staff(fixture: &PrescriptionFixture, pharmacist: &Te
     ];
     responses.iter().for_each(TestResponse::assert_not_found);
 
-    let inbox = pharmacist
-        .get("/staff/prescriptions?status=stored,sent")
-        .await;
+    let inbox = pharmacist.get("/staff/prescriptions?status=stored,sent").await;
     let counts = pharmacist.get("/staff/prescriptions/counts").await;
     assert_eq!(inbox.expect_json()["items"], json!([]));
     assert_eq!(counts.expect_json()["sent"], 0);
@@ -71,10 +69,7 @@ async fn only_staff_lose_the_pages_of_a_cancelled_prescription() {
 
     let page_path = fixture.get_first_page_path(&id).await;
     patient.get(&page_path).await.assert_status(StatusCode::OK);
-    pharmacist
-        .get(&format!("/staff{page_path}"))
-        .await
-        .assert_not_found();
+    pharmacist.get(&format!("/staff{page_path}")).await.assert_not_found();
     assert_eq!(fixture.get_staff_detail(&id).await["pages"], json!([]));
     let inbox = pharmacist.get("/staff/prescriptions").await.expect_json();
     assert_eq!(inbox["items"][0]["pageCount"], 0);
@@ -98,9 +93,7 @@ async fn create_for_the_profile_of_another_account_returns_404() {
     let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
     let other = app.create_patient().await;
 
-    let response = other
-        .post("/prescriptions", fixture.build_prescription())
-        .await;
+    let response = other.post("/prescriptions", fixture.build_prescription()).await;
 
     response.assert_not_found();
 }
@@ -123,14 +116,8 @@ async fn wrong_role_gets_403() {
 
     let responses = [
         fixture.patient.get("/staff/prescriptions").await,
-        fixture
-            .patient
-            .set_prescription_status(&id, "received")
-            .await,
-        fixture
-            .pharmacist
-            .get(&format!("/prescriptions/{id}"))
-            .await,
+        fixture.patient.set_prescription_status(&id, "received").await,
+        fixture.pharmacist.get(&format!("/prescriptions/{id}")).await,
         fixture.pharmacist.cancel_prescription(&id).await,
     ];
 

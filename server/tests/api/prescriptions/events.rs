@@ -8,25 +8,16 @@ fn build_status_event(id: &str, status: &str) -> Value {
 async fn owner_and_staff_get_each_status_change_in_order() {
     let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
     let id = fixture.create_prescription("stored").await;
-    let sockets = [
-        fixture.patient.open_socket().await,
-        fixture.pharmacist.open_socket().await,
-    ];
+    let sockets = [fixture.patient.open_socket().await, fixture.pharmacist.open_socket().await];
 
     fixture.send_prescription(&id, 1).await;
     for status in ["received", "rejected"] {
-        fixture
-            .pharmacist
-            .set_prescription_status(&id, status)
-            .await;
+        fixture.pharmacist.set_prescription_status(&id, status).await;
     }
 
     let expected = ["sent", "received", "rejected"].map(|status| build_status_event(&id, status));
     for mut socket in sockets {
-        assert_eq!(
-            socket.drain_events_of_type("prescription:status").await,
-            expected
-        );
+        assert_eq!(socket.drain_events_of_type("prescription:status").await, expected);
     }
 }
 
@@ -66,10 +57,7 @@ async fn only_the_owner_gets_events_for_a_stored_prescription() {
     let mut staff_socket = fixture.pharmacist.open_socket().await;
 
     let id = fixture.create_empty_prescription().await;
-    fixture
-        .patient
-        .delete(&format!("/prescriptions/{id}"))
-        .await;
+    fixture.patient.delete(&format!("/prescriptions/{id}")).await;
 
     let expected = [
         build_status_event(&id, "stored"),
@@ -87,10 +75,7 @@ async fn replayed_and_refused_changes_publish_nothing() {
 
     fixture.patient.upload_page(&id, 1).await;
     fixture.send_prescription(&id, 1).await;
-    fixture
-        .pharmacist
-        .set_prescription_status(&id, "received")
-        .await;
+    fixture.pharmacist.set_prescription_status(&id, "received").await;
     fixture.patient.cancel_prescription(&id).await;
 
     socket.assert_no_events().await;

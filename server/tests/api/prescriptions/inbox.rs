@@ -110,14 +110,7 @@ async fn search_matches_the_names_in_either_order_without_accents() {
 #[tokio::test]
 async fn counts_cover_the_statuses_in_progress() {
     let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
-    for status in [
-        "stored",
-        "sent",
-        "sent",
-        "in_preparation",
-        "ready",
-        "collected",
-    ] {
+    for status in ["stored", "sent", "sent", "in_preparation", "ready", "collected"] {
         fixture.create_prescription(status).await;
     }
 

@@ -12,10 +12,7 @@ async fn list_of_a_new_account_is_empty() {
 
     let response = app.create_patient().await.get("/prescriptions").await;
 
-    assert_eq!(
-        response.expect_json(),
-        json!({ "items": [], "nextCursor": null })
-    );
+    assert_eq!(response.expect_json(), json!({ "items": [], "nextCursor": null }));
 }
 
 #[tokio::test]
@@ -63,8 +60,7 @@ async fn list_pages_through_equal_creation_times() {
     for _ in 0..3 {
         fixture.create_empty_prescription().await;
     }
-    app.execute_sql("UPDATE prescriptions SET created_at = '2026-05-01'")
-        .await;
+    app.execute_sql("UPDATE prescriptions SET created_at = '2026-05-01'").await;
 
     let ids = list_ids(&fixture, "limit=1").await;
 

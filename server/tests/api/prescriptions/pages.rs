@@ -52,10 +52,7 @@ async fn truncated_jpeg_is_refused() {
 async fn jpeg_over_2000_pixels_is_refused() {
     let response = upload_to_new_prescription(images::build_jpeg(16, 2001)).await;
 
-    response.assert_error(
-        StatusCode::UNPROCESSABLE_ENTITY,
-        "image_dimensions_exceeded",
-    );
+    response.assert_error(StatusCode::UNPROCESSABLE_ENTITY, "image_dimensions_exceeded");
 }
 
 #[tokio::test]
@@ -90,10 +87,7 @@ async fn every_exif_orientation_is_upright_and_unmirrored_for_staff() {
             let upload = images::build_oriented_jpeg(orientation);
             let jpeg = download_as_staff(&fixture, upload, query).await;
 
-            let actual = (
-                images::read_dimensions(&jpeg),
-                images::read_quadrants(&jpeg),
-            );
+            let actual = (images::read_dimensions(&jpeg), images::read_quadrants(&jpeg));
             let expected = ((32, 48), images::UPRIGHT_QUADRANTS);
             assert_eq!(actual, expected, "orientation {orientation}, {query}");
         }
@@ -127,10 +121,7 @@ async fn page_response_is_a_jpeg_that_caches_may_not_store() {
     let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
     let id = fixture.create_prescription("stored").await;
 
-    let response = fixture
-        .patient
-        .get(&fixture.get_first_page_path(&id).await)
-        .await;
+    let response = fixture.patient.get(&fixture.get_first_page_path(&id).await).await;
 
     assert_eq!(response.headers["content-type"], "image/jpeg");
     assert_eq!(response.headers["cache-control"], "no-store");
@@ -161,10 +152,7 @@ async fn concurrent_uploads_of_one_order_store_one_page() {
     let (first, second) = tokio::join!(upload_page(), upload_page());
 
     assert_eq!(first.expect_json(), second.expect_json());
-    assert_eq!(
-        app.count_rows("prescriptions WHERE page_count = 1").await,
-        1
-    );
+    assert_eq!(app.count_rows("prescriptions WHERE page_count = 1").await, 1);
 }
 
 #[tokio::test]

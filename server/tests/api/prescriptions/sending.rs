@@ -9,10 +9,7 @@ async fn concurrent_sends_give_one_inbox_row_and_one_staff_notification() {
     let (first, second) = tokio::join!(send_prescription(), send_prescription());
 
     assert_eq!(first.expect_json(), second.expect_json());
-    let inbox_ids = fixture
-        .pharmacist
-        .list_field("/staff/prescriptions", "id")
-        .await;
+    let inbox_ids = fixture.pharmacist.list_field("/staff/prescriptions", "id").await;
     assert_eq!(inbox_ids, [id]);
     let source = "notifications WHERE kind = 'prescription_new'";
     assert_eq!(app.count_rows(source).await, 1);

@@ -2,16 +2,8 @@ use futures_util::future::join;
 
 use crate::support::*;
 
-const STATUSES: [&str; 8] = [
-    "stored",
-    "sent",
-    "received",
-    "in_preparation",
-    "ready",
-    "collected",
-    "rejected",
-    "cancelled",
-];
+const STATUSES: [&str; 8] =
+    ["stored", "sent", "received", "in_preparation", "ready", "collected", "rejected", "cancelled"];
 
 const STAFF_TRANSITIONS: [(&str, &[&str]); 7] = [
     ("sent", &["received"]),
@@ -40,10 +32,7 @@ async fn staff_can_make_each_allowed_transition() {
     for (current, allowed_statuses) in STAFF_TRANSITIONS {
         for &target in allowed_statuses {
             let id = fixture.create_prescription(current).await;
-            let response = fixture
-                .pharmacist
-                .set_prescription_status(&id, target)
-                .await;
+            let response = fixture.pharmacist.set_prescription_status(&id, target).await;
 
             assert_eq!(response.expect_json(), fixture.get_staff_detail(&id).await);
             assert_eq!(fixture.get_detail(&id).await["status"], target);
@@ -58,10 +47,7 @@ async fn every_other_staff_transition_is_a_conflict() {
 
     for (current, allowed_statuses) in STAFF_TRANSITIONS {
         let id = fixture.create_prescription(current).await;
-        for target in STATUSES
-            .iter()
-            .filter(|status| !allowed_statuses.contains(status))
-        {
+        for target in STATUSES.iter().filter(|status| !allowed_statuses.contains(status)) {
             let response = colleague.set_prescription_status(&id, target).await;
 
             response.assert_status_conflict(current);
@@ -100,10 +86,7 @@ async fn replay_by_the_same_pharmacist_changes_nothing() {
     let id = fixture.create_prescription("received").await;
     let expected = fixture.get_staff_detail(&id).await;
 
-    let response = fixture
-        .pharmacist
-        .set_prescription_status(&id, "received")
-        .await;
+    let response = fixture.pharmacist.set_prescription_status(&id, "received").await;
 
     assert_eq!(response.expect_json(), expected);
 }
@@ -126,10 +109,7 @@ async fn rejection_requires_a_reason_of_at_most_500_characters() {
 async fn patient_sees_a_reason_only_after_a_rejection() {
     let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
 
-    for (status, expected) in [
-        ("rejected", json!("Page is illegible")),
-        ("ready", Value::Null),
-    ] {
+    for (status, expected) in [("rejected", json!("Page is illegible")), ("ready", Value::Null)] {
         let id = fixture.create_prescription(status).await;
 
         assert_eq!(fixture.get_detail(&id).await["rejectReason"], expected);
@@ -140,14 +120,7 @@ async fn patient_sees_a_reason_only_after_a_rejection() {
 async fn cancel_is_a_conflict_unless_the_status_is_sent() {
     let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
 
-    for status in [
-        "stored",
-        "received",
-        "in_preparation",
-        "ready",
-        "collected",
-        "rejected",
-    ] {
+    for status in ["stored", "received", "in_preparation", "ready", "collected", "rejected"] {
         let id = fixture.create_prescription(status).await;
         let response = fixture.patient.cancel_prescription(&id).await;
 

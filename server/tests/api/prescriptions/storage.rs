@@ -5,11 +5,7 @@ async fn create_stores_a_prescription_without_a_pharmacy() {
     let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
     let body = fixture.build_prescription();
 
-    let detail = fixture
-        .patient
-        .post("/prescriptions", body.clone())
-        .await
-        .expect_json();
+    let detail = fixture.patient.post("/prescriptions", body.clone()).await.expect_json();
 
     let expected = json!({
         "id": body["id"],
@@ -74,11 +70,8 @@ async fn free_text_is_encrypted_at_rest() {
 
     fixture.create_prescription("rejected").await;
 
-    for (column, text) in [
-        ("title", "Asthma"),
-        ("note", "Generic"),
-        ("reject_reason", "illegible"),
-    ] {
+    for (column, text) in [("title", "Asthma"), ("note", "Generic"), ("reject_reason", "illegible")]
+    {
         let sql = format!("SELECT {column} FROM prescriptions");
         assert_excludes_text(&app.query_scalar::<Vec<u8>>(&sql).await, text);
     }
@@ -89,10 +82,7 @@ async fn delete_removes_a_prescription_that_is_not_in_progress() {
     let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
 
     for status in ["stored", "collected", "rejected", "cancelled"] {
-        let path = format!(
-            "/prescriptions/{}",
-            fixture.create_prescription(status).await
-        );
+        let path = format!("/prescriptions/{}", fixture.create_prescription(status).await);
         let response = fixture.patient.delete(&path).await;
 
         response.assert_status(StatusCode::NO_CONTENT);
@@ -106,10 +96,7 @@ async fn delete_returns_409_while_in_progress() {
 
     for status in ["sent", "received", "in_preparation", "ready"] {
         let id = fixture.create_prescription(status).await;
-        let response = fixture
-            .patient
-            .delete(&format!("/prescriptions/{id}"))
-            .await;
+        let response = fixture.patient.delete(&format!("/prescriptions/{id}")).await;
 
         response.assert_error(StatusCode::CONFLICT, "prescription_in_progress");
     }
@@ -122,10 +109,7 @@ async fn delete_removes_only_the_files_of_that_prescription() {
     let expected_paths = app.list_media_paths();
     let id = fixture.create_prescription("stored").await;
 
-    fixture
-        .patient
-        .delete(&format!("/prescriptions/{id}"))
-        .await;
+    fixture.patient.delete(&format!("/prescriptions/{id}")).await;
 
     app.wait_until_empty("media_deletions").await;
     assert_eq!(app.list_media_paths(), expected_paths);

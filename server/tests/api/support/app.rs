@@ -59,9 +59,7 @@ impl TestApp {
         let client = TestClient::new(listener.local_addr().unwrap());
         let clock = Arc::new(TestClock::default());
         let mailer = Arc::new(TestMailer::default());
-        let state = AppState::new(config, clock.clone(), mailer.clone())
-            .await
-            .unwrap();
+        let state = AppState::new(config, clock.clone(), mailer.clone()).await.unwrap();
         tokio::spawn(serve_api(listener, state.clone(), std::future::pending()));
 
         Self {
@@ -77,9 +75,7 @@ impl TestApp {
 
     /// Runs a job once, at the test clock's time.
     pub async fn run_job(&self, job: impl AsyncFn(AppState, DateTime<Utc>) -> ApiResult<()>) {
-        job(self.state.clone(), self.state.clock.now())
-            .await
-            .unwrap();
+        job(self.state.clone(), self.state.clock.now()).await.unwrap();
     }
 
     pub async fn execute_sql(&self, sql: &str) {
@@ -98,8 +94,7 @@ impl TestApp {
 
     /// `source` is a table name, optionally followed by a `WHERE` clause.
     pub async fn count_rows(&self, source: &str) -> i64 {
-        self.query_scalar(&format!("SELECT COUNT(*) FROM {source}"))
-            .await
+        self.query_scalar(&format!("SELECT COUNT(*) FROM {source}")).await
     }
 
     pub async fn wait_until_empty(&self, table: &str) {

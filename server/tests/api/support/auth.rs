@@ -54,9 +54,7 @@ pub fn build_sign_up(email: &str, password: &str) -> Value {
 
 impl TestApp {
     pub async fn sign_up(&self, email: &str, password: &str) -> TestResponse {
-        self.client
-            .post("/auth/signup", build_sign_up(email, password))
-            .await
+        self.client.post("/auth/signup", build_sign_up(email, password)).await
     }
 
     /// Signs up with `PASSWORD` and returns the emailed code.
@@ -76,9 +74,7 @@ impl TestApp {
     }
 
     pub async fn request_reset_code(&self, email: &str) -> String {
-        self.client
-            .post("/auth/forgot", json!({ "email": email }))
-            .await;
+        self.client.post("/auth/forgot", json!({ "email": email })).await;
         self.take_code(email).await
     }
 

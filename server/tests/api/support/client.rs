@@ -25,16 +25,11 @@ impl TestClient {
     }
 
     pub fn with_token(&self, access_token: &str) -> Self {
-        Self {
-            access_token: Some(access_token.to_owned()),
-            ..self.clone()
-        }
+        Self { access_token: Some(access_token.to_owned()), ..self.clone() }
     }
 
     pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
-        let request = self
-            .http
-            .request(method, format!("http://{}{path}", self.address));
+        let request = self.http.request(method, format!("http://{}{path}", self.address));
         match &self.access_token {
             Some(token) => request.bearer_auth(token),
             None => request,

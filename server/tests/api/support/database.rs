@@ -49,10 +49,7 @@ async fn drop_database(options: MySqlConnectOptions) -> sqlx::Result<()> {
     .await?;
     for id in connection_ids {
         // `KILL` fails for a connection that has closed since it was listed.
-        connection
-            .execute(AssertSqlSafe(format!("KILL {id}")))
-            .await
-            .ok();
+        connection.execute(AssertSqlSafe(format!("KILL {id}"))).await.ok();
     }
     let statement = format!("DROP DATABASE {}", options.get_database().unwrap());
     connection.execute(AssertSqlSafe(statement)).await?;

@@ -34,11 +34,7 @@ pub fn build_oriented_jpeg(orientation: u8) -> Vec<u8> {
     // A big-endian TIFF directory whose only entry is tag 0x0112, one SHORT.
     let mut exif = b"Exif\0\0MM\0\x2A\0\0\0\x08\0\x01\x01\x12\0\x03\0\0\0\x01\0".to_vec();
     exif.extend([orientation, 0, 0, 0, 0, 0, 0]);
-    insert_segment(
-        encode_quadrants(width, height, stored_quadrants),
-        APP1_MARKER,
-        &exif,
-    )
+    insert_segment(encode_quadrants(width, height, stored_quadrants), APP1_MARKER, &exif)
 }
 
 /// Builds a small picture that comment segments pad to within 50 kB above `min_bytes`.

@@ -49,8 +49,6 @@ impl TestApp {
     /// Returns the code in the latest email to `address`.
     pub async fn take_code(&self, address: &str) -> String {
         let email = self.take_emails(address).await.pop();
-        email
-            .and_then(|email| email.code)
-            .expect("no code was sent")
+        email.and_then(|email| email.code).expect("no code was sent")
     }
 }

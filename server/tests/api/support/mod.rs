@@ -37,9 +37,7 @@ pub use self::socket::TestSocket;
 const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
 
 pub async fn run_with_timeout<T>(future: impl Future<Output = T>) -> T {
-    tokio::time::timeout(WAIT_TIMEOUT, future)
-        .await
-        .expect("the wait timed out")
+    tokio::time::timeout(WAIT_TIMEOUT, future).await.expect("the wait timed out")
 }
 
 /// Polls `probe` until it returns a value.

@@ -16,10 +16,7 @@ impl TestApp {
         self.import_pharmacy(name, true).await;
         let mut connection = self.state.database.acquire().await.unwrap();
         let pharmacy = find_pharmacy_by_external_id(&mut connection, name).await;
-        TestPharmacy {
-            id: pharmacy.unwrap().unwrap().id.to_string(),
-            name: name.to_owned(),
-        }
+        TestPharmacy { id: pharmacy.unwrap().unwrap().id.to_string(), name: name.to_owned() }
     }
 
     pub async fn disable_offers_app(&self, pharmacy: &TestPharmacy) {
@@ -29,8 +26,6 @@ impl TestApp {
     async fn import_pharmacy(&self, name: &str, offers_app: bool) {
         let location = "12 rue Neuve,69002,Lyon,0465710000,45.76,4.83,Europe/Paris";
         let csv = format!("{CSV_HEADER}\n{name},{name},{location},{offers_app},false");
-        import_pharmacies(&self.state.database, csv.as_bytes())
-            .await
-            .unwrap();
+        import_pharmacies(&self.state.database, csv.as_bytes()).await.unwrap();
     }
 }

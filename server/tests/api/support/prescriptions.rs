@@ -38,13 +38,7 @@ impl PrescriptionFixture {
     /// Creates a stored prescription without pages and returns its id.
     pub async fn create_empty_prescription(&self) -> String {
         let body = self.build_prescription();
-        get_id(
-            &self
-                .patient
-                .post("/prescriptions", body)
-                .await
-                .expect_json(),
-        )
+        get_id(&self.patient.post("/prescriptions", body).await.expect_json())
     }
 
     /// Takes a new one-page prescription to `status` through the API and returns its id.
@@ -71,9 +65,7 @@ impl PrescriptionFixture {
     }
 
     pub async fn send_prescription(&self, id: &str, page_count: u8) -> TestResponse {
-        self.patient
-            .send_prescription(id, &self.pharmacy, page_count)
-            .await
+        self.patient.send_prescription(id, &self.pharmacy, page_count).await
     }
 
     /// Returns the patient's view.
@@ -96,14 +88,12 @@ impl PrescriptionFixture {
 
 impl TestUser {
     pub async fn upload_page(&self, id: &str, order: u8) -> TestResponse {
-        self.upload_page_image(id, order, images::build_jpeg(32, 48))
-            .await
+        self.upload_page_image(id, order, images::build_jpeg(32, 48)).await
     }
 
     pub async fn upload_page_image(&self, id: &str, order: u8, image: Vec<u8>) -> TestResponse {
         let form = Form::new().text("order", order.to_string());
-        self.upload_image(&format!("/prescriptions/{id}/pages"), form, image)
-            .await
+        self.upload_image(&format!("/prescriptions/{id}/pages"), form, image).await
     }
 
     pub async fn send_prescription(
@@ -123,7 +113,6 @@ impl TestUser {
 
     pub async fn set_prescription_status(&self, id: &str, status: &str) -> TestResponse {
         let body = json!({ "status": status, "rejectReason": "Page is illegible" });
-        self.post(&format!("/staff/prescriptions/{id}/status"), body)
-            .await
+        self.post(&format!("/staff/prescriptions/{id}/status"), body).await
     }
 }

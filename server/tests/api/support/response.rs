@@ -15,12 +15,7 @@ impl TestResponse {
         let response = request.send().await.unwrap();
         let (status, headers) = (response.status(), response.headers().clone());
         let bytes = response.bytes().await.unwrap().to_vec();
-        Self {
-            status,
-            headers,
-            json: serde_json::from_slice(&bytes).unwrap_or_default(),
-            bytes,
-        }
+        Self { status, headers, json: serde_json::from_slice(&bytes).unwrap_or_default(), bytes }
     }
 
     /// Asserts status 200 and returns the body.
@@ -66,9 +61,7 @@ pub fn get_id(record: &Value) -> String {
 /// Returns one string field of each element of a JSON array.
 pub fn collect_field(array: &Value, field: &str) -> Vec<String> {
     let items = array.as_array().unwrap().iter();
-    items
-        .map(|item| item[field].as_str().unwrap().to_owned())
-        .collect()
+    items.map(|item| item[field].as_str().unwrap().to_owned()).collect()
 }
 
 /// Returns the body of the request that won a race, and the response to the other.
@@ -83,8 +76,5 @@ pub fn split_race((first, second): (TestResponse, TestResponse)) -> (Value, Test
 
 #[track_caller]
 pub fn assert_excludes_text(bytes: &[u8], text: &str) {
-    assert!(
-        !String::from_utf8_lossy(bytes).contains(text),
-        "found {text:?}"
-    );
+    assert!(!String::from_utf8_lossy(bytes).contains(text), "found {text:?}");
 }

@@ -13,18 +13,14 @@ pub struct TestSocket {
 impl TestClient {
     /// Opens a socket and sends nothing.
     pub async fn connect_socket(&self) -> TestSocket {
-        let (stream, _) = connect_async(format!("ws://{}/ws", self.address))
-            .await
-            .unwrap();
+        let (stream, _) = connect_async(format!("ws://{}/ws", self.address)).await.unwrap();
         TestSocket { stream }
     }
 
     /// Opens a socket and sends this client's token.
     pub async fn authenticate_socket(&self) -> TestSocket {
         let mut socket = self.connect_socket().await;
-        socket
-            .send_frame(json!({ "type": "authenticate", "token": self.access_token }))
-            .await;
+        socket.send_frame(json!({ "type": "authenticate", "token": self.access_token })).await;
         socket
     }
 
@@ -55,8 +51,7 @@ impl TestSocket {
 
     /// Returns the server's reply.
     pub async fn join_room(&mut self, room: &str) -> Value {
-        self.send_frame(json!({ "type": "join", "room": room }))
-            .await;
+        self.send_frame(json!({ "type": "join", "room": room })).await;
         self.receive_frame().await
     }
 
