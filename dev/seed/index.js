@@ -7,6 +7,9 @@ const { connectToDatabase } = require('../services/database');
 const SEED_STEPS = [
   require('./pharmacies'),
   require('./accounts'),
+  require('./favourites'),
+  require('./openingExceptions'),
+  require('./advice'),
   require('./prescriptions'),
 ];
 

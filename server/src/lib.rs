@@ -1,12 +1,14 @@
 //! The Arnica API server. `docs/server.md` describes its layout.
 
 pub mod account;
+pub mod advice;
 pub mod auth;
 pub mod cli;
 pub mod config;
 pub mod error;
 pub mod home;
 pub mod http;
+pub mod import;
 pub mod infra;
 pub mod jobs;
 pub mod notifications;
@@ -16,4 +18,5 @@ pub mod prescriptions;
 pub mod profiles;
 pub mod realtime;
 pub mod router;
+pub mod staff;
 pub mod state;

@@ -7,6 +7,7 @@ use crate::state::AppState;
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .merge(crate::account::router())
+        .merge(crate::advice::router())
         .merge(crate::auth::router())
         .merge(crate::home::router())
         .merge(crate::operations::router())

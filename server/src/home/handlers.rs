@@ -4,6 +4,7 @@ use utoipa::ToSchema;
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::Json;
+use crate::pharmacies::{Pharmacy, find_favourite_pharmacy};
 use crate::prescriptions::{PrescriptionSummary, list_active_prescriptions};
 use crate::profiles::{Profile, list_profiles};
 use crate::state::AppState;
@@ -14,6 +15,8 @@ pub struct HomeSummary {
     profiles: Vec<Profile>,
     /// Prescriptions in progress, and those rejected in the last 3 days.
     active_prescriptions: Vec<PrescriptionSummary>,
+    #[schema(required)]
+    favourite_pharmacy: Option<Pharmacy>,
 }
 
 /// Returns the content of the caller's Home screen.
@@ -29,5 +32,6 @@ pub async fn get_home_summary(state: AppState, patient: Patient) -> ApiResult<Js
     Ok(Json(HomeSummary {
         profiles: list_profiles(connection, patient.user_id).await?,
         active_prescriptions: list_active_prescriptions(connection, cipher, patient, now).await?,
+        favourite_pharmacy: find_favourite_pharmacy(connection, patient, now).await?,
     }))
 }

@@ -1,6 +1,7 @@
 //! Integration tests against a real listener and a real MySQL server, one module per feature.
 
 mod account;
+mod advice;
 mod auth;
 mod cli;
 mod home;
@@ -11,4 +12,5 @@ mod pharmacies;
 mod prescriptions;
 mod profiles;
 mod realtime;
+mod staff;
 mod support;

@@ -27,7 +27,7 @@ pub use self::auth::{EMAIL, PASSWORD, TestUser, build_sign_up};
 pub use self::cli::{BINARY_PATH, assert_failure, assert_success, build_command};
 pub use self::client::TestClient;
 pub use self::database::TestDatabase;
-pub use self::pharmacies::{CSV_HEADER, TestPharmacy};
+pub use self::pharmacies::{PharmacyFixture, TestPharmacy, build_pharmacy_csv};
 pub use self::prescriptions::PrescriptionFixture;
 pub use self::profiles::build_profile;
 pub use self::response::{TestResponse, assert_excludes_text, collect_field, get_id, split_race};
