@@ -22,7 +22,10 @@ const importPharmacies = async ({ backend, database }, filePath) => {
   );
 };
 
-/** Imports one pharmacy with a unique name. `fields` are CSV columns in camelCase; a known `externalId` updates. */
+/**
+ * Imports one pharmacy with a unique name. `fields` are CSV columns in camelCase; a known
+ * `externalId` updates. `openingHours` is in OpenStreetMap syntax, or empty for none.
+ */
 const createPharmacy = async (context, { id: _id, ...fields } = {}) => {
   const suffix = createUniqueSuffix();
   const pharmacy = {
@@ -37,6 +40,7 @@ const createPharmacy = async (context, { id: _id, ...fields } = {}) => {
     timezone: 'Europe/Paris',
     offersApp: true,
     loyaltyEnabled: true,
+    openingHours: '24/7',
     ...fields,
   };
   const filePath = path.join(os.tmpdir(), `arnica-pharmacy-${suffix}.csv`);

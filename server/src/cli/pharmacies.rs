@@ -1,28 +1,21 @@
-use std::fs::File;
-use std::path::PathBuf;
-
-use anyhow::Context;
-
 use super::connect_database;
-use crate::pharmacies::import_pharmacies;
+use crate::import::{ImportOptions, import_file};
+use crate::pharmacies::PharmacyImporter;
 
 #[derive(clap::Subcommand)]
 pub enum Command {
     /// Add or update pharmacies, matched by external_id
-    Import {
-        /// A UTF-8 CSV file with the columns external_id, name, street, postcode, city, phone, lat,
-        /// lng, timezone, offers_app and loyalty_enabled (true or false)
-        file: PathBuf,
-    },
+    ///
+    /// A new pharmacy needs the columns external_id, name, street, postcode, city, lat and lng, and
+    /// outside metropolitan France also timezone. The optional columns are phone, opening_hours (in
+    /// OpenStreetMap syntax), offers_app and loyalty_enabled. A known pharmacy keeps the values of
+    /// the columns that the file does not have.
+    Import(ImportOptions),
 }
 
-pub async fn run_command(Command::Import { file }: Command) -> anyhow::Result<()> {
-    let csv = File::open(&file).with_context(|| format!("cannot open {}", file.display()))?;
+pub async fn run_command(Command::Import(options): Command) -> anyhow::Result<()> {
     let database = connect_database().await?;
-    let row_count = import_pharmacies(&database, csv)
-        .await
-        .with_context(|| format!("nothing was imported from {}", file.display()))?;
+    let report = import_file(&database, &PharmacyImporter, &options).await?;
     database.close().await;
-    println!("Pharmacies imported: {row_count}");
-    Ok(())
+    report.print_summary(&options)
 }

@@ -60,9 +60,10 @@ pub async fn load_detail(
     connection: &mut MySqlConnection,
     cipher: &Cipher,
     row: PrescriptionRow,
+    now: DateTime<Utc>,
 ) -> ApiResult<PrescriptionDetail> {
     let pharmacy = match row.pharmacy_id {
-        Some(pharmacy_id) => pharmacies::find_pharmacy(connection, pharmacy_id).await?,
+        Some(pharmacy_id) => Some(pharmacies::get_pharmacy(connection, pharmacy_id, now).await?),
         None => None,
     };
     Ok(PrescriptionDetail {

@@ -1,0 +1,99 @@
+//! The words by which a pharmacy is found, and the table of their prefixes.
+
+use std::collections::BTreeSet;
+
+use sqlx::{MySqlConnection, QueryBuilder};
+use uuid::Uuid;
+
+use super::queries::PharmacyRow;
+use crate::import::Change;
+use crate::infra::search::normalize_search_text;
+
+const MAX_PREFIX_LENGTH: usize = 6;
+const MAX_SORTED_NAME_LENGTH: usize = 80;
+const ROWS_PER_STATEMENT: usize = 1000;
+const SYNONYMS: [[&str; 2]; 2] = [["st", "saint"], ["ste", "sainte"]];
+/// Words that a large share of the network has, so that their prefixes narrow a search little.
+const COMMON_WORDS: [&str; 4] = ["pharmacie", "saint", "des", "les"];
+
+/// Returns lower-case ASCII words, which contain no `LIKE` wildcard.
+pub fn split_words(text: &str) -> Vec<String> {
+    normalize_search_text(text)
+        .split(|character: char| !character.is_ascii_alphanumeric())
+        .filter(|word| !word.is_empty())
+        .map(str::to_owned)
+        .collect()
+}
+
+/// Returns the words of `fields` and their synonyms, each after a space.
+pub fn build_search_text(fields: &[&str]) -> String {
+    let words = split_words(&fields.join(" "));
+    let mut terms: BTreeSet<&str> = words.iter().map(String::as_str).collect();
+    for synonyms in SYNONYMS {
+        if synonyms.iter().any(|synonym| terms.contains(synonym)) {
+            terms.extend(synonyms);
+        }
+    }
+    terms.into_iter().flat_map(|term| [" ", term]).collect()
+}
+
+/// Returns a unique key whose byte order is the alphabetical order of names.
+pub fn build_sort_key(name: &str, id: Uuid) -> String {
+    let words = split_words(name).join(" ");
+    // Two spaces sort a name before the longer names that start with it.
+    format!("{words:.MAX_SORTED_NAME_LENGTH$}  {}", id.simple())
+}
+
+/// Returns the longest indexed prefix of a word from `split_words`.
+pub fn get_prefix(word: &str) -> &str {
+    &word[..word.len().min(MAX_PREFIX_LENGTH)]
+}
+
+pub fn is_selective(word: &str) -> bool {
+    word.len() >= 3 && !COMMON_WORDS.iter().any(|common| common.starts_with(get_prefix(word)))
+}
+
+pub async fn update_prefixes(
+    connection: &mut MySqlConnection,
+    changes: &[Change<PharmacyRow>],
+) -> sqlx::Result<()> {
+    let previous = list_entries(changes.iter().filter_map(|change| change.previous.as_ref()));
+    let current = list_entries(changes.iter().map(|change| &change.current));
+
+    let removed: Vec<_> = previous.difference(&current).collect();
+    for entries in removed.chunks(ROWS_PER_STATEMENT) {
+        // MariaDB would scan the whole table for `(prefix, sort_key) IN (…)` in a DELETE.
+        let mut query = QueryBuilder::new("DELETE FROM pharmacy_search_prefixes WHERE FALSE");
+        for (prefix, sort_key, _) in entries {
+            query.push(" OR prefix = ").push_bind(prefix);
+            query.push(" AND sort_key = ").push_bind(sort_key);
+        }
+        query.build().persistent(false).execute(&mut *connection).await?;
+    }
+
+    let added: Vec<_> = current.difference(&previous).collect();
+    for entries in added.chunks(ROWS_PER_STATEMENT) {
+        QueryBuilder::new("INSERT INTO pharmacy_search_prefixes (prefix, sort_key, pharmacy_id) ")
+            .push_values(entries, |mut values, (prefix, sort_key, pharmacy_id)| {
+                values.push_bind(prefix).push_bind(sort_key).push_bind(pharmacy_id);
+            })
+            .build()
+            .execute(&mut *connection)
+            .await?;
+    }
+    Ok(())
+}
+
+/// Returns the `(prefix, sort_key, pharmacy_id)` entries of `rows`.
+fn list_entries<'row>(
+    rows: impl Iterator<Item = &'row PharmacyRow>,
+) -> BTreeSet<(&'row str, &'row str, Uuid)> {
+    let mut entries = BTreeSet::new();
+    for row in rows {
+        for prefix in row.search_text.split_whitespace().map(get_prefix) {
+            let lengths = 1..=prefix.len();
+            entries.extend(lengths.map(|length| (&prefix[..length], &*row.sort_key, row.id)));
+        }
+    }
+    entries
+}
