@@ -105,9 +105,11 @@ impl Connection {
         Ok(())
     }
 
-    async fn check_session_if_due(&mut self) -> ApiResult<()> {
+    /// A pharmacist's session is always due, since `staff deactivate` runs in another process.
+    pub async fn check_session_if_due(&mut self) -> ApiResult<()> {
         let now = self.state.clock.now();
-        if now - self.session_checked_at >= SESSION_CHECK_INTERVAL {
+        let is_pharmacist = self.caller.pharmacy_id.is_some();
+        if is_pharmacist || now - self.session_checked_at >= SESSION_CHECK_INTERVAL {
             let mut connection = self.state.database.acquire().await?;
             auth::check_session(&mut connection, self.caller.session_id, now).await?;
             self.session_checked_at = now;

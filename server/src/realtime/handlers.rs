@@ -56,7 +56,11 @@ async fn serve_socket(socket: &mut WebSocket, state: AppState) -> ApiResult<()> 
         outgoing = tokio::select! {
             // Events go first, so a `pong` follows every event published before its `ping`.
             biased;
-            message = connection.receive_event() => Some(message?),
+            message = connection.receive_event() => {
+                let message = message?;
+                connection.check_session_if_due().await?;
+                Some(message)
+            }
             frame = receive_frame(socket, idle_deadline) => {
                 let Some(frame) = frame else { return Ok(()) };
                 idle_deadline = Instant::now() + IDLE_TIMEOUT;

@@ -12,6 +12,11 @@ use crate::pharmacies::intervals::{MINUTES_PER_DAY, OpeningHours, TimeOfDay, che
 use crate::pharmacies::opening_hours::merge_ranges;
 
 const MAX_LENGTH: usize = 1000;
+const SELECTOR_NAMES: &str =
+    "Mo Tu We Th Fr Sa Su PH SH Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec";
+
+/// For each weekday, its open minutes since midnight; an overnight range ends after 1,440.
+type Days = [Vec<Range<u16>>; 7];
 
 #[derive(Default)]
 pub struct ParsedWeek {
@@ -26,12 +31,12 @@ pub fn parse_week(text: &str) -> Result<ParsedWeek, String> {
     if text.is_empty() {
         return Ok(ParsedWeek::default());
     }
-    let text = parse_text(text, MAX_LENGTH)?.replace(['–', '—'], "-");
+    let text = normalize_punctuation(&parse_text(text, MAX_LENGTH)?);
     let hours = text.trim_end_matches(';').parse::<opening_hours::OpeningHours>().map_err(
         |_| "must be in OpenStreetMap syntax, such as `Mo-Fr 08:30-19:30; Sa 09:00-12:30`",
     )?;
 
-    let mut days: [Vec<Range<u16>>; 7] = Default::default();
+    let mut days = Days::default();
     let mut warnings = Vec::new();
     for rule in &hours.get_expression().rules {
         let spans: Option<Vec<_>> = rule.time_selector.spans.iter().map(convert_span).collect();
@@ -43,9 +48,7 @@ pub fn parse_week(text: &str) -> Result<ParsedWeek, String> {
         for part in list_omitted_parts(rule) {
             warnings.push(format!("`{rule}` is kept without its {part}"));
         }
-        for weekday in weekdays {
-            apply_rule(&mut days[weekday], rule, &spans);
-        }
+        apply_rule(&mut days, rule, &weekdays, &spans);
     }
 
     let week = build_week(days);
@@ -54,6 +57,25 @@ pub fn parse_week(text: &str) -> Result<ParsedWeek, String> {
         warnings.push("no weekly interval remains, so the hours count as not provided".to_owned());
     }
     Ok(ParsedWeek { week, warnings })
+}
+
+/// The parser takes a comma with a space as the start of a rule, and one without as part of a list:
+/// it would read `Mo, Fr 09:00-12:00` as open for the whole of Monday.
+fn normalize_punctuation(text: &str) -> String {
+    let mut text = text.replace(['–', '—'], "-").replace(" -", "-").replace("- ", "-");
+    for name in SELECTOR_NAMES.split(' ') {
+        text = text.replace(&format!(",{name}"), &format!(", {name}"));
+    }
+    let mut normalized = String::new();
+    for word in text.replace(" ,", ",").split_inclusive(' ') {
+        let last_name =
+            word.strip_suffix(", ").and_then(|list| list.rsplit(['-', ',', ';']).next());
+        let continues_list = last_name.is_some_and(|last_name| {
+            SELECTOR_NAMES.split(' ').any(|name| name.eq_ignore_ascii_case(last_name))
+        });
+        normalized.push_str(if continues_list { word.trim_end() } else { word });
+    }
+    normalized
 }
 
 /// A rule for most months of the year counts as the usual week.
@@ -119,13 +141,26 @@ fn convert_span(span: &TimeSpan) -> Option<Range<u16>> {
     Some(start..if end <= start { end + MINUTES_PER_DAY } else { end })
 }
 
-fn apply_rule(day: &mut Vec<Range<u16>>, rule: &RuleSequence, spans: &[Range<u16>]) {
-    match (rule.kind, rule.operator) {
-        (RuleKind::Open, RuleOperator::Additional) => day.extend_from_slice(spans),
-        (RuleKind::Open, _) => *day = spans.to_vec(),
-        // A day off also removes the part of its intervals that lies after midnight.
-        _ if spans.contains(&(0..MINUTES_PER_DAY)) => day.clear(),
-        _ => spans.iter().for_each(|closed| subtract_range(day, closed)),
+fn apply_rule(days: &mut Days, rule: &RuleSequence, weekdays: &[usize], spans: &[Range<u16>]) {
+    let is_open = rule.kind == RuleKind::Open;
+    let replaces_days = if is_open {
+        rule.operator == RuleOperator::Normal && !rule.day_selector.is_empty()
+    } else {
+        spans.contains(&(0..MINUTES_PER_DAY))
+    };
+    if replaces_days {
+        for &weekday in weekdays {
+            days[weekday].clear();
+            // The rule replaces the calendar day, so it also cuts the day before at midnight.
+            subtract_range(&mut days[(weekday + 6) % 7], &(MINUTES_PER_DAY..u16::MAX));
+        }
+    }
+    for &weekday in weekdays {
+        if is_open {
+            days[weekday].extend_from_slice(spans);
+        } else {
+            spans.iter().for_each(|closed| subtract_range(&mut days[weekday], closed));
+        }
     }
 }
 
@@ -139,7 +174,7 @@ fn subtract_range(day: &mut Vec<Range<u16>>, closed: &Range<u16>) {
         .collect();
 }
 
-fn build_week(days: [Vec<Range<u16>>; 7]) -> Vec<OpeningHours> {
+fn build_week(days: Days) -> Vec<OpeningHours> {
     let mut week = Vec::new();
     let mut add_row = |weekday: u8, opens, closes| {
         if opens != closes {

@@ -1,0 +1,5 @@
+mod favourites;
+mod import;
+mod open_now;
+mod search;
+mod settings;
