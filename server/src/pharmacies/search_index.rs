@@ -62,7 +62,6 @@ pub async fn update_prefixes(
 
     let removed: Vec<_> = previous.difference(&current).collect();
     for entries in removed.chunks(ROWS_PER_STATEMENT) {
-        // MariaDB would scan the whole table for `(prefix, sort_key) IN (…)` in a DELETE.
         let mut query = QueryBuilder::new("DELETE FROM pharmacy_search_prefixes WHERE FALSE");
         for (prefix, sort_key, _) in entries {
             query.push(" OR prefix = ").push_bind(prefix);
