@@ -22,7 +22,12 @@ const buildRandomDatabaseUrl = databaseUrl =>
 
 /** Date parameters and results are in UTC, as the server stores them. */
 const connectToDatabase = databaseUrl =>
-  mysql.createConnection({ uri: databaseUrl, timezone: 'Z' });
+  mysql.createConnection({
+    uri: databaseUrl,
+    timezone: 'Z',
+    // Without TLS, MySQL 8's password login needs the server's public key.
+    allowPublicKeyRetrieval: true,
+  });
 
 /** Returns a UUID as the parameter for a `BINARY(16)` column. */
 const encodeUuid = uuid => Buffer.from(uuid.replaceAll('-', ''), 'hex');
