@@ -1,11 +1,6 @@
 const { randomBytes } = require('node:crypto');
 const mysql = require('mysql2/promise');
 
-const ACCESS_DENIED_CODES = [
-  'ER_ACCESS_DENIED_ERROR',
-  'ER_ACCESS_DENIED_NO_PASSWORD_ERROR',
-  'ER_DBACCESS_DENIED_ERROR',
-];
 const EXAMPLE_SETTING =
   'DATABASE_URL=mysql://USER:PASSWORD@HOST:3306/arnica_dev';
 
@@ -53,9 +48,11 @@ const dropDatabase = databaseUrl =>
     getDatabaseName(databaseUrl),
   ]);
 
+// MySQL refuses a user with one of several `ER_` codes. Any other code comes from the client.
 const describeConnectionError = ({ host, username }, error) =>
-  ACCESS_DENIED_CODES.includes(error.code)
-    ? `MySQL at ${host} denied access to the user "${username}". Run this as its administrator (sudo mysql):
+  error.code?.startsWith('ER_')
+    ? `MySQL at ${host} denied access to the user "${username}" (${error.code}).
+Run this as its administrator (sudo mysql):
 
   CREATE USER 'arnica'@'127.0.0.1' IDENTIFIED BY 'arnica';
   GRANT ALL ON \`arnica\\_%\`.* TO 'arnica'@'127.0.0.1';
