@@ -1,3 +1,6 @@
+// West of Greenwich, a calendar date that passes through UTC shifts by a day, which tests can then detect.
+process.env.TZ = 'America/Martinique';
+
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@bam.tech',
   '@expo',
