@@ -11,7 +11,6 @@ module.exports = {
     'hermes-compiler',
     // Installed ahead of their features. Knip prints a hint once an entry here is unnecessary.
     '@react-native-community/geolocation',
-    'expo-screen-capture',
     'expo-sharing',
     'react-native-calendars',
     'react-native-maps',

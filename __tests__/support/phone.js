@@ -1,5 +1,6 @@
 import { createFakeAdapters } from '../../dev/fakes';
 import { writeStoredSession } from '../../src/api/storedSession';
+import { writeLastActiveTime } from '../../src/sync/storage/lastActiveTime';
 import { buildHomeSummary } from './builders/home';
 import { SELF_PROFILE } from './builders/profiles';
 import { buildPatient, buildSession } from './builders/users';
@@ -26,6 +27,7 @@ export const createPhone = async ({
   const adapters = createFakeAdapters({ fetch: api.fetch, ...overrides });
   if (user) {
     await writeStoredSession(adapters.keychain, buildSession(user));
+    await writeLastActiveTime(adapters.preferenceStorage);
   }
   return { adapters, api, user };
 };

@@ -21,10 +21,15 @@ export const createFakeAdapters = (overrides = {}) => {
   return {
     ...createFakeImageAdapters(),
     appState: createFakeAppState(),
+    appSwitcher: { hideContent: async () => {} },
     connectivity: createFakeConnectivity(),
     createPushGateway: () => pushGateway,
     datePicker: { DatePicker: FakeDatePicker, isDialog: false },
     device: { getName: () => 'Test phone', getLanguage: () => 'en' },
+    deviceAuthentication: {
+      isAvailable: async () => true,
+      authenticateUser: async () => false,
+    },
     encryptedFiles: createFakeEncryptedFiles(),
     encryptedStorage: createFakeEncryptedStorage(),
     fetch: () => Promise.reject(new TypeError('Network request failed')),

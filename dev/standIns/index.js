@@ -4,6 +4,7 @@ import CameraView from './CameraView';
 import { connectivity } from './connectivity';
 import { cropper } from './cropper';
 import DatePicker from './DatePicker';
+import { deviceAuthentication } from './deviceAuthentication';
 import { encryptedFiles } from './encryptedFiles';
 import { gallery } from './gallery';
 import { notifier } from './notifier';
@@ -15,6 +16,7 @@ import { temporaryFiles } from './temporaryFiles';
 /** @type {import('../../src/adapters/interfaces').Adapters} */
 export const browserAdapters = {
   appState,
+  appSwitcher: { hideContent: async () => {} },
   camera: { CameraView },
   connectivity,
   createPushGateway: createSocketPushGateway,
@@ -24,6 +26,7 @@ export const browserAdapters = {
     getName: () => 'Browser preview',
     getLanguage: () => new Intl.Locale(navigator.language).language,
   },
+  deviceAuthentication,
   encryptedFiles,
   encryptedStorage,
   fetch: window.fetch.bind(window),

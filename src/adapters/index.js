@@ -4,11 +4,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { appState } from './appState';
+import { appSwitcher } from './appSwitcher';
 import CameraView from './CameraView';
 import { connectivity } from './connectivity';
 import { cropper } from './cropper';
 import { datePicker } from './datePicker';
 import { device } from './device';
+import { deviceAuthentication } from './deviceAuthentication';
 import { encryptedFiles } from './encryptedFiles';
 import { encryptedStorage } from './encryptedStorage';
 import { gallery } from './gallery';
@@ -24,12 +26,14 @@ import { uploads } from './uploads';
 /** @type {import('./interfaces').Adapters} */
 export const nativeAdapters = {
   appState,
+  appSwitcher,
   camera: { CameraView },
   connectivity,
   createPushGateway: createSocketPushGateway,
   cropper,
   datePicker,
   device,
+  deviceAuthentication,
   encryptedFiles,
   encryptedStorage,
   fetch,

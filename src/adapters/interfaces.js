@@ -3,12 +3,14 @@
  *
  * @typedef {object} Adapters
  * @property {AppState} appState
+ * @property {{hideContent: () => Promise<void>}} appSwitcher Keeps the app's screens out of the system's snapshots.
  * @property {{CameraView: React.ComponentType<CameraViewProps>}} camera
  * @property {Connectivity} connectivity
  * @property {CreatePushGateway} createPushGateway
  * @property {Cropper} cropper
  * @property {DatePicker} datePicker
  * @property {Device} device
+ * @property {DeviceAuthentication} deviceAuthentication
  * @property {EncryptedFiles} encryptedFiles
  * @property {EncryptedStorage} encryptedStorage
  * @property {typeof fetch} fetch
@@ -95,6 +97,15 @@
  * @typedef {object} Device
  * @property {() => string} getName The model, such as "iPhone 15".
  * @property {() => string} getLanguage The preferred language's code, such as "fr".
+ */
+
+/**
+ * The phone's biometrics or passcode.
+ *
+ * @typedef {object} DeviceAuthentication
+ * @property {() => Promise<boolean>} isAvailable False on a phone without a passcode.
+ * @property {(labels: {title: string, cancelLabel: string}) => Promise<boolean>} authenticateUser
+ *   Resolves false when cancelled, and rejects on any other failure.
  */
 
 /**

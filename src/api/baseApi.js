@@ -6,6 +6,7 @@ export const TAG_TYPES = [
   'Account',
   'FailedImage',
   'Home',
+  'Notification',
   'Pharmacy',
   'Prescription',
   'PrescriptionList',

@@ -7,16 +7,20 @@ import {
 import { baseApi } from '../api/baseApi';
 import { sessionEnded, sessionStarted } from '../api/sessionActions';
 import { connectionSlice } from './slices/connectionSlice';
+import { lockSlice } from './slices/lockSlice';
 import { offlineRecordsSlice } from './slices/offlineRecordsSlice';
 import { outboxSlice } from './slices/outboxSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
 import { scanSlice } from './slices/scanSlice';
 import { sessionSlice } from './slices/sessionSlice';
 
 const combinedReducer = combineSlices(
   baseApi,
   connectionSlice,
+  lockSlice,
   offlineRecordsSlice,
   outboxSlice,
+  preferencesSlice,
   scanSlice,
   sessionSlice,
 );
@@ -30,8 +34,8 @@ const rootReducer = (state, action) => {
   }
   if (sessionEnded.match(action)) {
     // Every slice that is not named here belongs to the account and returns to its initial state.
-    const { api, connection } = state;
-    return combinedReducer({ api, connection }, action);
+    const { api, connection, preferences } = state;
+    return combinedReducer({ api, connection, preferences }, action);
   }
   return combinedReducer(state, action);
 };

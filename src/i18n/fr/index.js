@@ -3,6 +3,7 @@ import auth from './auth.json';
 import common from './common.json';
 import home from './home.json';
 import legal from './legal.json';
+import notifications from './notifications.json';
 import offline from './offline.json';
 import pharmacies from './pharmacies.json';
 import prescriptions from './prescriptions.json';
@@ -16,6 +17,7 @@ export default {
   common,
   home,
   legal,
+  notifications,
   offline,
   pharmacies,
   prescriptions,

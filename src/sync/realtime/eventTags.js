@@ -1,8 +1,10 @@
+import { notificationEventTags } from '../../api/notifications';
 import { prescriptionEventTags } from '../../api/prescriptions';
 import { profileEventTags } from '../../api/profiles';
 
 /** Maps each socket event type to a function from the event to the cache tags that it outdates. */
 export const EVENT_TAGS = {
+  ...notificationEventTags,
   ...prescriptionEventTags,
   ...profileEventTags,
 };

@@ -7,6 +7,7 @@ import useOfflineQuery from '../../../hooks/useOfflineQuery';
 import ActivePrescriptions from './ActivePrescriptions';
 import HomeHeader from './HomeHeader';
 import ProfileInvitation from './ProfileInvitation';
+import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
 
 const HomeScreen = () => {
@@ -20,6 +21,7 @@ const HomeScreen = () => {
         {summary => (
           <>
             <ProfileInvitation />
+            <RejectedProfileNotice />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
           </>
         )}
