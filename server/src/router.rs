@@ -9,6 +9,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(crate::account::router())
         .merge(crate::auth::router())
         .merge(crate::home::router())
+        .merge(crate::notifications::router())
         .merge(crate::operations::router())
         .merge(crate::pharmacies::router())
         .merge(crate::prescriptions::router())
