@@ -8,7 +8,7 @@ use axum::extract::FromRequestParts;
 use axum::http::HeaderValue;
 use axum::http::request::Parts;
 
-use crate::auth::{PasswordHasher, SigningKey};
+use crate::auth::{PasswordCheckMutexes, PasswordHasher, SigningKey};
 use crate::config::Config;
 use crate::infra::clock::Clock;
 use crate::infra::database::Database;
@@ -30,6 +30,7 @@ pub struct Services {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub media_store: MediaStore,
+    pub password_check_mutexes: PasswordCheckMutexes,
     pub password_hasher: PasswordHasher,
     pub signing_key: SigningKey,
 }
@@ -46,6 +47,7 @@ impl AppState {
             clock,
             mailer,
             media_store: MediaStore::open(&config.media_directory, config.cipher)?,
+            password_check_mutexes: PasswordCheckMutexes::default(),
             password_hasher: PasswordHasher::default(),
             signing_key: config.signing_key,
         };

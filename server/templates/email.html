@@ -8,7 +8,13 @@
   <body style="margin: 0; padding: 24px 16px; background: #f6f6f6; color: #2b2b2b; font-family: Lato, Helvetica, Arial, sans-serif">
     <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width: 100%; max-width: 480px">
       <tr>
-        <td style="padding: 18px 28px; border-radius: 16px 16px 0 0; background: #ff9a3e; color: #2b1700; font-size: 24px; font-weight: 900">Arnica</td>
+        <td style="height: 12px; border-radius: 16px 16px 0 0; background: #ff9a3e"></td>
+      </tr>
+      <tr>
+        <td style="padding: 24px 28px 0; background: #ffffff; font-size: 24px; font-weight: 900">
+          <img src="cid:logo" alt="" width="36" height="36" style="margin-right: 6px; vertical-align: middle" />
+          <span style="vertical-align: middle">Arnica</span>
+        </td>
       </tr>
       <tr>
         <td style="padding: 28px; border-radius: 0 0 16px 16px; background: #ffffff">

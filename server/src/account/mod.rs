@@ -7,7 +7,7 @@ mod queries;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-pub use self::models::{User, format_staff_name};
+pub use self::models::{Role, User, format_staff_name};
 pub use self::queries::{get_user, lock_user};
 use crate::state::AppState;
 

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::infra::language::Language;
 
-#[derive(Clone, Copy, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, PartialEq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum Role {

@@ -57,17 +57,23 @@ pub async fn send_code(
     queue_email(transaction, &state.cipher, user.user_id, &content, now).await
 }
 
-/// Spends one attempt on the address's latest code, and returns the user's id if `code` is that
-/// code. On `None` the transaction must still commit, or the attempt would not count.
-pub async fn redeem_code(
+pub struct MatchedCode {
+    id: u64,
+    user_id: Uuid,
+}
+
+/// Compares `code` with the address's latest code. A mismatch spends one attempt, so on `None` the
+/// transaction must still commit.
+pub async fn match_code(
     transaction: &mut Transaction,
     state: &AppState,
     email: &EmailAddress,
     purpose: CodePurpose,
     code: &str,
     now: DateTime<Utc>,
-) -> ApiResult<Option<Uuid>> {
-    let Some(Credentials { user_id, .. }) = queries::lock_credentials(transaction, email).await?
+) -> ApiResult<Option<MatchedCode>> {
+    let Some(Credentials { user_id, .. }) =
+        queries::lock_active_credentials(transaction, email).await?
     else {
         return Ok(None);
     };
@@ -88,13 +94,32 @@ pub async fn redeem_code(
         return Ok(None);
     };
 
-    let is_correct = state.signing_key.verify_code(user_id, code, &row.code_hash);
+    if state.signing_key.verify_code(user_id, code, &row.code_hash) {
+        return Ok(Some(MatchedCode { id: row.id, user_id }));
+    }
     sqlx::query!(
-        "UPDATE one_time_codes SET attempt_count = attempt_count + 1, used_at = ? WHERE id = ?",
-        is_correct.then_some(now),
-        row.id,
+        "UPDATE one_time_codes SET attempt_count = attempt_count + 1 WHERE id = ?",
+        row.id
     )
     .execute(&mut **transaction)
     .await?;
-    Ok(is_correct.then_some(user_id))
+    Ok(None)
+}
+
+/// Like `match_code`, but marks a matching code as used and returns its user's id.
+pub async fn redeem_code(
+    transaction: &mut Transaction,
+    state: &AppState,
+    email: &EmailAddress,
+    purpose: CodePurpose,
+    code: &str,
+    now: DateTime<Utc>,
+) -> ApiResult<Option<Uuid>> {
+    let Some(matched) = match_code(transaction, state, email, purpose, code, now).await? else {
+        return Ok(None);
+    };
+    sqlx::query!("UPDATE one_time_codes SET used_at = ? WHERE id = ?", now, matched.id)
+        .execute(&mut **transaction)
+        .await?;
+    Ok(Some(matched.user_id))
 }

@@ -1,4 +1,6 @@
 use axum::http::StatusCode;
+use chrono::TimeDelta;
+use serde_json::json;
 
 use crate::http::ErrorBody;
 
@@ -14,6 +16,10 @@ pub enum AuthError {
     SessionRevoked,
     #[error("The email or the password is incorrect")]
     InvalidCredentials,
+    #[error("The password is incorrect")]
+    WrongPassword,
+    #[error("The account is locked after too many failed attempts")]
+    AccountLocked { retry_after: TimeDelta },
     #[error("The email is not verified")]
     EmailNotVerified,
     #[error("The code is incorrect, expired or already used")]
@@ -29,6 +35,12 @@ impl AuthError {
             Self::SessionExpired => build_body(StatusCode::UNAUTHORIZED, "session_expired"),
             Self::SessionRevoked => build_body(StatusCode::UNAUTHORIZED, "session_revoked"),
             Self::InvalidCredentials => build_body(StatusCode::UNAUTHORIZED, "invalid_credentials"),
+            Self::WrongPassword => build_body(StatusCode::FORBIDDEN, "wrong_password"),
+            Self::AccountLocked { retry_after } => {
+                let seconds = retry_after.as_seconds_f64().ceil() as i64;
+                build_body(StatusCode::LOCKED, "account_locked")
+                    .with_details(json!({ "retryAfterSeconds": seconds }))
+            }
             Self::EmailNotVerified => build_body(StatusCode::FORBIDDEN, "email_not_verified"),
             Self::InvalidCode => build_body(StatusCode::UNPROCESSABLE_ENTITY, "invalid_code"),
         }

@@ -1,6 +1,9 @@
+use chrono::{DateTime, Utc};
 use garde::Validate;
+use passwords::analyzer::is_common_password;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use crate::account::User;
 use crate::http::text::{trim_optional_text, trim_text};
@@ -25,13 +28,27 @@ impl From<String> for EmailAddress {
     }
 }
 
-/// A password that is being set.
+/// A password that is being set. A common one is refused.
 #[derive(Deserialize, ToSchema, Validate)]
 #[garde(transparent)]
 #[schema(format = Password, min_length = 10, max_length = 256)]
-pub struct NewPassword(#[garde(length(chars, min = 10, max = 256))] String);
+pub struct NewPassword(
+    #[garde(length(chars, min = 10, max = 256), custom(validate_uncommon))] String,
+);
 
 impl NewPassword {
+    pub fn as_str(&self) -> &str {
+        &self.0
+    }
+}
+
+/// A password that is being checked.
+#[derive(Deserialize, ToSchema, Validate)]
+#[garde(transparent)]
+#[schema(format = Password, min_length = 1, max_length = 256)]
+pub struct CurrentPassword(#[garde(length(chars, min = 1, max = 256))] String);
+
+impl CurrentPassword {
     pub fn as_str(&self) -> &str {
         &self.0
     }
@@ -83,9 +100,8 @@ pub struct VerifyEmailRequest {
 pub struct SignInRequest {
     #[garde(dive)]
     pub email: EmailAddress,
-    #[garde(length(chars, min = 1, max = 256))]
-    #[schema(format = Password, min_length = 1, max_length = 256)]
-    pub password: String,
+    #[garde(dive)]
+    pub password: CurrentPassword,
     #[garde(length(chars, max = 100))]
     #[schema(max_length = 100)]
     #[serde(default, deserialize_with = "trim_optional_text")]
@@ -112,6 +128,44 @@ pub struct ResetPasswordRequest {
     pub password: NewPassword,
 }
 
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct CheckResetCodeRequest {
+    #[garde(dive)]
+    pub email: EmailAddress,
+    #[garde(length(equal = 6))]
+    #[schema(min_length = 6, max_length = 6)]
+    #[serde(deserialize_with = "trim_text")]
+    pub code: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct PasswordRequest {
+    #[garde(dive)]
+    pub password: CurrentPassword,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct ChangePasswordRequest {
+    #[garde(dive)]
+    pub current_password: CurrentPassword,
+    #[garde(dive)]
+    pub new_password: NewPassword,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct DeviceSession {
+    pub id: Uuid,
+    #[schema(required)]
+    pub device_name: Option<String>,
+    /// Whether this session made the request.
+    pub is_current: bool,
+    pub created_at: DateTime<Utc>,
+    /// The latest renewal of the access token, which a device in use makes every 15 minutes.
+    pub last_active_at: DateTime<Utc>,
+}
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SessionTokens {
@@ -127,6 +181,13 @@ fn validate_email_syntax(email: &str, _: &()) -> garde::Result {
         Ok(_) => Ok(()),
         Err(_) => Err(garde::Error::new("is not a valid email address")),
     }
+}
+
+fn validate_uncommon(password: &str, _: &()) -> garde::Result {
+    if is_common_password(password) || is_common_password(password.to_lowercase()) {
+        return Err(garde::Error::new("is too common; use several unrelated words"));
+    }
+    Ok(())
 }
 
 fn validate_accepted(is_accepted: &bool, _: &()) -> garde::Result {

@@ -11,6 +11,7 @@ pub struct Credentials {
     pub pharmacy_id: Option<Uuid>,
     pub language: Language,
     pub email_verified_at: Option<DateTime<Utc>>,
+    pub deactivated_at: Option<DateTime<Utc>>,
 }
 
 impl Credentials {
@@ -28,7 +29,7 @@ pub async fn lock_credentials(
     sqlx::query_as!(
         Credentials,
         "SELECT id AS user_id, password_hash, pharmacy_id, language AS `language: Language`,
-                email_verified_at
+                email_verified_at, deactivated_at
          FROM users WHERE email = ? FOR UPDATE",
         email.as_str(),
     )
@@ -36,14 +37,26 @@ pub async fn lock_credentials(
     .await
 }
 
+/// Like `lock_credentials`, but a deactivated account counts as an unknown address.
+pub async fn lock_active_credentials(
+    connection: &mut MySqlConnection,
+    email: &EmailAddress,
+) -> sqlx::Result<Option<Credentials>> {
+    let user = lock_credentials(connection, email).await?;
+    Ok(user.filter(|user| user.deactivated_at.is_none()))
+}
+
 pub async fn find_password_hash(
     connection: &mut MySqlConnection,
     email: &EmailAddress,
 ) -> sqlx::Result<Option<String>> {
-    sqlx::query_scalar!("SELECT password_hash FROM users WHERE email = ?", email.as_str())
-        .fetch_optional(connection)
-        .await
-        .map(Option::flatten)
+    sqlx::query_scalar!(
+        "SELECT password_hash FROM users WHERE email = ? AND deactivated_at IS NULL",
+        email.as_str()
+    )
+    .fetch_optional(connection)
+    .await
+    .map(Option::flatten)
 }
 
 /// Leaves an existing user with that email unchanged.
@@ -150,5 +163,46 @@ pub async fn insert_pharmacist(
 
 pub async fn delete_user(connection: &mut MySqlConnection, user_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!("DELETE FROM users WHERE id = ?", user_id).execute(connection).await?;
+    Ok(())
+}
+
+/// Returns `false` if the password changed after `old_hash` was read.
+pub async fn replace_password(
+    connection: &mut MySqlConnection,
+    user_id: Uuid,
+    old_hash: &str,
+    new_hash: &str,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE users SET password_hash = ? WHERE id = ? AND password_hash = ?",
+        new_hash,
+        user_id,
+        old_hash,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
+/// Leaves the account as a first invitation would: active, and without a password.
+pub async fn reactivate_pharmacist(
+    connection: &mut MySqlConnection,
+    user_id: Uuid,
+    invitation: &StaffInvitation,
+    pharmacy_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users
+         SET deactivated_at = NULL, password_hash = NULL, pharmacy_id = ?, first_name = ?,
+             last_name = ?, language = ?
+         WHERE id = ?",
+        pharmacy_id,
+        invitation.first_name,
+        invitation.last_name,
+        invitation.language,
+        user_id,
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

@@ -2,7 +2,7 @@ use axum::response::NoContent;
 
 use super::models::{RefreshSessionRequest, SessionTokens, SignInRequest};
 use super::sessions::{self, SessionEndReason};
-use super::{AuthError, Caller, queries};
+use super::{AuthError, Caller, lockout, queries};
 use crate::error::ApiResult;
 use crate::http::Json;
 use crate::state::AppState;
@@ -22,9 +22,8 @@ pub async fn sign_in(
     let mut connection = state.database.acquire().await?;
     let password_hash = queries::find_password_hash(&mut connection, &body.email).await?;
     drop(connection);
-    let is_correct =
-        state.password_hasher.verify_password(&body.password, password_hash.as_deref()).await?;
-    if !is_correct {
+    let password = body.password.as_str();
+    if !lockout::attempt_password(&state, &body.email, password, password_hash.as_deref()).await? {
         return Err(AuthError::InvalidCredentials.into());
     }
 
@@ -34,7 +33,7 @@ pub async fn sign_in(
         .database
         .run_transaction(async |transaction| {
             // The password may have been reset while the old one was being verified.
-            let user = queries::lock_credentials(transaction, &body.email)
+            let user = queries::lock_active_credentials(transaction, &body.email)
                 .await?
                 .filter(|user| user.password_hash == password_hash)
                 .ok_or(AuthError::InvalidCredentials)?;

@@ -7,17 +7,18 @@ use serde::{Deserialize, Serialize};
 use sha2::Sha256;
 use uuid::Uuid;
 
-use super::AuthError;
+use super::{AuthError, EmailAddress};
 
 const MIN_SECRET_BYTES: usize = 32;
 const ACCESS_TOKEN_LIFETIME: TimeDelta = TimeDelta::minutes(15);
 
-/// The server's secret, which signs access tokens and keys the hashes of one-time codes.
+/// The server's secret, which signs access tokens and keys the hashes of codes and addresses.
 pub struct SigningKey {
     encoding_key: EncodingKey,
     decoding_key: DecodingKey,
     validation: Validation,
     code_mac: Hmac<Sha256>,
+    email_mac: Hmac<Sha256>,
 }
 
 #[derive(Deserialize, Serialize)]
@@ -59,6 +60,11 @@ impl SigningKey {
         self.build_code_mac(user_id, code).verify_slice(code_hash).is_ok()
     }
 
+    /// Identifies an address without storing it, since it may belong to no user.
+    pub(super) fn hash_email(&self, email: &EmailAddress) -> Vec<u8> {
+        self.email_mac.clone().chain_update(email.as_str()).finalize().into_bytes().to_vec()
+    }
+
     fn build_code_mac(&self, user_id: Uuid, code: &str) -> Hmac<Sha256> {
         self.code_mac.clone().chain_update(user_id).chain_update(code)
     }
@@ -81,6 +87,7 @@ impl FromStr for SigningKey {
             decoding_key: DecodingKey::from_secret(secret)?,
             validation,
             code_mac: Hmac::new_from_slice(secret)?.chain_update("one-time code:"),
+            email_mac: Hmac::new_from_slice(secret)?.chain_update("email:"),
         })
     }
 }

@@ -2,6 +2,7 @@ use anyhow::{Context, anyhow};
 use chrono::{DateTime, Utc};
 use garde::Validate;
 
+use super::sessions::{self, SessionEndReason};
 use super::{EmailAddress, emails, queries};
 use crate::error::ApiResult;
 use crate::infra::email::queue_email;
@@ -35,7 +36,8 @@ pub struct StaffInvitation {
 }
 
 /// Creates a pharmacist without a password and queues the email that says how to set one.
-/// Inviting the same pharmacist again only repeats the email.
+/// Inviting the same pharmacist again only repeats the email. A deactivated pharmacist is
+/// reactivated, at any pharmacy, without their former password or sessions.
 pub async fn invite_staff(
     transaction: &mut Transaction,
     cipher: &Cipher,
@@ -49,6 +51,13 @@ pub async fn invite_staff(
 
     let user_id = match queries::lock_credentials(transaction, &invitation.email).await? {
         None => queries::insert_pharmacist(transaction, invitation, pharmacy.id, now).await?,
+        Some(user) if user.deactivated_at.is_some() && user.pharmacy_id.is_some() => {
+            let user_id = user.user_id;
+            sessions::end_user_sessions(transaction, user_id, SessionEndReason::Revoked, now)
+                .await?;
+            queries::reactivate_pharmacist(transaction, user_id, invitation, pharmacy.id).await?;
+            user_id
+        }
         Some(user) if user.pharmacy_id == Some(pharmacy.id) => user.user_id,
         // Anyone can start a sign-up with any address, so that must not block an invitation.
         Some(user) if user.is_pending_sign_up() => {

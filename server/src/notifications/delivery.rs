@@ -1,11 +1,11 @@
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
-use super::events::NotificationEvent;
-use super::models::{Notification, Recipient};
-use super::{NotificationKind, queries};
+use super::email_fallback::ACKNOWLEDGEMENT_TIMEOUT;
+use super::models::Notification;
+use super::queries::{self, NotificationRow};
+use super::{NotificationKind, events};
 use crate::error::ApiResult;
-use crate::infra::event_bus::Room;
 use crate::infra::transaction::Transaction;
 
 pub async fn notify_user(
@@ -15,8 +15,19 @@ pub async fn notify_user(
     target_id: Uuid,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    let recipient = queries::get_recipient(transaction, user_id).await?;
-    notify_recipient(transaction, recipient, kind, target_id, now).await
+    deliver_notification(transaction, user_id, NotificationRow::new(kind, target_id, now)).await
+}
+
+/// Notifies a user of their own action. The notification is already read, and is never emailed.
+pub async fn notify_acting_user(
+    transaction: &mut Transaction,
+    user_id: Uuid,
+    kind: NotificationKind,
+    target_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    let row = NotificationRow { is_read: true, ..NotificationRow::new(kind, target_id, now) };
+    deliver_notification(transaction, user_id, row).await
 }
 
 pub async fn notify_pharmacy_staff(
@@ -26,27 +37,34 @@ pub async fn notify_pharmacy_staff(
     target_id: Uuid,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    for recipient in queries::list_staff_recipients(transaction, pharmacy_id).await? {
-        notify_recipient(transaction, recipient, kind, target_id, now).await?;
+    for user_id in queries::list_active_staff_ids(transaction, pharmacy_id).await? {
+        notify_user(transaction, user_id, kind, target_id, now).await?;
     }
     Ok(())
 }
 
-async fn notify_recipient(
+/// Deletes every user's notifications about a record.
+pub async fn delete_target_notifications(
     transaction: &mut Transaction,
-    recipient: Recipient,
-    kind: NotificationKind,
     target_id: Uuid,
-    now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    let notification = Notification {
-        id: Uuid::now_v7(),
-        kind,
-        target_id,
-        text: kind.get_text(recipient.language),
-        created_at: now,
-    };
-    queries::insert_notification(transaction, recipient.user_id, &notification).await?;
-    let event = NotificationEvent::New { notification };
-    transaction.queue_event([Room::for_user(recipient.user_id)], &event)
+    for user_id in queries::list_notified_user_ids(transaction, target_id).await? {
+        events::queue_updated_event(transaction, user_id)?;
+    }
+    Ok(queries::delete_notifications(transaction, target_id).await?)
+}
+
+async fn deliver_notification(
+    transaction: &mut Transaction,
+    user_id: Uuid,
+    row: NotificationRow,
+) -> ApiResult<()> {
+    let recipient = queries::get_recipient(transaction, user_id, row.kind.get_category()).await?;
+    let needs_acknowledgement = !recipient.is_muted && !row.is_read;
+    let email_due_at = needs_acknowledgement.then_some(row.created_at + ACKNOWLEDGEMENT_TIMEOUT);
+    queries::insert_notification(transaction, user_id, &row, email_due_at).await?;
+    if recipient.is_muted {
+        return events::queue_updated_event(transaction, user_id);
+    }
+    events::queue_new_event(transaction, user_id, Notification::from_row(row, recipient.language))
 }

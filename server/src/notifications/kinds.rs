@@ -1,28 +1,83 @@
-use serde::Serialize;
+//! Every notification. A feature adds a `NotificationKind` and its definition; its category then
+//! appears in the settings of that role.
 
+use serde::{Deserialize, Serialize};
+use strum::{EnumIter, IntoEnumIterator};
+use utoipa::ToSchema;
+
+use crate::account::Role;
 use crate::infra::language::Language;
 
 /// What happened. It also tells the app which kind of record `targetId` names.
-#[derive(Clone, Copy, Serialize, sqlx::Type)]
+#[derive(Clone, Copy, Debug, EnumIter, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum NotificationKind {
     PrescriptionNew,
     PrescriptionStatus,
+    PrescriptionWithdrawn,
+}
+
+/// A group of kinds that a user switches on or off together.
+#[derive(Clone, Copy, PartialEq, Deserialize, EnumIter, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum NotificationCategory {
+    Prescriptions,
+    Appointments,
+    Messages,
+    Reservations,
+    Loyalty,
+}
+
+/// The texts appear on lock screens and in emails, so they hold no name, medicine, service, status
+/// or reason.
+struct Definition {
+    category: NotificationCategory,
+    recipient_role: Role,
+    english_text: &'static str,
+    french_text: &'static str,
 }
 
 impl NotificationKind {
-    /// The texts appear on lock screens, so they hold no name, medicine, status or reason.
-    pub fn get_text(self, language: Language) -> &'static str {
+    fn get_definition(self) -> Definition {
         match self {
-            Self::PrescriptionNew => language.select_text(
-                "A new prescription has arrived.",
-                "Une nouvelle ordonnance est arrivée.",
-            ),
-            Self::PrescriptionStatus => language.select_text(
-                "Your prescription status changed.",
-                "Le statut de votre ordonnance a changé.",
-            ),
+            Self::PrescriptionNew => Definition {
+                category: NotificationCategory::Prescriptions,
+                recipient_role: Role::Pharmacist,
+                english_text: "A new prescription has arrived.",
+                french_text: "Une nouvelle ordonnance est arrivée.",
+            },
+            Self::PrescriptionStatus => Definition {
+                category: NotificationCategory::Prescriptions,
+                recipient_role: Role::Patient,
+                english_text: "Your prescription status changed.",
+                french_text: "Le statut de votre ordonnance a changé.",
+            },
+            Self::PrescriptionWithdrawn => Definition {
+                category: NotificationCategory::Prescriptions,
+                recipient_role: Role::Pharmacist,
+                english_text: "A patient withdrew a prescription.",
+                french_text: "Un patient a supprimé une ordonnance.",
+            },
         }
     }
+
+    pub fn get_category(self) -> NotificationCategory {
+        self.get_definition().category
+    }
+
+    pub fn get_text(self, language: Language) -> &'static str {
+        let definition = self.get_definition();
+        language.select_text(definition.english_text, definition.french_text)
+    }
+}
+
+/// Returns the categories in which `role` can receive a notification.
+pub fn list_role_categories(role: Role) -> impl Iterator<Item = NotificationCategory> {
+    NotificationCategory::iter().filter(move |&category| {
+        NotificationKind::iter()
+            .map(NotificationKind::get_definition)
+            .any(|definition| definition.category == category && definition.recipient_role == role)
+    })
 }

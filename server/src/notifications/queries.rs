@@ -1,29 +1,55 @@
+use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::models::{Notification, Recipient};
+use super::kinds::{NotificationCategory, NotificationKind};
+use crate::http::TimeCursor;
 use crate::infra::language::Language;
+
+pub struct NotificationRow {
+    pub id: Uuid,
+    pub kind: NotificationKind,
+    pub target_id: Uuid,
+    pub is_read: bool,
+    pub created_at: DateTime<Utc>,
+}
+
+impl NotificationRow {
+    pub fn new(kind: NotificationKind, target_id: Uuid, now: DateTime<Utc>) -> Self {
+        Self { id: Uuid::now_v7(), kind, target_id, is_read: false, created_at: now }
+    }
+}
+
+pub struct Recipient {
+    pub language: Language,
+    pub is_muted: bool,
+}
 
 pub async fn get_recipient(
     connection: &mut MySqlConnection,
     user_id: Uuid,
+    category: NotificationCategory,
 ) -> sqlx::Result<Recipient> {
     sqlx::query_as!(
         Recipient,
-        "SELECT id AS user_id, language AS `language: Language` FROM users WHERE id = ?",
-        user_id
+        "SELECT language AS `language: Language`, muted.user_id IS NOT NULL AS `is_muted!: bool`
+         FROM users
+         LEFT JOIN muted_notification_categories muted
+                ON muted.user_id = users.id AND muted.category = ?
+         WHERE users.id = ?",
+        category,
+        user_id,
     )
     .fetch_one(connection)
     .await
 }
 
-pub async fn list_staff_recipients(
+pub async fn list_active_staff_ids(
     connection: &mut MySqlConnection,
     pharmacy_id: Uuid,
-) -> sqlx::Result<Vec<Recipient>> {
-    sqlx::query_as!(
-        Recipient,
-        "SELECT id AS user_id, language AS `language: Language` FROM users WHERE pharmacy_id = ?",
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM users WHERE pharmacy_id = ? AND deactivated_at IS NULL",
         pharmacy_id
     )
     .fetch_all(connection)
@@ -33,18 +59,115 @@ pub async fn list_staff_recipients(
 pub async fn insert_notification(
     connection: &mut MySqlConnection,
     user_id: Uuid,
-    notification: &Notification,
+    row: &NotificationRow,
+    email_due_at: Option<DateTime<Utc>>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO notifications (id, user_id, kind, target_id, created_at)
-         VALUES (?, ?, ?, ?, ?)",
-        notification.id,
+        "INSERT INTO notifications (id, user_id, kind, target_id, is_read, email_due_at, created_at)
+         VALUES (?, ?, ?, ?, ?, ?, ?)",
+        row.id,
         user_id,
-        notification.kind,
-        notification.target_id,
-        notification.created_at,
+        row.kind,
+        row.target_id,
+        row.is_read,
+        email_due_at,
+        row.created_at,
     )
     .execute(connection)
     .await?;
+    Ok(())
+}
+
+pub async fn list_notifications(
+    connection: &mut MySqlConnection,
+    user_id: Uuid,
+    cursor: TimeCursor,
+    row_limit: u32,
+) -> sqlx::Result<Vec<NotificationRow>> {
+    sqlx::query_as!(
+        NotificationRow,
+        "SELECT id, kind AS `kind: NotificationKind`, target_id, is_read, created_at
+         FROM notifications
+         WHERE user_id = ? AND (created_at < ? OR (created_at = ? AND id < ?))
+         ORDER BY created_at DESC, id DESC
+         LIMIT ?",
+        user_id,
+        cursor.time,
+        cursor.time,
+        cursor.id,
+        row_limit,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn count_unread(connection: &mut MySqlConnection, user_id: Uuid) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        "SELECT COUNT(*) FROM notifications WHERE user_id = ? AND is_read = FALSE",
+        user_id
+    )
+    .fetch_one(connection)
+    .await
+}
+
+pub async fn mark_all_read(connection: &mut MySqlConnection, user_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE notifications SET is_read = TRUE, email_due_at = NULL
+         WHERE user_id = ? AND is_read = FALSE",
+        user_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns `false` if the user has no such notification.
+pub async fn mark_read(
+    connection: &mut MySqlConnection,
+    user_id: Uuid,
+    notification_id: Uuid,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE notifications SET is_read = TRUE, email_due_at = NULL WHERE id = ? AND user_id = ?",
+        notification_id,
+        user_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
+/// Returns `false` if the user has no such notification.
+pub async fn cancel_email(
+    connection: &mut MySqlConnection,
+    user_id: Uuid,
+    notification_id: Uuid,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE notifications SET email_due_at = NULL WHERE id = ? AND user_id = ?",
+        notification_id,
+        user_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
+pub async fn list_notified_user_ids(
+    connection: &mut MySqlConnection,
+    target_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!("SELECT DISTINCT user_id FROM notifications WHERE target_id = ?", target_id)
+        .fetch_all(connection)
+        .await
+}
+
+pub async fn delete_notifications(
+    connection: &mut MySqlConnection,
+    target_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM notifications WHERE target_id = ?", target_id)
+        .execute(connection)
+        .await?;
     Ok(())
 }

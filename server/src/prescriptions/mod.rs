@@ -6,6 +6,7 @@ mod handlers;
 mod models;
 mod page_handlers;
 mod page_queries;
+mod profile_deletion;
 mod queries;
 mod staff_handlers;
 mod staff_models;
@@ -20,6 +21,7 @@ use utoipa_axum::routes;
 pub use self::errors::PrescriptionError;
 pub use self::events::{ROOM_KIND, authorize_room};
 pub use self::models::PrescriptionSummary;
+pub use self::profile_deletion::delete_profile_prescriptions;
 pub use self::views::list_active_prescriptions;
 use crate::state::AppState;
 

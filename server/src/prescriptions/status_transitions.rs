@@ -93,8 +93,7 @@ async fn apply_status(
 
     if queries::update_status(transaction, row, previous_status).await? {
         events::queue_status_event(transaction, row)?;
-        let kind = NotificationKind::PrescriptionStatus;
-        return notifications::notify_user(transaction, row.owner_id, kind, row.id, now).await;
+        return notify_owner(transaction, row, now).await;
     }
 
     let current =
@@ -105,4 +104,18 @@ async fn apply_status(
     }
     *row = current;
     Ok(())
+}
+
+async fn notify_owner(
+    transaction: &mut Transaction,
+    row: &PrescriptionRow,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    let kind = NotificationKind::PrescriptionStatus;
+    let is_own_action = matches!(row.status, Sent | Cancelled);
+    if is_own_action {
+        notifications::notify_acting_user(transaction, row.owner_id, kind, row.id, now).await
+    } else {
+        notifications::notify_user(transaction, row.owner_id, kind, row.id, now).await
+    }
 }

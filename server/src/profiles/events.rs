@@ -6,4 +6,6 @@ use uuid::Uuid;
 pub enum ProfileEvent {
     #[serde(rename = "profile:updated")]
     Updated { profile_id: Uuid },
+    #[serde(rename = "profile:deleted")]
+    Deleted { profile_id: Uuid },
 }

@@ -1,5 +1,6 @@
 //! The people whose health an account follows: its holder and their dependants.
 
+mod deletion;
 mod errors;
 mod events;
 mod handlers;
@@ -18,5 +19,5 @@ use crate::state::AppState;
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(handlers::list_profiles))
-        .routes(routes!(handlers::save_profile))
+        .routes(routes!(handlers::save_profile, handlers::delete_profile))
 }

@@ -91,6 +91,58 @@ pub async fn update_profile(
     Ok(())
 }
 
+/// Locks the profile exclusively, or fails with 404, and returns its relationship.
+pub async fn lock_relationship(
+    connection: &mut MySqlConnection,
+    owner_id: Uuid,
+    profile_id: Uuid,
+) -> ApiResult<Relationship> {
+    sqlx::query!(
+        "SELECT relationship AS `relationship: Relationship` FROM profiles
+         WHERE id = ? AND owner_id = ? FOR UPDATE",
+        profile_id,
+        owner_id,
+    )
+    .map(|row| row.relationship)
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::NotFound)
+}
+
+pub async fn is_profile_deleted(
+    connection: &mut MySqlConnection,
+    owner_id: Uuid,
+    profile_id: Uuid,
+) -> sqlx::Result<bool> {
+    let tombstone = sqlx::query!(
+        "SELECT profile_id FROM deleted_profiles WHERE owner_id = ? AND profile_id = ?",
+        owner_id,
+        profile_id,
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(tombstone.is_some())
+}
+
+/// Replaces the profile's row with a tombstone.
+pub async fn delete_profile(
+    connection: &mut MySqlConnection,
+    owner_id: Uuid,
+    profile_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM profiles WHERE id = ? AND owner_id = ?", profile_id, owner_id)
+        .execute(&mut *connection)
+        .await?;
+    sqlx::query!(
+        "INSERT INTO deleted_profiles (owner_id, profile_id) VALUES (?, ?)",
+        owner_id,
+        profile_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 /// Repeats the first name, so that a search matches the two names in either order.
 fn build_search_text(profile: &Profile) -> String {
     let (first_name, last_name) = (&profile.first_name, &profile.last_name);

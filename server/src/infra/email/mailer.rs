@@ -2,7 +2,7 @@ use std::time::Duration;
 
 use askama::Template;
 use futures_util::future::BoxFuture;
-use lettre::message::{Mailbox, MultiPart};
+use lettre::message::{Attachment, Mailbox, MultiPart, SinglePart};
 use lettre::transport::smtp;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 
@@ -10,6 +10,8 @@ use super::EmailContent;
 
 /// Covers the whole SMTP exchange; lettre's own timeout covers only the connect.
 const SEND_TIMEOUT: Duration = Duration::from_secs(20);
+/// Embedded in each email, so that opening one makes no request. The template shows `cid:logo`.
+const LOGO_PNG: &[u8] = include_bytes!("../../../templates/logo.png");
 
 pub trait Mailer: Send + Sync {
     fn send_email(
@@ -75,7 +77,12 @@ fn build_message(
     recipient: &str,
     content: &EmailContent,
 ) -> anyhow::Result<Message> {
-    let body = MultiPart::alternative_plain_html(content.render_text(), content.render()?);
+    let logo =
+        Attachment::new_inline("logo".to_owned()).body(LOGO_PNG.to_vec(), "image/png".parse()?);
+    let html =
+        MultiPart::related().singlepart(SinglePart::html(content.render()?)).singlepart(logo);
+    let text = SinglePart::plain(content.render_text());
+    let body = MultiPart::alternative().singlepart(text).multipart(html);
     Ok(Message::builder()
         .from(sender)
         .to(Mailbox::new(None, recipient.parse()?))
@@ -100,14 +107,14 @@ mod tests {
     }
 
     #[test]
-    fn message_has_text_and_html_parts() {
+    fn message_has_text_html_and_logo_parts() {
         let sender = "Arnica <no-reply@example.com>".parse().unwrap();
 
         let message =
             build_message(sender, "camille@example.com", &build_content("Hello")).unwrap();
 
         let source = String::from_utf8(message.formatted()).unwrap();
-        for content_type in ["multipart/alternative", "text/plain", "text/html"] {
+        for content_type in ["multipart/alternative", "text/plain", "text/html", "image/png"] {
             assert!(source.contains(content_type), "{content_type} is missing");
         }
     }

@@ -55,6 +55,20 @@ pub async fn queue_file_deletion(transaction: &mut Transaction, file_id: Uuid) -
     Ok(())
 }
 
+pub async fn queue_profile_file_deletions(
+    transaction: &mut Transaction,
+    profile_id: Uuid,
+) -> sqlx::Result<()> {
+    let file_ids =
+        sqlx::query_scalar!("SELECT id FROM media_files WHERE profile_id = ?", profile_id)
+            .fetch_all(&mut **transaction)
+            .await?;
+    for file_id in file_ids {
+        queue_file_deletion(transaction, file_id).await?;
+    }
+    Ok(())
+}
+
 pub async fn delete_queued_files(state: AppState, _now: DateTime<Utc>) -> ApiResult<()> {
     let mut connection = state.database.acquire().await?;
     let file_ids = sqlx::query_scalar!("SELECT media_file_id FROM media_deletions")

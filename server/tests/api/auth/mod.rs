@@ -1,4 +1,8 @@
 mod codes;
+mod deactivation;
+mod devices;
+mod lockout;
+mod password_change;
 mod password_reset;
 mod sessions;
 mod sign_up;

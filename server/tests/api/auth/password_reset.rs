@@ -67,3 +67,31 @@ async fn forgot_answers_204_and_sends_nothing_for_an_unknown_email() {
     response.assert_status(StatusCode::NO_CONTENT);
     assert_eq!(app.take_emails(EMAIL).await.len(), 0);
 }
+
+async fn check_code(app: &TestApp, email: &str, code: &str) -> TestResponse {
+    app.client.post("/auth/reset/check", json!({ "email": email, "code": code })).await
+}
+
+#[tokio::test]
+async fn code_check_leaves_a_correct_code_usable() {
+    let app = TestApp::spawn().await;
+    let email = app.create_patient().await.email;
+    let code = app.request_reset_code(&email).await;
+
+    check_code(&app, &email, &code).await.assert_status(StatusCode::NO_CONTENT);
+
+    app.reset_password(&email, &code, OTHER_PASSWORD).await.assert_status(StatusCode::NO_CONTENT);
+}
+
+#[tokio::test]
+async fn code_check_spends_an_attempt_on_a_wrong_code() {
+    let app = TestApp::spawn().await;
+    let email = app.create_patient().await.email;
+    let code = app.request_reset_code(&email).await;
+
+    for _ in 0..5 {
+        assert_invalid_code(&check_code(&app, &email, "00000x").await);
+    }
+
+    assert_invalid_code(&app.reset_password(&email, &code, OTHER_PASSWORD).await);
+}

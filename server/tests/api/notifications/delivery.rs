@@ -17,6 +17,8 @@ async fn status_notification_holds_no_health_details() {
     let expected = json!([{
         "id": notifications[0]["id"],
         "kind": "prescription_status",
+        "category": "prescriptions",
+        "isRead": false,
         "targetId": id,
         "text": "Your prescription status changed.",
         "createdAt": response.expect_json()["updatedAt"],
