@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { AdaptersContext } from './src/hooks/useAdapters';
+import { ConfigContext } from './src/hooks/useConfig';
 import RootNavigator from './src/navigation/RootNavigator';
 import { createStore } from './src/redux/store';
 import { startApp } from './src/sync/startup';
@@ -17,15 +18,17 @@ const App = ({ adapters, config }) => {
 
   return (
     <AdaptersContext.Provider value={adapters}>
-      <Provider store={store}>
-        <GestureHandlerRootView style={styles.root}>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <RootNavigator />
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </Provider>
+      <ConfigContext.Provider value={config}>
+        <Provider store={store}>
+          <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <RootNavigator />
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </Provider>
+      </ConfigContext.Provider>
     </AdaptersContext.Provider>
   );
 };

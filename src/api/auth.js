@@ -10,7 +10,10 @@ export const authApi = generatedApi.enhanceEndpoints({
 });
 
 export const {
+  useCheckResetCodeMutation,
+  useRequestPasswordResetMutation,
   useResendCodeMutation,
+  useResetPasswordMutation,
   useSignInMutation,
   useSignUpMutation,
   useVerifyEmailMutation,

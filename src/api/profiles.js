@@ -1,7 +1,12 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import { generatedApi } from './generated/endpoints';
 import { createRecordWriter } from './offlineRecords';
 
 export const PROFILES_RECORD_KEY = 'profiles';
+
+/** Payload: the profile's id. */
+export const profileDeleted = createAction('profiles/deleted');
 
 export const profileEventTags = {
   'profile:updated': () => ['Profile'],

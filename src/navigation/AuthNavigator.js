@@ -1,4 +1,8 @@
+import ForgotPasswordScreen from '../screens/auth/ForgotPasswordScreen';
 import LegalTextScreen from '../screens/auth/LegalTextScreen';
+import ResetCodeScreen from '../screens/auth/ResetCodeScreen';
+import ResetCompleteScreen from '../screens/auth/ResetCompleteScreen';
+import ResetPasswordScreen from '../screens/auth/ResetPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
 import VerifyEmailScreen from '../screens/auth/VerifyEmailScreen';
@@ -10,6 +14,10 @@ const ROUTES = {
   SignIn: SignInScreen,
   SignUp: SignUpScreen,
   VerifyEmail: VerifyEmailScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  ResetCode: ResetCodeScreen,
+  ResetPassword: ResetPasswordScreen,
+  ResetComplete: ResetCompleteScreen,
   LegalText: LegalTextScreen,
 };
 

@@ -10,6 +10,8 @@ import i18n from '../i18n';
 import { selectUser } from '../redux/slices/sessionSlice';
 import { showErrorToast, showInfoToast } from '../utils/toasts';
 import { openAccount } from './accountServices';
+import { restoreLock } from './appLock';
+import { applyDeviceUnlockDefault } from './deviceUnlock';
 import { destroyAccountStorage } from './storage/accountStorage';
 
 /** Takes the response of a sign-in or an email verification. */
@@ -17,6 +19,7 @@ export const startSession =
   ({ user, accessToken, refreshToken }) =>
   async (dispatch, _getState, { adapters }) => {
     await writeStoredSession(adapters.keychain, { user, refreshToken });
+    await dispatch(applyDeviceUnlockDefault(user));
     await dispatch(openAccount({ user, accessToken }));
   };
 
@@ -27,6 +30,7 @@ export const restoreSession =
     try {
       const storedSession = await readStoredSession(adapters.keychain);
       if (storedSession) {
+        await dispatch(restoreLock());
         await dispatch(
           openAccount({ user: storedSession.user, accessToken: null }),
         );

@@ -1,15 +1,15 @@
 import { addListener } from '@reduxjs/toolkit';
 
 import { sessionRejected } from '../api/sessionActions';
-import i18n from '../i18n';
 import { connectionChanged } from '../redux/slices/connectionSlice';
+import { loadPreferences } from './preferences';
 import { endRejectedSession, restoreSession } from './session';
 
 /** Runs once at launch. Returns the function that stops all background work. */
 export const startApp = () => (dispatch, _getState, extra) => {
-  const { connectivity, device, temporaryFiles } = extra.adapters;
+  const { appSwitcher, connectivity, temporaryFiles } = extra.adapters;
 
-  i18n.changeLanguage(device.getLanguage());
+  appSwitcher.hideContent();
   temporaryFiles.removeAll();
   const removeListener = dispatch(
     addListener({
@@ -20,7 +20,8 @@ export const startApp = () => (dispatch, _getState, extra) => {
   const unsubscribeConnectivity = connectivity.subscribe(isOnline =>
     dispatch(connectionChanged(isOnline)),
   );
-  dispatch(restoreSession());
+  // No screen is drawn until the session is restored, so none appears in another language or theme.
+  dispatch(loadPreferences()).finally(() => dispatch(restoreSession()));
 
   return () => {
     removeListener();

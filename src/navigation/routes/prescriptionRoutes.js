@@ -26,5 +26,10 @@ export const prescriptionRoutes = {
       name: 'StaffPrescription',
       params: { prescriptionId },
     }),
+    prescription_withdrawn: () => ({
+      name: 'StaffTabs',
+      params: { screen: 'StaffInbox' },
+      options: { pop: true },
+    }),
   },
 };

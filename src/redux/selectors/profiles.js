@@ -32,3 +32,16 @@ export const selectProfile = (state, profileId) =>
   selectProfiles(state)?.find(profile => profile.id === profileId);
 
 export const selectSelfProfile = state => selectProfiles(state)?.find(isSelf);
+
+/** The outbox entries of the profile edits that the server refused. */
+export const selectRejectedEdits = createSelector(
+  [selectOutboxEntries],
+  entries => entries.filter(entry => entry.kind === 'profile' && entry.error),
+);
+
+/** The profile's latest outbox entry, waiting or rejected. */
+export const selectUnsentEdit = (state, profileId) =>
+  selectOutboxEntries(state).findLast(
+    ({ kind, payload }) =>
+      kind === 'profile' && payload.profileId === profileId,
+  );

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { recordRemoved, recordSaved } from '../../api/offlineRecords';
+import { profileDeleted } from '../../api/profiles';
+import { omitProfileItems } from '../../utils/profiles';
 
 /** Server responses kept for offline reading: `{ [key]: { data, savedAt } }`. */
 export const offlineRecordsSlice = createSlice({
@@ -14,6 +16,15 @@ export const offlineRecordsSlice = createSlice({
       })
       .addCase(recordRemoved, (state, { payload: key }) => {
         delete state[key];
+      })
+      .addCase(profileDeleted, (state, { payload: profileId }) => {
+        Object.entries(state).forEach(([key, record]) => {
+          if (key.includes(profileId) || record.data?.profileId === profileId) {
+            delete state[key];
+          } else {
+            record.data = omitProfileItems(record.data, profileId);
+          }
+        });
       }),
   selectors: {
     selectOfflineRecord: (state, key) => state[key],

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import PasswordErrorBanner from '../../components/account/PasswordErrorBanner';
 import AppText from '../../components/AppText';
-import ErrorBanner from '../../components/ErrorBanner';
 import Logo from '../../components/Logo';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScrollScreen from '../../components/ScrollScreen';
@@ -33,7 +33,7 @@ const AuthLayout = ({ title, subtitle, error, children }) => {
         </AppText>
         <AppText color="textMuted">{subtitle}</AppText>
       </View>
-      <ErrorBanner error={error} />
+      <PasswordErrorBanner error={error} />
       {children}
     </ScrollScreen>
   );

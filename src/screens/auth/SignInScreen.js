@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useResendCodeMutation, useSignInMutation } from '../../api/auth';
 import Button from '../../components/Button';
@@ -69,14 +70,28 @@ const SignInScreen = ({ navigation, route }) => {
         />
         <Button
           variant="text"
-          label={t('actions.createAccount')}
+          label={t('actions.forgotPassword')}
           onPress={() =>
-            navigation.replace('SignUp', { email: form.getValues('email') })
+            navigation.navigate('ForgotPassword', {
+              email: form.getValues('email'),
+            })
           }
         />
       </AuthActions>
+      <Button
+        variant="text"
+        style={styles.signUpButton}
+        label={t('actions.createAccount')}
+        onPress={() =>
+          navigation.replace('SignUp', { email: form.getValues('email') })
+        }
+      />
     </AuthLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  signUpButton: { marginTop: 'auto' },
+});
 
 export default SignInScreen;

@@ -1,14 +1,11 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSignUpMutation } from '../../api/auth';
+import NewPasswordField from '../../components/account/NewPasswordField';
 import Button from '../../components/Button';
-import FormPasswordField from '../../components/form/FormPasswordField';
 import DiscardGuard from '../../components/sheets/DiscardGuard';
 import useFormSubmit from '../../hooks/useFormSubmit';
-import {
-  MIN_PASSWORD_LENGTH,
-  newPasswordRules,
-} from '../../utils/credentialRules';
+import { showCredentialError } from '../../utils/credentialErrors';
 import AuthActions from './AuthActions';
 import AuthLayout from './AuthLayout';
 import ConsentFields from './ConsentFields';
@@ -34,15 +31,10 @@ const SignUpScreen = ({ navigation, route }) => {
       }).unwrap();
       navigation.navigate('VerifyEmail', { email, password: values.password });
     } catch (error) {
-      // The server's address parser is stricter than `emailRules`.
-      if (!error.data?.fields?.email) {
-        throw error;
-      }
-      form.setError(
-        'email',
-        { message: t('common:validation.emailInvalid') },
-        { shouldFocus: true },
-      );
+      showCredentialError(form, error, {
+        invalid_email: 'email',
+        common_password: 'password',
+      });
     }
   };
 
@@ -61,15 +53,10 @@ const SignUpScreen = ({ navigation, route }) => {
         control={form.control}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormPasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
-        rules={newPasswordRules}
         label={t('fields.password')}
-        hint={t('fields.passwordHint', { count: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
-        passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
-        enterKeyHint="done"
       />
       <ConsentFields control={form.control} />
       <AuthActions>

@@ -1,6 +1,10 @@
 import { recordSaved } from '../../api/offlineRecords';
 import { PROFILES_RECORD_KEY, profilesApi } from '../../api/profiles';
-import { selectServerProfiles } from '../../redux/selectors/profiles';
+import {
+  selectRejectedEdits,
+  selectServerProfiles,
+} from '../../redux/selectors/profiles';
+import { entryRemoved } from '../../redux/slices/outboxSlice';
 import { upsertById } from '../../utils/collections';
 import { getErrorCode } from '../../utils/errors';
 
@@ -8,6 +12,11 @@ const storeProfile = profile => (dispatch, getState) => {
   const items = upsertById(selectServerProfiles(getState()), profile);
   dispatch(recordSaved(PROFILES_RECORD_KEY, { items }));
 };
+
+export const discardRejectedEdits = profileId => (dispatch, getState) =>
+  selectRejectedEdits(getState())
+    .filter(entry => entry.payload.profileId === profileId)
+    .forEach(entry => dispatch(entryRemoved(entry.id)));
 
 export const getProfileQueueName = ({ profileId }) => `profile:${profileId}`;
 
@@ -26,5 +35,6 @@ export const profileHandler = {
       throw error;
     });
     dispatch(storeProfile(profile));
+    dispatch(discardRejectedEdits(profileId));
   },
 };

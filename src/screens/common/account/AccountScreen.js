@@ -1,53 +1,71 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import ListRow from '../../../components/ListRow';
+import SignOutButton from '../../../components/account/SignOutButton';
+import AppText from '../../../components/AppText';
+import RowGroup from '../../../components/RowGroup';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import { selectOutboxEntries } from '../../../redux/slices/outboxSlice';
+import useConfig from '../../../hooks/useConfig';
 import { selectUser } from '../../../redux/slices/sessionSlice';
-import { signOut } from '../../../sync/session';
+import DeviceUnlockRow from './DeviceUnlockRow';
+import IdentityCard from './IdentityCard';
+import LinkRow from './LinkRow';
+import PreferencesGroup from './PreferencesGroup';
 
 const AccountScreen = () => {
   const { t } = useTranslation('account');
-  const dispatch = useDispatch();
+  const { appVersion } = useConfig();
   const user = useSelector(selectUser);
-  const unsentCount = useSelector(selectOutboxEntries).length;
-  const [isConfirming, setIsConfirming] = useState(false);
+  const isPatient = user.role === 'patient';
 
   return (
     <ScrollScreen header={<ScreenHeader title={t('title')} />}>
-      <Card>
-        <ListRow
-          icon="email-outline"
-          tone="info"
-          title={user.email}
-          subtitle={user.pharmacyName}
+      <IdentityCard user={user} />
+      {isPatient && (
+        <RowGroup title={t('groups.family')}>
+          <LinkRow
+            to="Profiles"
+            icon="account-multiple-outline"
+            tone="primary"
+            title={t('profiles:list.title')}
+          />
+        </RowGroup>
+      )}
+      <PreferencesGroup />
+      <RowGroup title={t('groups.security')}>
+        <LinkRow
+          to="ChangePassword"
+          icon="key-outline"
+          tone="success"
+          title={t('password.title')}
         />
-      </Card>
-      <Button
-        variant="dangerText"
-        icon="logout"
-        label={t('signOut.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        isDestructive
-        title={t('signOut.title')}
-        message={
-          unsentCount > 0
-            ? t('signOut.unsentWork', { count: unsentCount })
-            : t('signOut.message')
-        }
-        confirmLabel={t('signOut.action')}
-        onConfirm={() => dispatch(signOut())}
-        onClose={() => setIsConfirming(false)}
-      />
+        <LinkRow
+          to="Devices"
+          icon="cellphone-link"
+          tone="success"
+          title={t('devices.title')}
+        />
+        <DeviceUnlockRow userId={user.id} />
+      </RowGroup>
+      <RowGroup title={t('groups.privacy')}>
+        <LinkRow
+          to="LegalDocument"
+          params={{ document: 'privacy' }}
+          icon="shield-lock-outline"
+          title={t('legal:privacy.title')}
+        />
+        <LinkRow
+          to="LegalDocument"
+          params={{ document: 'terms' }}
+          icon="file-document-outline"
+          title={t('legal:terms.title')}
+        />
+      </RowGroup>
+      <SignOutButton variant="dangerText" icon="logout" />
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('version', { version: appVersion })}
+      </AppText>
     </ScrollScreen>
   );
 };

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import IconButton from '../../../components/IconButton';
 import Logo from '../../../components/Logo';
+import NotificationBell from '../../../components/notifications/NotificationBell';
 import ProfileAvatar from '../../../components/profiles/ProfileAvatar';
 import TabHeader from '../../../components/TabHeader';
 import Touchable from '../../../components/Touchable';
@@ -24,17 +25,20 @@ const HomeHeader = () => {
       }
       leading={<Logo size={32} />}
       actions={
-        profile ? (
-          <Touchable aria-label={t('account:title')} onPress={openAccount}>
-            <ProfileAvatar profile={profile} />
-          </Touchable>
-        ) : (
-          <IconButton
-            icon="account-circle-outline"
-            label={t('account:title')}
-            onPress={openAccount}
-          />
-        )
+        <>
+          <NotificationBell />
+          {profile ? (
+            <Touchable aria-label={t('account:title')} onPress={openAccount}>
+              <ProfileAvatar profile={profile} />
+            </Touchable>
+          ) : (
+            <IconButton
+              icon="account-circle-outline"
+              label={t('account:title')}
+              onPress={openAccount}
+            />
+          )}
+        </>
       }
     />
   );

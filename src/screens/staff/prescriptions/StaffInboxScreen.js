@@ -9,6 +9,7 @@ import {
 import EmptyState from '../../../components/EmptyState';
 import SearchField from '../../../components/form/SearchField';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
+import NotificationBell from '../../../components/notifications/NotificationBell';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
@@ -51,7 +52,11 @@ const StaffInboxScreen = () => {
   return (
     <Screen
       header={
-        <TabHeader title={t('inbox.title')} subtitle={pharmacyName}>
+        <TabHeader
+          title={t('inbox.title')}
+          subtitle={pharmacyName}
+          actions={<NotificationBell />}
+        >
           <UnderlineTabs
             options={Object.keys(TAB_STATUSES).map(value => ({
               value,

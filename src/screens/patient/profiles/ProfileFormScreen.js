@@ -1,0 +1,87 @@
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ProfileFields from '../../../components/profiles/ProfileFields';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScrollScreen from '../../../components/ScrollScreen';
+import DiscardGuard from '../../../components/sheets/DiscardGuard';
+import useAdapters from '../../../hooks/useAdapters';
+import { selectProfile } from '../../../redux/selectors/profiles';
+import { spacing } from '../../../styles/metrics';
+import { saveProfile } from '../../../sync/profiles';
+import { formatFullName } from '../../../utils/names';
+import DeleteProfileButton from './DeleteProfileButton';
+import RejectedEditBanner from './RejectedEditBanner';
+
+const EMPTY_FIELDS = {
+  firstName: '',
+  lastName: '',
+  birthDate: null,
+  relationship: null,
+};
+
+/** Edits the profile `route.params.profileId`, or adds a dependant without that parameter. */
+const ProfileFormScreen = ({ navigation, route }) => {
+  const { t } = useTranslation('profiles');
+  const { ids } = useAdapters();
+  const dispatch = useDispatch();
+  const [profileId] = useState(
+    () => route.params?.profileId ?? ids.createUuid(),
+  );
+  // A snapshot, so that saving or deleting does not change the screen while it closes.
+  const [profile] = useState(
+    useSelector(state => selectProfile(state, profileId)),
+  );
+  const isSelf = profile?.relationship === 'self';
+  const form = useForm({ defaultValues: profile ?? EMPTY_FIELDS });
+
+  // Going back waits for the render that switches DiscardGuard off.
+  const [isClosing, setIsClosing] = useState(false);
+  const closeScreen = () => setIsClosing(true);
+  useEffect(() => {
+    if (isClosing) {
+      navigation.goBack();
+    }
+  }, [isClosing, navigation]);
+
+  const submitProfile = form.handleSubmit(fields => {
+    dispatch(saveProfile(profileId, fields));
+    closeScreen();
+  });
+
+  return (
+    <ScrollScreen
+      background="surface"
+      header={
+        <ScreenHeader
+          title={profile ? formatFullName(profile) : t('new.dependantTitle')}
+        />
+      }
+      footer={
+        <Button label={t('common:actions.save')} onPress={submitProfile} />
+      }
+      contentStyle={styles.content}
+    >
+      <RejectedEditBanner profileId={profileId} onDiscarded={closeScreen} />
+      <AppText variant="secondary" color="textMuted">
+        {t('new.explanation')}
+      </AppText>
+      <ProfileFields form={form} isSelf={isSelf} />
+      {profile && !isSelf && (
+        <DeleteProfileButton profile={profile} onDeleted={closeScreen} />
+      )}
+      <DiscardGuard isDirty={form.formState.isDirty && !isClosing} />
+    </ScrollScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});
+
+export default ProfileFormScreen;
