@@ -19,7 +19,7 @@ pub enum NotificationKind {
 }
 
 /// A group of kinds that a user switches on or off together.
-#[derive(Clone, Copy, PartialEq, Deserialize, EnumIter, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Deserialize, EnumIter, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum NotificationCategory {

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::http::text::trim_text;
 
-#[derive(Clone, Copy, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum Relationship {
