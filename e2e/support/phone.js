@@ -44,10 +44,7 @@ export const relaunchApp = async page => {
   await page.reload();
 };
 
-/**
- * Moves the app to the `background` or back to `active`.
- * @public
- */
+/** Moves the app to the `background` or back to `active`. */
 export const setAppState = (page, state) =>
   page.evaluate(isHidden => {
     Object.defineProperty(document, 'hidden', {

@@ -7,6 +7,7 @@ import {
   runAndSettle,
   typeText,
 } from '../../support/renderApp';
+import { advanceTime } from '../../support/startStore';
 
 const CREDENTIALS = {
   email: 'camille@example.com',
@@ -102,4 +103,36 @@ it('requests a code and continues to verification when the email is unverified',
     { name: 'resendCode', body: { email: CREDENTIALS.email } },
     { name: 'verifyEmail', body: CREDENTIALS },
   ]);
+});
+
+it('counts the lockout down', async () => {
+  await fillSignInForm({
+    signIn: () =>
+      buildErrorResponse(423, 'account_locked', { retryAfterSeconds: 130 }),
+  });
+  await pressButton('Sign in');
+
+  await runAndSettle(() => advanceTime(80_000));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Try again in 1 min/);
+});
+
+it('shows an error within 15 s and keeps the input when the API does not answer', async () => {
+  const { adapters } = await fillSignInForm();
+  adapters.fetch = ({ signal }) =>
+    new Promise((_resolve, reject) =>
+      signal.addEventListener('abort', () => reject(signal.reason)),
+    );
+  // `pressButton` would await the request, which ends only once the time advances.
+  await runAndSettle(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  });
+
+  await runAndSettle(() => advanceTime(14_000));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/taking too long/);
+  expect(screen.getByLabelText('Password')).toHaveProp(
+    'value',
+    CREDENTIALS.password,
+  );
 });
