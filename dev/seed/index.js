@@ -8,6 +8,7 @@ const SEED_STEPS = [
   require('./pharmacies'),
   require('./accounts'),
   require('./prescriptions'),
+  require('./notifications'),
 ];
 
 const seedNetwork = async backend => {
