@@ -136,6 +136,11 @@ module.exports = [
     languageOptions: { globals: globals.browser },
   },
   {
+    // Its packages are installed only when the tiles are regenerated.
+    files: ['scripts/mapTiles/*.js'],
+    rules: { 'import/default': 'off', 'import/no-unresolved': 'off' },
+  },
+  {
     files: ['jest.setup.js'],
     languageOptions: { globals: globals.jest },
   },

@@ -7,10 +7,12 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@reduxjs',
   'expo',
   'immer',
+  'kdbush',
   'nanoid',
   'react-native',
   'react-redux',
   'standard-navigation',
+  'supercluster',
 ];
 
 module.exports = {

@@ -3,20 +3,17 @@ module.exports = {
     'dev/{browser,phone,metro.config}.js',
     'e2e/**/*.{spec,screenshots}.js',
   ],
-  project: ['**/*.js', '!{android,ios,server}/**'],
+  project: ['**/*.js', '!{android,ios,server}/**', '!scripts/mapTiles/**'],
   ignoreDependencies: [
     // Knip's Expo plugin assumes it; the app has no over-the-air updates.
     'expo-updates',
     // React Native pins the compiler that matches its Hermes runtime.
     'hermes-compiler',
     // Installed ahead of their features. Knip prints a hint once an entry here is unnecessary.
-    '@react-native-community/geolocation',
     'expo-screen-capture',
     'expo-sharing',
     'react-native-calendars',
-    'react-native-maps',
     'react-native-qrcode-svg',
     'react-native-vision-camera-barcode-scanner',
-    'supercluster',
   ],
 };

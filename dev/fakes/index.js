@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fixedLocation } from '../fixedLocation';
 import {
   createFakeAppState,
   createFakeConnectivity,
@@ -31,6 +32,8 @@ export const createFakeAdapters = (overrides = {}) => {
     haptics: { notifySuccess: () => {}, notifyImpact: () => {} },
     ids: { createUuid: () => randomUUID() },
     keychain: createFakeAsyncStorage(),
+    location: fixedLocation,
+    map: { NativeMapView: null, tileDirectoryUri: 'asset:/tiles' },
     notifier: createFakeNotifier(),
     permissions: createFakePermissions(),
     preferenceStorage: createFakeAsyncStorage(),

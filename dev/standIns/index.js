@@ -1,4 +1,5 @@
 import { createSocketPushGateway } from '../../src/adapters/socketPushGateway';
+import { fixedLocation } from '../fixedLocation';
 import { appState } from './appState';
 import CameraView from './CameraView';
 import { connectivity } from './connectivity';
@@ -31,6 +32,9 @@ export const browserAdapters = {
   haptics: { notifySuccess: () => {}, notifyImpact: () => {} },
   ids: { createUuid: () => crypto.randomUUID() },
   keychain,
+  location: fixedLocation,
+  // `public/tiles` is a symbolic link to `assets/tiles`.
+  map: { NativeMapView: null, tileDirectoryUri: '/tiles' },
   notifier,
   permissions,
   preferenceStorage,

@@ -14,6 +14,8 @@ import { encryptedStorage } from './encryptedStorage';
 import { gallery } from './gallery';
 import { haptics } from './haptics';
 import { keychain } from './keychain';
+import { location } from './location';
+import { createMapAdapter } from './map';
 import { notifier } from './notifier';
 import { permissions } from './permissions';
 import { resizer } from './resizer';
@@ -37,6 +39,8 @@ export const nativeAdapters = {
   haptics,
   ids: { createUuid: randomUUID },
   keychain,
+  location,
+  map: createMapAdapter(),
   notifier,
   permissions,
   preferenceStorage: AsyncStorage,

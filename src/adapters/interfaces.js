@@ -16,6 +16,8 @@
  * @property {{notifySuccess: () => void, notifyImpact: () => void}} haptics
  * @property {{createUuid: () => string}} ids
  * @property {AsyncStringStorage} keychain Secrets, which never leave this device.
+ * @property {{getPosition: () => Promise<{lat: number, lng: number}>}} location Needs the `location` permission. Rejects without a fix.
+ * @property {MapAdapter} map
  * @property {Notifier} notifier
  * @property {Permissions} permissions
  * @property {AsyncStringStorage} preferenceStorage Unencrypted, so it holds no health data.
@@ -132,6 +134,22 @@
 /**
  * @typedef {object} Gallery
  * @property {(options: {limit: number}) => Promise<Image[]>} pickImages Resolves an empty array when cancelled.
+ */
+
+/**
+ * @typedef {object} MapAdapter
+ * @property {React.ComponentType<MapViewProps>|null} NativeMapView Null where the platform's map cannot run.
+ * @property {string} tileDirectoryUri The bundled copy of `assets/tiles`.
+ */
+
+/** @typedef {{lat: number, lng: number, zoom: number}} MapCamera */
+
+/**
+ * @typedef {object} MapViewProps
+ * @property {MapCamera} camera
+ * @property {{width: number, height: number}} size
+ * @property {{id: string, lat: number, lng: number, label: string, element: React.ReactElement, onPress: () => void}[]} markers
+ * @property {(camera: MapCamera) => void} onCameraChange Called when a gesture ends.
  */
 
 /**

@@ -4,6 +4,7 @@ import { baseQuery } from './baseQuery';
 
 export const TAG_TYPES = [
   'Account',
+  'Advice',
   'FailedImage',
   'Home',
   'Pharmacy',

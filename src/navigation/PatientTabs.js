@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import HomeScreen from '../screens/patient/home/HomeScreen';
+import DirectoryScreen from '../screens/patient/pharmacies/DirectoryScreen';
 import PrescriptionListScreen from '../screens/patient/prescriptions/PrescriptionListScreen';
 import ScreenTabs from './ScreenTabs';
 import useNotificationPress from './useNotificationPress';
@@ -25,6 +26,13 @@ const PatientTabs = () => {
           title: t('prescriptions:list.title'),
           icon: 'file-document-outline',
           selectedIcon: 'file-document',
+        },
+        {
+          name: 'Pharmacies',
+          component: DirectoryScreen,
+          title: t('pharmacies:directory.title'),
+          icon: 'map-marker-outline',
+          selectedIcon: 'map-marker',
         },
       ]}
     />

@@ -1,4 +1,5 @@
 import account from './account.json';
+import advice from './advice.json';
 import auth from './auth.json';
 import common from './common.json';
 import home from './home.json';
@@ -12,6 +13,7 @@ import staffPrescriptions from './staffPrescriptions.json';
 
 export default {
   account,
+  advice,
   auth,
   common,
   home,

@@ -5,6 +5,7 @@ import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useOfflineQuery from '../../../hooks/useOfflineQuery';
 import ActivePrescriptions from './ActivePrescriptions';
+import FavouritePharmacyCard from './FavouritePharmacyCard';
 import HomeHeader from './HomeHeader';
 import ProfileInvitation from './ProfileInvitation';
 import ScanCallToAction from './ScanCallToAction';
@@ -21,6 +22,7 @@ const HomeScreen = () => {
           <>
             <ProfileInvitation />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+            <FavouritePharmacyCard />
           </>
         )}
       </QueryBoundary>
