@@ -3,5 +3,6 @@ import { SELF_PROFILE } from './profiles';
 export const buildHomeSummary = overrides => ({
   profiles: [SELF_PROFILE],
   activePrescriptions: [],
+  favouritePharmacy: null,
   ...overrides,
 });

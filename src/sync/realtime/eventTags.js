@@ -1,8 +1,12 @@
+import { adviceEventTags } from '../../api/advice';
+import { pharmacyEventTags } from '../../api/pharmacies';
 import { prescriptionEventTags } from '../../api/prescriptions';
 import { profileEventTags } from '../../api/profiles';
 
 /** Maps each socket event type to a function from the event to the cache tags that it outdates. */
 export const EVENT_TAGS = {
+  ...adviceEventTags,
+  ...pharmacyEventTags,
   ...prescriptionEventTags,
   ...profileEventTags,
 };
