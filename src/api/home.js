@@ -17,7 +17,7 @@ const saveHomeRecords = (_args, { dispatch, queryFulfilled }) =>
 export const { useGetHomeSummaryQuery } = generatedApi.enhanceEndpoints({
   endpoints: {
     getHomeSummary: {
-      providesTags: ['Home', 'PrescriptionList', 'Profile'],
+      providesTags: ['Home', 'Pharmacy', 'PrescriptionList', 'Profile'],
       onQueryStarted: saveHomeRecords,
     },
   },

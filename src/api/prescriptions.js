@@ -37,7 +37,10 @@ export const prescriptionsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getPrescription: {
-        providesTags: (_result, _error, args) => getDetailTags(args),
+        providesTags: (_result, _error, args) => [
+          ...getDetailTags(args),
+          'Pharmacy',
+        ],
         onQueryStarted: createRecordWriter(getPrescriptionRecordKey),
       },
       uploadPrescriptionPage: { extraOptions: { timeoutMs: IMAGE_TIMEOUT_MS } },

@@ -68,5 +68,27 @@ export const formatDuration = minutes => {
 export const getAge = birthDate =>
   differenceInYears(new Date(), parseISO(birthDate));
 
+/** The date of `instant` in the phone's time zone, as "YYYY-MM-DD". */
+export const getCalendarDate = instant => format(instant, 'yyyy-MM-dd');
+
 /** The phone's current date as "YYYY-MM-DD". */
-export const getTodayDate = () => format(new Date(), 'yyyy-MM-dd');
+export const getTodayDate = () => getCalendarDate(new Date());
+
+/** "Monday" for 1. Weekday 0 is Sunday. */
+export const formatWeekday = weekday =>
+  LOCALES[i18n.resolvedLanguage].localize.day(weekday);
+
+/** "Tue 12 Jan" for "2027-01-12". */
+export const formatWeekdayAndDate = calendarDate =>
+  formatInLocale(parseISO(calendarDate), 'EEE d MMM');
+
+export const getWeekday = calendarDate => parseISO(calendarDate).getDay();
+
+// An offset time is an RFC 3339 string with a pharmacy's UTC offset. It is shown
+// as sent, whatever the phone's time zone.
+
+/** "08:30" for "2027-01-11T08:30:00+01:00". */
+export const formatOffsetTime = offsetTime => offsetTime.slice(11, 16);
+
+/** "2027-01-11" for "2027-01-11T08:30:00+01:00". */
+export const getOffsetDate = offsetTime => offsetTime.slice(0, 10);

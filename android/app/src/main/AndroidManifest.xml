@@ -26,6 +26,7 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="false"
       tools:replace="android:allowBackup,android:supportsRtl">
+    <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsApiKey}" />
     <activity
         android:name=".MainActivity"
         android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"

@@ -9,17 +9,18 @@ import Card from '../../../components/Card';
 import ErrorBanner from '../../../components/ErrorBanner';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import ListRow from '../../../components/ListRow';
+import PharmacySummary from '../../../components/pharmacies/PharmacySummary';
 import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
 import ProfileAvatar from '../../../components/profiles/ProfileAvatar';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useAdapters from '../../../hooks/useAdapters';
+import usePharmacyQuery from '../../../hooks/usePharmacyQuery';
 import { selectProfile } from '../../../redux/selectors/profiles';
 import { spacing } from '../../../styles/metrics';
 import { submitToPharmacy } from '../../../sync/drafts';
 import { formatCalendarDate } from '../../../utils/dates';
 import { formatFullName } from '../../../utils/names';
-import PharmacySummary from './PharmacySummary';
 
 const ConfirmSendScreen = ({ navigation, route }) => {
   const { submission, pharmacy } = route.params;
@@ -28,6 +29,8 @@ const ConfirmSendScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const { haptics, permissions } = useAdapters();
   const profile = useSelector(state => selectProfile(state, profileId));
+  // The opening status in `route.params` is never refreshed.
+  const currentPharmacy = usePharmacyQuery(pharmacy.id).currentData;
   const [submitError, setSubmitError] = useState(null);
 
   const confirmSubmission = async () => {
@@ -79,7 +82,7 @@ const ConfirmSendScreen = ({ navigation, route }) => {
           />
         </Card>
       )}
-      <PharmacySummary pharmacy={pharmacy} />
+      <PharmacySummary pharmacy={currentPharmacy ?? pharmacy} />
       <BringOriginalBanner />
     </ScrollScreen>
   );

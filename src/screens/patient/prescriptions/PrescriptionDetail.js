@@ -10,6 +10,7 @@ import {
 import Banner from '../../../components/Banner';
 import Divider from '../../../components/Divider';
 import OfflineNotice from '../../../components/OfflineNotice';
+import PharmacySummary from '../../../components/pharmacies/PharmacySummary';
 import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
 import PrescriptionSkeleton from '../../../components/prescriptions/PrescriptionSkeleton';
 import StatusTimeline from '../../../components/prescriptions/StatusTimeline';
@@ -22,7 +23,6 @@ import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 import CancelButton from './CancelButton';
 import DetailHeader from './DetailHeader';
 import PagesCard from './PagesCard';
-import PharmacySummary from './PharmacySummary';
 import SendButton from './SendButton';
 import StatusCard from './StatusCard';
 

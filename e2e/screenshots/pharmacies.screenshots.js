@@ -1,0 +1,89 @@
+import { PATIENT_LOGINS, PHARMACIST_LOGINS } from '../../dev/seed/logins';
+import { expect, test } from '../support/fixtures';
+import {
+  getButton,
+  getHeading,
+  openTab,
+  pressButton,
+} from '../support/locators';
+import { failRequests } from '../support/requests';
+import { captureScreen } from '../support/screenshots';
+
+const pressFirstButton = (page, name) => getButton(page, name).first().click();
+
+test('directory', { tag: '@fr' }, async ({ openApp, translate }) => {
+  const page = await openApp({ user: PATIENT_LOGINS.camille });
+  await getButton(
+    page,
+    translate('pharmacies:call.action'),
+  ).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-favourite');
+  await openTab(page, translate('pharmacies:directory.title'));
+  await expect(getButton(page, /Terreaux.* m /)).toBeVisible();
+  await captureScreen(page, 'list');
+  await pressButton(page, translate('pharmacies:directory.map'));
+  await getButton(page, translate('pharmacies:map.pharmacy'))
+    .nth(3)
+    .dispatchEvent('click');
+  await captureScreen(page, 'map');
+  await pressButton(page, translate('pharmacies:directory.list'));
+  await pressButton(page, /Pharmacie des Terreaux/);
+  const articleName = new RegExp(
+    translate('advice:published', { day: '' }).replace(/\s/g, ' '),
+  );
+  await expect(getButton(page, articleName).first()).toBeVisible();
+  await captureScreen(page, 'detail');
+  await pressFirstButton(page, articleName);
+  await captureScreen(page, 'article');
+});
+
+test('directory states', async ({ factory, openApp, patient }) => {
+  await factory.createPharmacy({
+    name: 'Pharmacie de Nuit',
+    lat: 45.9,
+    openingHours: 'Mo 03:00-04:00',
+  });
+  const page = await openApp({
+    user: patient,
+    permissions: { location: 'blocked' },
+  });
+  await getButton(page, /Choose your pharmacy/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-no-favourite');
+  await pressButton(page, /Choose your pharmacy/);
+  await captureScreen(page, 'list-no-location');
+  await page.getByRole('searchbox').fill('Pharmacie de Nuit');
+  await pressButton(page, /Pharmacie de Nuit/);
+  await captureScreen(page, 'detail-closed');
+  await pressButton(page, 'Back');
+  await page.getByRole('searchbox').fill('Atlantis');
+  await expect(getHeading(page, 'No pharmacy found')).toBeVisible();
+  await captureScreen(page, 'list-no-match');
+  await failRequests(page, '/pharmacies');
+  await page.getByRole('searchbox').fill('Lyon');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'list-error');
+});
+
+test('staff pharmacy', { tag: '@fr' }, async ({ openApp, translate }) => {
+  const page = await openApp({ user: PHARMACIST_LOGINS.sarah });
+  const pressRow = key => pressFirstButton(page, new RegExp(translate(key)));
+  const goBack = () => pressButton(page, translate('common:actions.back'));
+
+  await openTab(page, translate('pharmacies:staff.title'));
+  await captureScreen(page, 'staff-pharmacy');
+  await pressRow('pharmacies:hours.title');
+  await captureScreen(page, 'staff-hours');
+  await goBack();
+  await pressRow('pharmacies:exceptions.title');
+  await captureScreen(page, 'staff-exceptions');
+  await pressFirstButton(page, /\d\d:\d\d/);
+  await captureScreen(page, 'staff-exception-editor');
+  await goBack();
+  await goBack();
+  await pressRow('advice:title');
+  await captureScreen(page, 'staff-advice');
+  await pressRow('advice:statuses.scheduled');
+  await captureScreen(page, 'staff-advice-editor');
+  await pressRow('advice:editor.preview');
+  await captureScreen(page, 'staff-advice-preview');
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../utils/errors';
+import Banner from './Banner';
+import ListSkeleton from './ListSkeleton';
+
+/** A `QueryFallback` of the size of one card, for a query that feeds only a part of a screen. */
+const InlineQueryFallback = ({ query }) => {
+  const { t } = useTranslation();
+
+  return query.error ? (
+    <Banner
+      tone="neutral"
+      icon="cloud-off-outline"
+      message={getErrorMessage(query.error)}
+      action={{ label: t('actions.retry'), onPress: query.refetch }}
+    />
+  ) : (
+    <ListSkeleton rowCount={1} />
+  );
+};
+
+export default InlineQueryFallback;

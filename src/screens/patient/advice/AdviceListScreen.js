@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePagePharmacyAdviceInfiniteQuery } from '../../../api/advice';
+import AdviceCard from '../../../components/advice/AdviceCard';
+import AdviceEmptyState from '../../../components/advice/AdviceEmptyState';
+import PagedList from '../../../components/PagedList';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+
+const AdviceListScreen = ({ route }) => {
+  const { pharmacyId, pharmacyName } = route.params;
+  const { t } = useTranslation('advice');
+  const query = usePagePharmacyAdviceInfiniteQuery({ pharmacyId });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('title')} subtitle={pharmacyName} />}
+    >
+      <PagedList
+        query={query}
+        renderItem={({ item }) => (
+          <AdviceCard advice={item} pharmacyName={pharmacyName} />
+        )}
+        empty={<AdviceEmptyState message={t('empty.patientMessage')} />}
+      />
+    </Screen>
+  );
+};
+
+export default AdviceListScreen;

@@ -1,0 +1,47 @@
+import OfflineNotice from '../../../components/OfflineNotice';
+import UnavailableBanner from '../../../components/pharmacies/UnavailableBanner';
+import QueryBoundary from '../../../components/QueryBoundary';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScrollScreen from '../../../components/ScrollScreen';
+import usePharmacyQuery from '../../../hooks/usePharmacyQuery';
+import AdviceSection from './AdviceSection';
+import EmergencyCard from './EmergencyCard';
+import FavouriteButton from './FavouriteButton';
+import OpeningHoursCard from './OpeningHoursCard';
+import PharmacyHero from './PharmacyHero';
+import PharmacySkeleton from './PharmacySkeleton';
+
+const PharmacyDetailScreen = ({ route }) => {
+  const { pharmacyId } = route.params;
+  const query = usePharmacyQuery(pharmacyId);
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          actions={
+            query.currentData && (
+              <FavouriteButton pharmacy={query.currentData} />
+            )
+          }
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryBoundary query={query} skeleton={<PharmacySkeleton />}>
+        {pharmacy => (
+          <>
+            <PharmacyHero pharmacy={pharmacy} />
+            <OfflineNotice query={query} />
+            <UnavailableBanner pharmacy={pharmacy} />
+            <EmergencyCard pharmacy={pharmacy} />
+            <OpeningHoursCard pharmacy={pharmacy} />
+            <AdviceSection pharmacy={pharmacy} />
+          </>
+        )}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+};
+
+export default PharmacyDetailScreen;

@@ -1,0 +1,49 @@
+import i18n from '../i18n';
+import { formatWeekday, formatWeekdayAndDate } from './dates';
+
+/** In display order. Weekday 0 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+export const MAX_INTERVALS_PER_DAY = 6;
+
+/** "Monday" or "Lundi", for the start of a line. */
+export const formatWeekdayTitle = weekday => {
+  const name = formatWeekday(weekday);
+  return name[0].toUpperCase() + name.slice(1);
+};
+
+export const getDayIntervals = (openingHours, weekday) =>
+  openingHours
+    .filter(row => row.weekday === weekday)
+    .map(({ opens, closes }) => ({ opens, closes }));
+
+const formatInterval = ({ opens, closes }) =>
+  opens === '00:00' && closes === '24:00'
+    ? i18n.t('pharmacies:opening.allDay')
+    : `${opens}–${closes}`;
+
+export const formatIntervals = intervals =>
+  intervals.map(formatInterval).join(', ') ||
+  i18n.t('pharmacies:opening.closed');
+
+export const formatExceptionDates = ({ startDate, endDate }) =>
+  [...new Set([startDate, endDate])].map(formatWeekdayAndDate).join(' – ');
+
+/** Returns `{days, hours, isToday}` rows. Consecutive days with the same hours share one, except today. */
+export const groupWeeklyHours = (openingHours, currentWeekday) => {
+  const groups = [];
+  for (const weekday of WEEKDAYS) {
+    const day = formatWeekdayTitle(weekday);
+    const hours = formatIntervals(getDayIntervals(openingHours, weekday));
+    const isToday = weekday === currentWeekday;
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.hours === hours && !lastGroup.isToday && !isToday) {
+      lastGroup.dayRange[1] = day;
+    } else {
+      groups.push({ dayRange: [day], hours, isToday });
+    }
+  }
+  return groups.map(({ dayRange, ...group }) => ({
+    ...group,
+    days: dayRange.join(' – '),
+  }));
+};
