@@ -1,11 +1,14 @@
 import { createCanvas } from '@napi-rs/canvas';
 import lineclip from 'lineclip';
 import sharp from 'sharp';
-import { getWorldSize, TILE_SIZE } from '../../src/utils/mercator.js';
+import {
+  getWorldSize,
+  TILE_IMAGE_SIZE,
+  TILE_SIZE,
+} from '../../src/utils/mercator.js';
 import { hasOverlap } from './labels.js';
 
-const PIXEL_RATIO = 2;
-const IMAGE_SIZE = TILE_SIZE * PIXEL_RATIO;
+const PIXEL_RATIO = TILE_IMAGE_SIZE / TILE_SIZE;
 // Keeps the edges that clipping adds outside the image.
 const CLIP_MARGIN = 32;
 // A built-up area is a disc of about 4 km radius for 100,000 inhabitants.
@@ -98,7 +101,9 @@ const createPainter = (context, tile) => {
 
 /** Resolves the PNG bytes of `tile`. */
 export const renderTile = (tile, sources, labels) => {
-  const context = createCanvas(IMAGE_SIZE, IMAGE_SIZE).getContext('2d');
+  const context = createCanvas(TILE_IMAGE_SIZE, TILE_IMAGE_SIZE).getContext(
+    '2d',
+  );
   context.scale(PIXEL_RATIO, PIXEL_RATIO);
   Object.assign(context, {
     lineCap: 'round',
@@ -121,9 +126,9 @@ export const renderTile = (tile, sources, labels) => {
   painter.strokeLines(sources.rivers, COLORS.water, 1.45 ** (tile.zoom - 7));
   painter.drawLabels(labels);
 
-  const { data } = context.getImageData(0, 0, IMAGE_SIZE, IMAGE_SIZE);
+  const { data } = context.getImageData(0, 0, TILE_IMAGE_SIZE, TILE_IMAGE_SIZE);
   return sharp(data, {
-    raw: { width: IMAGE_SIZE, height: IMAGE_SIZE, channels: 4 },
+    raw: { width: TILE_IMAGE_SIZE, height: TILE_IMAGE_SIZE, channels: 4 },
   })
     .removeAlpha()
     .png({ colors: 16, dither: 0, effort: 4, compressionLevel: 9 })

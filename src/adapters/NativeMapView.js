@@ -3,7 +3,12 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { LocalTile, Marker } from 'react-native-maps';
 import { durations } from '../styles/metrics';
 import { getVisibleBounds } from '../utils/mapCamera';
-import { getWorldSize, projectPosition, TILE_SIZE } from '../utils/mercator';
+import {
+  getWorldSize,
+  projectPosition,
+  TILE_IMAGE_SIZE,
+  TILE_SIZE,
+} from '../utils/mercator';
 import { getTileDirectoryPath } from './tileDirectory';
 
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -70,7 +75,7 @@ const NativeMapView = ({ camera, size, markers, onCameraChange }) => {
     >
       <LocalTile
         pathTemplate={`${getTileDirectoryPath()}/{z}/{x}/{y}.png`}
-        tileSize={TILE_SIZE}
+        tileSize={TILE_IMAGE_SIZE}
         useAssets={isAndroid}
       />
       {markers.map(({ id, lat, lng, label, element, onPress }) => (

@@ -1,6 +1,9 @@
 /** The side of a tile on screen, in points. */
 export const TILE_SIZE = 256;
 
+/** The side of a tile's image, in pixels. */
+export const TILE_IMAGE_SIZE = 512;
+
 /** The side of the whole world at `zoom`, in points. */
 export const getWorldSize = zoom => {
   'worklet';
