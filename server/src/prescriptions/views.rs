@@ -60,9 +60,10 @@ pub async fn load_detail(
     connection: &mut MySqlConnection,
     cipher: &Cipher,
     row: PrescriptionRow,
+    now: DateTime<Utc>,
 ) -> ApiResult<PrescriptionDetail> {
     let pharmacy = match row.pharmacy_id {
-        Some(pharmacy_id) => pharmacies::find_pharmacy(connection, pharmacy_id).await?,
+        Some(pharmacy_id) => Some(pharmacies::get_pharmacy(connection, pharmacy_id, now).await?),
         None => None,
     };
     Ok(PrescriptionDetail {
@@ -145,9 +146,7 @@ pub async fn load_staff_detail(
             participants.handler_last_name,
         ),
         allowed_statuses: row.status.get_staff_transitions().to_vec(),
-        sent_at: row
-            .sent_at
-            .context("a prescription with a pharmacy has no sent_at")?,
+        sent_at: row.sent_at.context("a prescription with a pharmacy has no sent_at")?,
         updated_at: row.updated_at,
     })
 }
