@@ -117,3 +117,12 @@ export const fitCameraNear = (origin, positions, size) => {
     .slice(0, NEAREST_POSITION_COUNT);
   return fitCamera([origin, ...nearestPositions], size);
 };
+
+/** Returns a camera at `zoom` that shows `position` a quarter of the view's height above the centre. */
+export const frameInUpperHalf = (position, zoom, size) => {
+  const { x, y } = projectPosition(position);
+  return {
+    ...unprojectPoint({ x, y: y + size.height / 4 / getWorldSize(zoom) }),
+    zoom,
+  };
+};

@@ -5,7 +5,7 @@ const METERS_PER_KILOMETER = 1000;
 const DISTANCE_STEP_METERS = 50;
 
 export const formatAddress = ({ street, postcode, city }) =>
-  `${street}, ${postcode} ${city}`;
+  `${street}, ${postcode}\u00A0${city}`;
 
 /** "350 m", "1.4 km" or "28 km". */
 export const formatDistance = meters => {

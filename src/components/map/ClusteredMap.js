@@ -2,10 +2,15 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import useAdapters from '../../hooks/useAdapters';
-import { constrainCamera, getMaxZoom } from '../../utils/mapCamera';
+import {
+  constrainCamera,
+  frameInUpperHalf,
+  getMaxZoom,
+} from '../../utils/mapCamera';
 import { createClusterIndex } from '../../utils/mapClusters';
 import MapControls from './MapControls';
 import MapPin from './MapPin';
+import PositionDot from './PositionDot';
 import TileMapView from './TileMapView';
 
 /**
@@ -26,10 +31,16 @@ const ClusteredMap = ({
   const clusterIndex = useMemo(() => createClusterIndex(pins), [pins]);
   const moveCamera = nextCamera => setCamera(constrainCamera(nextCamera));
 
+  // The card of the selection covers the bottom of the map.
+  const selectItem = (item, pinIds) => {
+    moveCamera(frameInUpperHalf(item, camera.zoom, size));
+    onSelect(pinIds);
+  };
+
   const openCluster = cluster => {
     const maxZoom = getMaxZoom(cluster);
     if (Math.round(camera.zoom) >= maxZoom) {
-      onSelect(clusterIndex.listPinIds(cluster));
+      selectItem(cluster, clusterIndex.listPinIds(cluster));
     } else {
       moveCamera({ ...cluster, zoom: clusterIndex.getExpansionZoom(cluster) });
     }
@@ -59,7 +70,15 @@ const ClusteredMap = ({
         isSelected={selectedIds.includes(pin.id)}
       />
     ),
-    onPress: () => onSelect([pin.id]),
+    onPress: () => selectItem(pin, [pin.id]),
+  });
+
+  const buildPositionMarker = () => ({
+    ...position,
+    id: 'position',
+    label: t('map.position'),
+    element: <PositionDot />,
+    onPress: () => moveCamera({ ...camera, ...position }),
   });
 
   const markers = clusterIndex
@@ -73,7 +92,7 @@ const ClusteredMap = ({
       <MapView
         camera={camera}
         size={size}
-        markers={markers}
+        markers={position ? [buildPositionMarker(), ...markers] : markers}
         onCameraChange={moveCamera}
       />
       <MapControls

@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import useAdapters from '../../../hooks/useAdapters';
 
-/** Says why the list is alphabetical. */
+/** Says why the list is alphabetical: `status` is 'denied' or 'unavailable'. */
 const LocationNotice = ({ status }) => {
   const { t } = useTranslation('pharmacies');
   const { permissions } = useAdapters();
-  if (status !== 'denied' && status !== 'unavailable') {
-    return null;
-  }
 
   return (
     <Banner

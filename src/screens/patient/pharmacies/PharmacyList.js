@@ -37,6 +37,8 @@ const PharmacyList = ({ directory, isFavouriteFirst, onSelect }) => {
         .filter(({ id }) => id !== pinnedPharmacy?.id),
     [currentData, pinnedPharmacy],
   );
+  const hasLocationNotice =
+    ['denied', 'unavailable'].includes(positionStatus) && !criteria.search;
 
   return (
     <PagedList
@@ -47,16 +49,18 @@ const PharmacyList = ({ directory, isFavouriteFirst, onSelect }) => {
         <PharmacyCard pharmacy={item} onSelect={onSelect} />
       )}
       header={
-        <>
-          {pinnedPharmacy && (
-            <>
-              <SectionHeader title={t('favourite.title')} />
-              <PharmacyCard pharmacy={pinnedPharmacy} onSelect={onSelect} />
-              <SectionHeader title={t('directory.others')} />
-            </>
-          )}
-          {!criteria.search && <LocationNotice status={positionStatus} />}
-        </>
+        (pinnedPharmacy || hasLocationNotice) && (
+          <>
+            {pinnedPharmacy && (
+              <>
+                <SectionHeader title={t('favourite.title')} />
+                <PharmacyCard pharmacy={pinnedPharmacy} onSelect={onSelect} />
+                <SectionHeader title={t('directory.others')} />
+              </>
+            )}
+            {hasLocationNotice && <LocationNotice status={positionStatus} />}
+          </>
+        )
       }
       empty={
         <EmptyState
