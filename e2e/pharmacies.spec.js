@@ -99,7 +99,7 @@ test('the favourite can be read and picked after an offline relaunch', async ({
   await scanPages(page, 1);
   await pressButton(page, 'Send to pharmacy');
   await pressButton(page, new RegExp(pharmacy.name));
-  await pressButton(page, /^Send/);
+  await pressButton(page, 'Confirm and send');
 
   await expect(getHeading(page, 'Waiting to upload')).toBeVisible();
 });

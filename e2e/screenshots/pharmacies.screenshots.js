@@ -26,6 +26,11 @@ test('directory', { tag: '@fr' }, async ({ openApp, translate }) => {
     .nth(3)
     .dispatchEvent('click');
   await captureScreen(page, 'map');
+  for (const name of ['map-city', 'map-region']) {
+    await pressButton(page, translate('pharmacies:map.zoomOut'));
+    await pressButton(page, translate('pharmacies:map.zoomOut'));
+    await captureScreen(page, name);
+  }
   await pressButton(page, translate('pharmacies:directory.list'));
   await pressButton(page, /Pharmacie des Terreaux/);
   const articleName = new RegExp(
