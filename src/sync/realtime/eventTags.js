@@ -1,10 +1,14 @@
 import { notificationEventTags } from '../../api/notifications';
+import { adviceEventTags } from '../../api/advice';
+import { pharmacyEventTags } from '../../api/pharmacies';
 import { prescriptionEventTags } from '../../api/prescriptions';
 import { profileEventTags } from '../../api/profiles';
 
 /** Maps each socket event type to a function from the event to the cache tags that it outdates. */
 export const EVENT_TAGS = {
   ...notificationEventTags,
+  ...adviceEventTags,
+  ...pharmacyEventTags,
   ...prescriptionEventTags,
   ...profileEventTags,
 };

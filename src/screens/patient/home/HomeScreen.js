@@ -5,6 +5,7 @@ import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useOfflineQuery from '../../../hooks/useOfflineQuery';
 import ActivePrescriptions from './ActivePrescriptions';
+import FavouritePharmacyCard from './FavouritePharmacyCard';
 import HomeHeader from './HomeHeader';
 import ProfileInvitation from './ProfileInvitation';
 import RejectedProfileNotice from './RejectedProfileNotice';
@@ -23,6 +24,7 @@ const HomeScreen = () => {
             <ProfileInvitation />
             <RejectedProfileNotice />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+            <FavouritePharmacyCard />
           </>
         )}
       </QueryBoundary>
