@@ -1,3 +1,4 @@
+import { encodeUuid } from '../dev/services/database';
 import { expect, test } from './support/fixtures';
 import { getButton, getHeading, pressButton } from './support/locators';
 import { getNotification } from './support/phone';
@@ -43,4 +44,27 @@ test('a muted category reaches the bell without an alert', async ({
 
   await expect(getButton(page, /A new prescription/)).toBeVisible();
   expect(await getNotification(page).count()).toBe(0);
+});
+
+test('a notification that no phone displayed is emailed', async ({
+  backend,
+  database,
+  factory,
+  patient,
+  pharmacist,
+}) => {
+  await factory.createPrescription({ patient, pharmacist, status: 'received' });
+  const query = new URLSearchParams({ 'to.address': patient.email });
+  const readInbox = async () =>
+    (await fetch(`${backend.inboxUrl}/email?${query}`)).text();
+
+  await database.query(
+    'UPDATE notifications SET email_due_at = email_due_at - INTERVAL 2 MINUTE WHERE user_id = ?',
+    [encodeUuid(patient.id)],
+  );
+
+  // The job runs every 15 s, which is also the default timeout.
+  await expect
+    .poll(readInbox, { timeout: 60_000 })
+    .toContain('Your prescription status changed.');
 });

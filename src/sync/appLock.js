@@ -66,7 +66,9 @@ export const watchBackgroundTime =
       // The wall clock can be changed, and the monotonic clock stops while the phone sleeps.
       if (
         requiresLock(Date.now() - backgroundStart.wallTime) ||
-        requiresLock(globalThis.performance.now() - backgroundStart.monotonicTime)
+        requiresLock(
+          globalThis.performance.now() - backgroundStart.monotonicTime,
+        )
       ) {
         dispatch(lockApp());
       }
