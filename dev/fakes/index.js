@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fixedLocation } from '../fixedLocation';
 import {
   createFakeAppState,
   createFakeConnectivity,
@@ -21,16 +22,23 @@ export const createFakeAdapters = (overrides = {}) => {
   return {
     ...createFakeImageAdapters(),
     appState: createFakeAppState(),
+    appSwitcher: { hideContent: async () => {} },
     connectivity: createFakeConnectivity(),
     createPushGateway: () => pushGateway,
     datePicker: { DatePicker: FakeDatePicker, isDialog: false },
     device: { getName: () => 'Test phone', getLanguage: () => 'en' },
+    deviceAuthentication: {
+      isAvailable: async () => true,
+      authenticateUser: async () => false,
+    },
     encryptedFiles: createFakeEncryptedFiles(),
     encryptedStorage: createFakeEncryptedStorage(),
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     haptics: { notifySuccess: () => {}, notifyImpact: () => {} },
     ids: { createUuid: () => randomUUID() },
     keychain: createFakeAsyncStorage(),
+    location: fixedLocation,
+    map: { NativeMapView: null, tileDirectoryUri: 'asset:/tiles' },
     notifier: createFakeNotifier(),
     permissions: createFakePermissions(),
     preferenceStorage: createFakeAsyncStorage(),

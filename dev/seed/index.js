@@ -7,7 +7,11 @@ const { connectToDatabase } = require('../services/database');
 const SEED_STEPS = [
   require('./pharmacies'),
   require('./accounts'),
+  require('./favourites'),
+  require('./openingExceptions'),
+  require('./advice'),
   require('./prescriptions'),
+  require('./notifications'),
 ];
 
 const seedNetwork = async backend => {

@@ -1,9 +1,11 @@
 import { createSocketPushGateway } from '../../src/adapters/socketPushGateway';
+import { fixedLocation } from '../fixedLocation';
 import { appState } from './appState';
 import CameraView from './CameraView';
 import { connectivity } from './connectivity';
 import { cropper } from './cropper';
 import DatePicker from './DatePicker';
+import { deviceAuthentication } from './deviceAuthentication';
 import { encryptedFiles } from './encryptedFiles';
 import { gallery } from './gallery';
 import { notifier } from './notifier';
@@ -15,6 +17,7 @@ import { temporaryFiles } from './temporaryFiles';
 /** @type {import('../../src/adapters/interfaces').Adapters} */
 export const browserAdapters = {
   appState,
+  appSwitcher: { hideContent: async () => {} },
   camera: { CameraView },
   connectivity,
   createPushGateway: createSocketPushGateway,
@@ -24,6 +27,7 @@ export const browserAdapters = {
     getName: () => 'Browser preview',
     getLanguage: () => new Intl.Locale(navigator.language).language,
   },
+  deviceAuthentication,
   encryptedFiles,
   encryptedStorage,
   fetch: window.fetch.bind(window),
@@ -31,6 +35,9 @@ export const browserAdapters = {
   haptics: { notifySuccess: () => {}, notifyImpact: () => {} },
   ids: { createUuid: () => crypto.randomUUID() },
   keychain,
+  location: fixedLocation,
+  // `public/tiles` is a symbolic link to `assets/tiles`.
+  map: { NativeMapView: null, tileDirectoryUri: '/tiles' },
   notifier,
   permissions,
   preferenceStorage,

@@ -3,12 +3,14 @@
  *
  * @typedef {object} Adapters
  * @property {AppState} appState
+ * @property {{hideContent: () => Promise<void>}} appSwitcher Keeps the app's screens out of the system's snapshots.
  * @property {{CameraView: React.ComponentType<CameraViewProps>}} camera
  * @property {Connectivity} connectivity
  * @property {CreatePushGateway} createPushGateway
  * @property {Cropper} cropper
  * @property {DatePicker} datePicker
  * @property {Device} device
+ * @property {DeviceAuthentication} deviceAuthentication
  * @property {EncryptedFiles} encryptedFiles
  * @property {EncryptedStorage} encryptedStorage
  * @property {typeof fetch} fetch
@@ -16,6 +18,8 @@
  * @property {{notifySuccess: () => void, notifyImpact: () => void}} haptics
  * @property {{createUuid: () => string}} ids
  * @property {AsyncStringStorage} keychain Secrets, which never leave this device.
+ * @property {{getPosition: () => Promise<{lat: number, lng: number}>}} location Needs the `location` permission. Rejects without a fix.
+ * @property {MapAdapter} map
  * @property {Notifier} notifier
  * @property {Permissions} permissions
  * @property {AsyncStringStorage} preferenceStorage Unencrypted, so it holds no health data.
@@ -98,6 +102,15 @@
  */
 
 /**
+ * The phone's biometrics or passcode.
+ *
+ * @typedef {object} DeviceAuthentication
+ * @property {() => Promise<boolean>} isAvailable False on a phone without a passcode.
+ * @property {(labels: {title: string, cancelLabel: string}) => Promise<boolean>} authenticateUser
+ *   Resolves false when cancelled, and rejects on any other failure.
+ */
+
+/**
  * @typedef {object} EncryptedFiles
  * @property {() => Promise<string>} createKey
  * @property {(accountId: string, key: string) => AccountFiles} open
@@ -132,6 +145,22 @@
 /**
  * @typedef {object} Gallery
  * @property {(options: {limit: number}) => Promise<Image[]>} pickImages Resolves an empty array when cancelled.
+ */
+
+/**
+ * @typedef {object} MapAdapter
+ * @property {React.ComponentType<MapViewProps>|null} NativeMapView Null where the platform's map cannot run.
+ * @property {string} tileDirectoryUri The bundled copy of `assets/tiles`.
+ */
+
+/** @typedef {{lat: number, lng: number, zoom: number}} MapCamera */
+
+/**
+ * @typedef {object} MapViewProps
+ * @property {MapCamera} camera
+ * @property {{width: number, height: number}} size
+ * @property {{id: string, lat: number, lng: number, label: string, element: React.ReactElement, onPress: () => void}[]} markers
+ * @property {(camera: MapCamera) => void} onCameraChange Called when a gesture ends.
  */
 
 /**

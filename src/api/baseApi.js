@@ -4,8 +4,10 @@ import { baseQuery } from './baseQuery';
 
 export const TAG_TYPES = [
   'Account',
+  'Advice',
   'FailedImage',
   'Home',
+  'Notification',
   'Pharmacy',
   'Prescription',
   'PrescriptionList',

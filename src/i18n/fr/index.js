@@ -1,8 +1,10 @@
 import account from './account.json';
+import advice from './advice.json';
 import auth from './auth.json';
 import common from './common.json';
 import home from './home.json';
 import legal from './legal.json';
+import notifications from './notifications.json';
 import offline from './offline.json';
 import pharmacies from './pharmacies.json';
 import prescriptions from './prescriptions.json';
@@ -12,10 +14,12 @@ import staffPrescriptions from './staffPrescriptions.json';
 
 export default {
   account,
+  advice,
   auth,
   common,
   home,
   legal,
+  notifications,
   offline,
   pharmacies,
   prescriptions,

@@ -5,8 +5,10 @@ import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useOfflineQuery from '../../../hooks/useOfflineQuery';
 import ActivePrescriptions from './ActivePrescriptions';
+import FavouritePharmacyCard from './FavouritePharmacyCard';
 import HomeHeader from './HomeHeader';
 import ProfileInvitation from './ProfileInvitation';
+import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
 
 const HomeScreen = () => {
@@ -20,7 +22,9 @@ const HomeScreen = () => {
         {summary => (
           <>
             <ProfileInvitation />
+            <RejectedProfileNotice />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+            <FavouritePharmacyCard />
           </>
         )}
       </QueryBoundary>
