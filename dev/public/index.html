@@ -27,6 +27,11 @@
         outline: none;
       }
 
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+
       * {
         scrollbar-width: none;
       }

@@ -12,6 +12,7 @@ const SEED_STEPS = [
   require('./advice'),
   require('./prescriptions'),
   require('./notifications'),
+  require('./messaging'),
 ];
 
 const seedNetwork = async backend => {

@@ -11,6 +11,7 @@ pub mod http;
 pub mod import;
 pub mod infra;
 pub mod jobs;
+pub mod messaging;
 pub mod notifications;
 pub mod operations;
 pub mod pharmacies;

@@ -10,6 +10,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(crate::advice::router())
         .merge(crate::auth::router())
         .merge(crate::home::router())
+        .merge(crate::messaging::router())
         .merge(crate::notifications::router())
         .merge(crate::operations::router())
         .merge(crate::pharmacies::router())

@@ -7,11 +7,15 @@ export const TAG_TYPES = [
   'Advice',
   'FailedImage',
   'Home',
+  'Message',
   'Notification',
   'Pharmacy',
   'Prescription',
   'PrescriptionList',
   'Profile',
+  'SavedReply',
+  'Thread',
+  'ThreadList',
 ];
 
 export const baseApi = createApi({

@@ -17,7 +17,13 @@ const saveHomeRecords = (_args, { dispatch, queryFulfilled }) =>
 export const { useGetHomeSummaryQuery } = generatedApi.enhanceEndpoints({
   endpoints: {
     getHomeSummary: {
-      providesTags: ['Home', 'Pharmacy', 'PrescriptionList', 'Profile'],
+      providesTags: [
+        'Home',
+        'Pharmacy',
+        'PrescriptionList',
+        'Profile',
+        'ThreadList',
+      ],
       onQueryStarted: saveHomeRecords,
     },
   },

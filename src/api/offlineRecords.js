@@ -15,11 +15,11 @@ export const recordRemoved = createAction('offlineRecords/removed');
  * under `getKey(args)`, and removes the record when the server answers 404.
  */
 export const createRecordWriter =
-  getKey =>
+  (getKey, selectData = data => data) =>
   async (args, { dispatch, queryFulfilled }) => {
     const { data, error } = await queryFulfilled.catch(rejection => rejection);
     if (!error) {
-      dispatch(recordSaved(getKey(args), data));
+      dispatch(recordSaved(getKey(args), selectData(data)));
     } else if (error.status === 404) {
       dispatch(recordRemoved(getKey(args)));
     }

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
+import { selectUnreadMessageCount } from '../redux/selectors/messages';
 import HomeScreen from '../screens/patient/home/HomeScreen';
+import ThreadListScreen from '../screens/patient/messaging/ThreadListScreen';
 import DirectoryScreen from '../screens/patient/pharmacies/DirectoryScreen';
 import PrescriptionListScreen from '../screens/patient/prescriptions/PrescriptionListScreen';
 import ScreenTabs from './ScreenTabs';
@@ -8,6 +11,7 @@ import useNotificationPress from './useNotificationPress';
 
 const PatientTabs = () => {
   const { t } = useTranslation();
+  const unreadMessageCount = useSelector(selectUnreadMessageCount);
   useNotificationPress();
 
   return (
@@ -33,6 +37,14 @@ const PatientTabs = () => {
           title: t('pharmacies:directory.title'),
           icon: 'map-marker-outline',
           selectedIcon: 'map-marker',
+        },
+        {
+          name: 'Messages',
+          component: ThreadListScreen,
+          title: t('messaging:title'),
+          icon: 'message-text-outline',
+          selectedIcon: 'message-text',
+          tabBarBadge: unreadMessageCount,
         },
       ]}
     />

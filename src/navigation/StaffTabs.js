@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCountStaffThreadsQuery } from '../api/messaging';
+import StaffThreadListScreen from '../screens/staff/messaging/StaffThreadListScreen';
 import StaffInboxScreen from '../screens/staff/prescriptions/StaffInboxScreen';
 import StaffPharmacyScreen from '../screens/staff/pharmacy/StaffPharmacyScreen';
 import ScreenTabs from './ScreenTabs';
@@ -7,6 +9,7 @@ import useNotificationPress from './useNotificationPress';
 
 const StaffTabs = () => {
   const { t } = useTranslation();
+  const { data: threadCounts } = useCountStaffThreadsQuery();
   useNotificationPress();
 
   return (
@@ -18,6 +21,14 @@ const StaffTabs = () => {
           title: t('staffPrescriptions:inbox.title'),
           icon: 'inbox-arrow-down-outline',
           selectedIcon: 'inbox-arrow-down',
+        },
+        {
+          name: 'StaffMessages',
+          component: StaffThreadListScreen,
+          title: t('messaging:title'),
+          icon: 'message-text-outline',
+          selectedIcon: 'message-text',
+          tabBarBadge: threadCounts?.needsReply,
         },
         {
           name: 'StaffPharmacy',

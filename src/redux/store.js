@@ -8,21 +8,25 @@ import { baseApi } from '../api/baseApi';
 import { sessionEnded, sessionStarted } from '../api/sessionActions';
 import { connectionSlice } from './slices/connectionSlice';
 import { lockSlice } from './slices/lockSlice';
+import { messageDraftsSlice } from './slices/messageDraftsSlice';
 import { offlineRecordsSlice } from './slices/offlineRecordsSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { scanSlice } from './slices/scanSlice';
 import { sessionSlice } from './slices/sessionSlice';
+import { visibleThreadSlice } from './slices/visibleThreadSlice';
 
 const combinedReducer = combineSlices(
   baseApi,
   connectionSlice,
   lockSlice,
+  messageDraftsSlice,
   offlineRecordsSlice,
   outboxSlice,
   preferencesSlice,
   scanSlice,
   sessionSlice,
+  visibleThreadSlice,
 );
 
 const rootReducer = (state, action) => {
@@ -42,7 +46,7 @@ const rootReducer = (state, action) => {
 
 /**
  * Thunks and the base query receive `extra`. While a user is signed in, `extra.account`
- * holds the account's services: `{ realtime, stop }`, plus `{ files, outbox }` for a patient.
+ * holds the account's services: `{ realtime, outbox, files, stop }`.
  */
 export const createStore = ({ adapters, config }) => {
   const extra = { adapters, config, account: null, pendingRefresh: null };

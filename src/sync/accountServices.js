@@ -8,25 +8,37 @@ import { sendLanguage } from './preferences';
 import { watchProfileDeletions } from './profiles';
 import { connectRealtime } from './realtime/connect';
 import { openAccountStorage } from './storage/accountStorage';
+import { createMemoryFiles } from './storage/memoryFiles';
 
-/** Starts the services of both roles, and returns their stop functions. */
-const startCommonServices = realtime => dispatch => [
-  realtime.stop,
-  realtime.onReady(() => dispatch(sendLanguage())),
-  dispatch(watchBackgroundTime()),
-  dispatch(watchConnection(realtime.reconnect)),
-  dispatch(displayNotifications(realtime)),
-];
-
-const openStaffAccount = session => (dispatch, _getState, extra) => {
-  dispatch(sessionStarted(session));
-
-  const realtime = dispatch(connectRealtime());
-  const stopFunctions = dispatch(startCommonServices(realtime));
-  extra.account = {
-    realtime,
-    stop: () => stopFunctions.forEach(stop => stop()),
+/** Starts the services of both roles. `startRoleServices(realtime)` returns more stop functions. */
+const startServices =
+  (files, startRoleServices = () => []) =>
+  (dispatch, _getState, extra) => {
+    const realtime = dispatch(connectRealtime());
+    const outbox = dispatch(createOutboxRunner(files));
+    const stopFunctions = [
+      realtime.stop,
+      outbox.stop,
+      realtime.onReady(outbox.run),
+      realtime.onReady(() => dispatch(sendLanguage())),
+      dispatch(watchBackgroundTime()),
+      dispatch(watchConnection(realtime.reconnect)),
+      dispatch(watchConnection(outbox.run)),
+      dispatch(displayNotifications(realtime)),
+      ...startRoleServices(realtime),
+    ];
+    extra.account = {
+      realtime,
+      outbox,
+      files,
+      stop: () => stopFunctions.forEach(stop => stop()),
+    };
+    outbox.run();
   };
+
+const openStaffAccount = session => dispatch => {
+  dispatch(sessionStarted(session));
+  dispatch(startServices(createMemoryFiles()));
 };
 
 const openPatientAccount = session => async (dispatch, _getState, extra) => {
@@ -34,25 +46,13 @@ const openPatientAccount = session => async (dispatch, _getState, extra) => {
   dispatch(
     sessionStarted({ ...session, persistedState: storage.persistedState }),
   );
-
-  const realtime = dispatch(connectRealtime());
-  const outbox = dispatch(createOutboxRunner(storage.files));
-  const stopFunctions = [
-    ...dispatch(startCommonServices(realtime)),
-    outbox.stop,
-    dispatch(storage.persistChanges()),
-    dispatch(watchProfileDeletions(realtime)),
-    dispatch(watchConnection(outbox.run)),
-    realtime.onReady(outbox.run),
-    ...OFFLINE_SYNCS.map(startSync => dispatch(startSync())),
-  ];
-  extra.account = {
-    realtime,
-    outbox,
-    files: storage.files,
-    stop: () => stopFunctions.forEach(stop => stop()),
-  };
-  outbox.run();
+  dispatch(
+    startServices(storage.files, realtime => [
+      dispatch(storage.persistChanges()),
+      dispatch(watchProfileDeletions(realtime)),
+      ...OFFLINE_SYNCS.map(startSync => dispatch(startSync())),
+    ]),
+  );
 };
 
 /** Starts the session's background services. Staff get no storage: their phones persist no patient data. */

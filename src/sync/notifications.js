@@ -2,6 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 
 import { notificationsApi } from '../api/notifications';
 import i18n from '../i18n';
+import { selectVisibleThreadId } from '../redux/slices/visibleThreadSlice';
 
 const { acknowledgeNotification, markNotificationRead } =
   notificationsApi.endpoints;
@@ -15,11 +16,14 @@ export const markAsRead = notificationId =>
 /** Shows each message of the push gateway as a system notification. Returns the stop function. */
 export const displayNotifications =
   realtime =>
-  (dispatch, _getState, { adapters }) => {
+  (dispatch, getState, { adapters }) => {
     const pushGateway = adapters.createPushGateway(realtime);
     pushGateway.register();
 
     return pushGateway.onMessage(async ({ id, kind, targetId, text }) => {
+      if (targetId && targetId === selectVisibleThreadId(getState())) {
+        return;
+      }
       await adapters.notifier.displayNotification({
         id,
         title: i18n.t('appName'),

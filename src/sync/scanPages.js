@@ -7,10 +7,13 @@ import {
 } from '../redux/slices/scanSlice';
 import { compressImage } from './images';
 
+/** Adds all of `images` or, when one cannot be read, none. */
 export const addPages = images => async dispatch => {
+  const pages = [];
   for (const image of images) {
-    dispatch(pageAdded(await dispatch(compressImage(image))));
+    pages.push(await dispatch(compressImage(image)));
   }
+  pages.forEach(page => dispatch(pageAdded(page)));
 };
 
 export const replacePage =

@@ -4,5 +4,6 @@ export const buildHomeSummary = overrides => ({
   profiles: [SELF_PROFILE],
   activePrescriptions: [],
   favouritePharmacy: null,
+  unreadMessageCount: 0,
   ...overrides,
 });

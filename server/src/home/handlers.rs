@@ -4,6 +4,7 @@ use utoipa::ToSchema;
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::Json;
+use crate::messaging::count_unread_messages;
 use crate::pharmacies::{Pharmacy, find_favourite_pharmacy};
 use crate::prescriptions::{PrescriptionSummary, list_active_prescriptions};
 use crate::profiles::{Profile, list_profiles};
@@ -17,6 +18,7 @@ pub struct HomeSummary {
     active_prescriptions: Vec<PrescriptionSummary>,
     #[schema(required)]
     favourite_pharmacy: Option<Pharmacy>,
+    unread_message_count: i64,
 }
 
 /// Returns the content of the caller's Home screen.
@@ -33,5 +35,6 @@ pub async fn get_home_summary(state: AppState, patient: Patient) -> ApiResult<Js
         profiles: list_profiles(connection, patient.user_id).await?,
         active_prescriptions: list_active_prescriptions(connection, cipher, patient, now).await?,
         favourite_pharmacy: find_favourite_pharmacy(connection, patient, now).await?,
+        unread_message_count: count_unread_messages(connection, patient).await?,
     }))
 }

@@ -54,6 +54,18 @@ pub async fn delete_target_notifications(
     Ok(queries::delete_notifications(transaction, target_id).await?)
 }
 
+/// Marks every user's notifications of `kind` about a record as read, which cancels their emails.
+pub async fn mark_target_read(
+    transaction: &mut Transaction,
+    kind: NotificationKind,
+    target_id: Uuid,
+) -> ApiResult<()> {
+    for user_id in queries::mark_target_read(transaction, kind, target_id).await? {
+        events::queue_updated_event(transaction, user_id)?;
+    }
+    Ok(())
+}
+
 async fn deliver_notification(
     transaction: &mut Transaction,
     user_id: Uuid,

@@ -13,6 +13,8 @@ use crate::infra::language::Language;
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum NotificationKind {
+    MessageFromPatient,
+    MessageFromPharmacy,
     PrescriptionNew,
     PrescriptionStatus,
     PrescriptionWithdrawn,
@@ -42,6 +44,18 @@ struct Definition {
 impl NotificationKind {
     fn get_definition(self) -> Definition {
         match self {
+            Self::MessageFromPatient => Definition {
+                category: NotificationCategory::Messages,
+                recipient_role: Role::Pharmacist,
+                english_text: "Your team has a new message.",
+                french_text: "Votre équipe a un nouveau message.",
+            },
+            Self::MessageFromPharmacy => Definition {
+                category: NotificationCategory::Messages,
+                recipient_role: Role::Patient,
+                english_text: "You have a new message.",
+                french_text: "Vous avez un nouveau message.",
+            },
             Self::PrescriptionNew => Definition {
                 category: NotificationCategory::Prescriptions,
                 recipient_role: Role::Pharmacist,

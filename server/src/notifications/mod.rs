@@ -14,7 +14,8 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 pub use self::delivery::{
-    delete_target_notifications, notify_acting_user, notify_pharmacy_staff, notify_user,
+    delete_target_notifications, mark_target_read, notify_acting_user, notify_pharmacy_staff,
+    notify_user,
 };
 pub use self::email_fallback::queue_fallback_emails;
 pub use self::kinds::NotificationKind;

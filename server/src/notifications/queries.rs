@@ -171,3 +171,28 @@ pub async fn delete_notifications(
         .await?;
     Ok(())
 }
+
+/// Returns the users who had an unread one.
+pub async fn mark_target_read(
+    connection: &mut MySqlConnection,
+    kind: NotificationKind,
+    target_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    let user_ids = sqlx::query_scalar!(
+        "SELECT DISTINCT user_id FROM notifications
+         WHERE target_id = ? AND kind = ? AND is_read = FALSE",
+        target_id,
+        kind,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    sqlx::query!(
+        "UPDATE notifications SET is_read = TRUE, email_due_at = NULL
+         WHERE target_id = ? AND kind = ? AND is_read = FALSE",
+        target_id,
+        kind,
+    )
+    .execute(connection)
+    .await?;
+    Ok(user_ids)
+}

@@ -5,7 +5,7 @@ use sqlx::MySqlConnection;
 use crate::auth::Caller;
 use crate::error::{ApiError, ApiResult};
 use crate::infra::event_bus::Room;
-use crate::{pharmacies, prescriptions};
+use crate::{messaging, pharmacies, prescriptions};
 
 /// Returns the room named `kind:id`, or 404 if it does not exist or is not the caller's.
 pub async fn authorize_room(
@@ -16,6 +16,7 @@ pub async fn authorize_room(
     let (kind, id) = name.split_once(':').ok_or(ApiError::NotFound)?;
     let id = id.parse().map_err(|_| ApiError::NotFound)?;
     match kind {
+        messaging::ROOM_KIND => messaging::authorize_room(connection, caller, id).await,
         pharmacies::ROOM_KIND => pharmacies::authorize_room(connection, id).await,
         prescriptions::ROOM_KIND => prescriptions::authorize_room(connection, caller, id).await,
         _ => Err(ApiError::NotFound),

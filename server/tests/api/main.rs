@@ -7,6 +7,7 @@ mod cli;
 mod home;
 mod http;
 mod infra;
+mod messaging;
 mod notifications;
 mod pharmacies;
 mod prescriptions;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import RoundAction from '../RoundAction';
 
 const PharmacyActions = ({ pharmacy }) => {
   const { t } = useTranslation('pharmacies');
+  const navigation = useNavigation();
 
   return (
     <View style={styles.row}>
@@ -14,6 +16,14 @@ const PharmacyActions = ({ pharmacy }) => {
         label={t('call.action')}
         disabled={!pharmacy.phone}
         onPress={() => callPhoneNumber(pharmacy.phone)}
+      />
+      <RoundAction
+        icon="message-text-outline"
+        label={t('messaging:action')}
+        disabled={!pharmacy.offersApp}
+        onPress={() =>
+          navigation.navigate('Thread', { pharmacyId: pharmacy.id })
+        }
       />
     </View>
   );

@@ -4,6 +4,7 @@ import auth from './auth.json';
 import common from './common.json';
 import home from './home.json';
 import legal from './legal.json';
+import messaging from './messaging.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
 import pharmacies from './pharmacies.json';
@@ -19,6 +20,7 @@ export default {
   common,
   home,
   legal,
+  messaging,
   notifications,
   offline,
   pharmacies,

@@ -12,10 +12,12 @@ export const lockSlice = createSlice({
     },
   },
   selectors: {
+    selectIsContentVisible: state => !state.isLocked && !state.isInBackground,
     selectIsInBackground: state => state.isInBackground,
     selectIsLocked: state => state.isLocked,
   },
 });
 
 export const { backgroundChanged, lockChanged } = lockSlice.actions;
-export const { selectIsInBackground, selectIsLocked } = lockSlice.selectors;
+export const { selectIsContentVisible, selectIsInBackground, selectIsLocked } =
+  lockSlice.selectors;

@@ -1,3 +1,4 @@
+import { messagingEventTags } from '../../api/messaging';
 import { notificationEventTags } from '../../api/notifications';
 import { adviceEventTags } from '../../api/advice';
 import { pharmacyEventTags } from '../../api/pharmacies';
@@ -6,6 +7,7 @@ import { profileEventTags } from '../../api/profiles';
 
 /** Maps each socket event type to a function from the event to the cache tags that it outdates. */
 export const EVENT_TAGS = {
+  ...messagingEventTags,
   ...notificationEventTags,
   ...adviceEventTags,
   ...pharmacyEventTags,

@@ -8,6 +8,7 @@ mod clock;
 mod database;
 pub mod images;
 mod mailer;
+mod messaging;
 mod pharmacies;
 mod prescriptions;
 mod profiles;

@@ -10,6 +10,7 @@ import HomeHeader from './HomeHeader';
 import ProfileInvitation from './ProfileInvitation';
 import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
+import UnreadMessagesRow from './UnreadMessagesRow';
 
 const HomeScreen = () => {
   const query = useOfflineQuery(useGetHomeSummaryQuery(), HOME_RECORD_KEY);
@@ -23,6 +24,7 @@ const HomeScreen = () => {
           <>
             <ProfileInvitation />
             <RejectedProfileNotice />
+            <UnreadMessagesRow count={summary.unreadMessageCount} />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
             <FavouritePharmacyCard />
           </>

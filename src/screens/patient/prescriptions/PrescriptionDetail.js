@@ -8,6 +8,7 @@ import {
   useGetPrescriptionQuery,
 } from '../../../api/prescriptions';
 import Banner from '../../../components/Banner';
+import ButtonRow from '../../../components/ButtonRow';
 import Divider from '../../../components/Divider';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PharmacySummary from '../../../components/pharmacies/PharmacySummary';
@@ -22,6 +23,7 @@ import { buildPageSources, isInProgress } from '../../../utils/prescriptions';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 import CancelButton from './CancelButton';
 import DetailHeader from './DetailHeader';
+import MessageButton from './MessageButton';
 import PagesCard from './PagesCard';
 import SendButton from './SendButton';
 import StatusCard from './StatusCard';
@@ -30,9 +32,16 @@ const renderFooter = prescription => {
   if (prescription?.status === 'stored' && prescription.pages.length > 0) {
     return <SendButton prescription={prescription} />;
   }
-  return prescription?.status === 'sent' ? (
-    <CancelButton prescriptionId={prescription.id} />
-  ) : null;
+  return (
+    prescription?.pharmacy && (
+      <ButtonRow>
+        {prescription.status === 'sent' && (
+          <CancelButton prescriptionId={prescription.id} />
+        )}
+        <MessageButton prescription={prescription} />
+      </ButtonRow>
+    )
+  );
 };
 
 const PrescriptionDetail = ({ prescriptionId }) => {

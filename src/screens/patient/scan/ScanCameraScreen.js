@@ -2,16 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import PhotoCapture from '../../../components/camera/PhotoCapture';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import useAdapters from '../../../hooks/useAdapters';
-import usePermission from '../../../hooks/usePermission';
 import { selectScanPages } from '../../../redux/slices/scanSlice';
 import { addPages, discardScan, replacePage } from '../../../sync/scanPages';
 import { MAX_PAGE_COUNT } from '../../../utils/prescriptions';
-import { showErrorToast } from '../../../utils/toasts';
-import CameraUnavailable from './CameraUnavailable';
-import Viewfinder from './Viewfinder';
 
 /** Adds pages to the scan or, with the route parameter `retakeIndex`, replaces one. */
 const ScanCameraScreen = ({ navigation, route }) => {
@@ -19,25 +15,12 @@ const ScanCameraScreen = ({ navigation, route }) => {
   const isRetake = retakeIndex !== undefined;
   const { t } = useTranslation('scan');
   const dispatch = useDispatch();
-  const { gallery } = useAdapters();
-  const permission = usePermission('camera');
-  const [hasCamera, setHasCamera] = useState(true);
   const [initialPageCount] = useState(useSelector(selectScanPages).length);
 
-  const acceptImages = async getImages => {
-    try {
-      const images = await getImages();
-      if (images.length === 0) {
-        return;
-      }
-      await dispatch(
-        isRetake ? replacePage(retakeIndex, images[0]) : addPages(images),
-      );
-    } catch {
-      showErrorToast(t('camera.imageFailed'));
-      return;
-    }
-
+  const storePages = async images => {
+    await dispatch(
+      isRetake ? replacePage(retakeIndex, images[0]) : addPages(images),
+    );
     if (navigation.isFocused()) {
       navigation.popTo('ScanReview');
     } else if (initialPageCount === 0) {
@@ -46,14 +29,6 @@ const ScanCameraScreen = ({ navigation, route }) => {
     }
   };
 
-  const openGallery = () =>
-    acceptImages(() =>
-      gallery.pickImages({
-        limit: isRetake ? 1 : MAX_PAGE_COUNT - initialPageCount,
-      }),
-    );
-
-  const isDenied = permission === 'denied' || permission === 'blocked';
   return (
     <Screen
       header={
@@ -65,18 +40,11 @@ const ScanCameraScreen = ({ navigation, route }) => {
         />
       }
     >
-      {isDenied || !hasCamera ? (
-        <CameraUnavailable isDenied={isDenied} onOpenGallery={openGallery} />
-      ) : (
-        <Viewfinder
-          hasPermission={permission === 'granted'}
-          onCapture={camera =>
-            acceptImages(async () => [await camera.takePhoto()])
-          }
-          onOpenGallery={openGallery}
-          onUnavailable={() => setHasCamera(false)}
-        />
-      )}
+      <PhotoCapture
+        hint={t('camera.hint')}
+        galleryLimit={isRetake ? 1 : MAX_PAGE_COUNT - initialPageCount}
+        onImages={storePages}
+      />
     </Screen>
   );
 };

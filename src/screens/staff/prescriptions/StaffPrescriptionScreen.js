@@ -6,6 +6,7 @@ import {
 } from '../../../api/staffPrescriptions';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
+import MessagePatientButton from '../../../components/messaging/MessagePatientButton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageThumbnails from '../../../components/prescriptions/PageThumbnails';
 import PrescriptionSkeleton from '../../../components/prescriptions/PrescriptionSkeleton';
@@ -40,6 +41,19 @@ const StaffPrescriptionScreen = ({ route }) => {
           subtitle={
             patient &&
             `${t('profiles:born', { date: formatCalendarDate(patient.birthDate) })} · ${t('profiles:age', { count: getAge(patient.birthDate) })}`
+          }
+          actions={
+            prescription && (
+              <MessagePatientButton
+                recordKind="prescription"
+                recordId={prescriptionId}
+                reference={{
+                  prescriptionId,
+                  person: patient,
+                  sentAt: prescription.sentAt,
+                }}
+              />
+            )
           }
         />
       }

@@ -3,17 +3,18 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import FramingGuide from '../../../components/FramingGuide';
-import IconButton from '../../../components/IconButton';
-import Touchable from '../../../components/Touchable';
-import useAdapters from '../../../hooks/useAdapters';
-import createThemedStyles from '../../../styles/createThemedStyles';
-import { spacing } from '../../../styles/metrics';
+import AppText from '../AppText';
+import FramingGuide from '../FramingGuide';
+import IconButton from '../IconButton';
+import Touchable from '../Touchable';
+import useAdapters from '../../hooks/useAdapters';
+import createThemedStyles from '../../styles/createThemedStyles';
+import { spacing } from '../../styles/metrics';
 
 const SHUTTER_SIZE = 76;
 
 const Viewfinder = ({
+  hint,
   hasPermission,
   onCapture,
   onOpenGallery,
@@ -50,7 +51,7 @@ const Viewfinder = ({
       </View>
       <View style={styles.panel}>
         <AppText variant="secondary" color="textMuted" align="center">
-          {t('camera.hint')}
+          {hint}
         </AppText>
         <View style={styles.controls}>
           <IconButton

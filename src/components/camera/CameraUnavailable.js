@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import SpotIllustration from '../../../components/illustrations/SpotIllustration';
-import useAdapters from '../../../hooks/useAdapters';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import SpotIllustration from '../illustrations/SpotIllustration';
+import useAdapters from '../../hooks/useAdapters';
 
 const CameraUnavailable = ({ isDenied, onOpenGallery }) => {
   const { t } = useTranslation('scan');

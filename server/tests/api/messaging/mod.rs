@@ -1,0 +1,4 @@
+mod access;
+mod messages;
+mod read_markers;
+mod staff;

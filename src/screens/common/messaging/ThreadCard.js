@@ -1,0 +1,76 @@
+import { isToday } from 'date-fns/isToday';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import CountBadge from '../../../components/CountBadge';
+import { spacing } from '../../../styles/metrics';
+import { formatDay, formatTime } from '../../../utils/dates';
+
+const ThreadCard = ({
+  thread: { preview, unreadCount, lastMessageAt },
+  leading,
+  title,
+  isLastOwn,
+  badge,
+  onPress,
+}) => {
+  const { t } = useTranslation('messaging');
+  const time = isToday(lastMessageAt)
+    ? formatTime(lastMessageAt)
+    : formatDay(lastMessageAt);
+  const text = preview ?? t('photo');
+  const summary = isLastOwn ? t('list.ownPreview', { text }) : text;
+  const isUnread = unreadCount > 0;
+
+  return (
+    <Card
+      accessibilityLabel={[
+        title,
+        isUnread && t('unreadCount', { count: unreadCount }),
+        summary,
+        time,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {leading}
+      <View style={styles.content}>
+        <View style={styles.row}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+            {title}
+          </AppText>
+          <AppText
+            variant={isUnread ? 'captionStrong' : 'caption'}
+            color={isUnread ? 'primaryText' : 'textMuted'}
+          >
+            {time}
+          </AppText>
+        </View>
+        <View style={styles.row}>
+          <AppText
+            variant={isUnread ? 'secondaryStrong' : 'secondary'}
+            color={isUnread ? 'text' : 'textMuted'}
+            numberOfLines={2}
+            style={styles.text}
+          >
+            {summary}
+          </AppText>
+          <CountBadge count={unreadCount} />
+        </View>
+        {badge}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { flex: 1, gap: spacing.xs },
+  text: { flex: 1 },
+});
+
+export default ThreadCard;
