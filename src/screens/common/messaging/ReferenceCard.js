@@ -36,8 +36,7 @@ const ReferenceCard = ({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    width: 260,
-    maxWidth: '100%',
+    minWidth: 208,
     padding: spacing.sm,
     borderRadius: radii.compact,
     borderWidth: 1,

@@ -8,11 +8,12 @@ import CountBadge from '../../../components/CountBadge';
 import { spacing } from '../../../styles/metrics';
 import { formatDay, formatTime } from '../../../utils/dates';
 
+/** `ownSideName` starts the preview when the last message is from the reader's side. */
 const ThreadCard = ({
   thread: { preview, unreadCount, lastMessageAt },
   leading,
   title,
-  isLastOwn,
+  ownSideName,
   badge,
   onPress,
 }) => {
@@ -21,7 +22,9 @@ const ThreadCard = ({
     ? formatTime(lastMessageAt)
     : formatDay(lastMessageAt);
   const text = preview ?? t('photo');
-  const summary = isLastOwn ? t('list.ownPreview', { text }) : text;
+  const summary = ownSideName
+    ? t('list.ownPreview', { name: ownSideName, text })
+    : text;
   const isUnread = unreadCount > 0;
 
   return (

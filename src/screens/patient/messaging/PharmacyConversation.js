@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import Banner from '../../../components/Banner';
 import EmptyState from '../../../components/EmptyState';
@@ -18,6 +19,7 @@ import useThreadsQuery from './useThreadsQuery';
 const PharmacyConversation = ({ pharmacyId }) => {
   const { t } = useTranslation('messaging');
   const { currentData: pharmacy } = usePharmacyQuery(pharmacyId);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const threadsQuery = useThreadsQuery();
   const thread = threadsQuery.currentData?.find(
     item => item.pharmacyId === pharmacyId,
@@ -42,12 +44,14 @@ const PharmacyConversation = ({ pharmacyId }) => {
         )
       }
     >
-      <Banner
-        tone="neutral"
-        icon="lock-outline"
-        message={t('thread.notice')}
-        style={styles.notice}
-      />
+      {!isKeyboardVisible && (
+        <Banner
+          tone="neutral"
+          icon="lock-outline"
+          message={t('thread.notice')}
+          style={styles.notice}
+        />
+      )}
       {threadsQuery.currentData ? (
         <MessageList
           conversationKey={pharmacyId}

@@ -25,7 +25,7 @@ const ThreadListScreen = ({ navigation }) => {
       thread={thread}
       leading={<IconTile icon="hospital-box-outline" tone="success" />}
       title={thread.pharmacyName}
-      isLastOwn={!thread.isLastFromStaff}
+      ownSideName={!thread.isLastFromStaff && t('list.you')}
       onPress={() => openThread(thread.pharmacyId)}
     />
   );

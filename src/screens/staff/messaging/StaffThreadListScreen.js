@@ -37,7 +37,7 @@ const StaffThreadListScreen = ({ navigation }) => {
       thread={thread}
       leading={<Avatar {...thread.patientName} />}
       title={formatPatientName(thread)}
-      isLastOwn={thread.isLastFromStaff}
+      ownSideName={thread.isLastFromStaff && t('staff.team')}
       badge={
         thread.needsReply && (
           <Badge
