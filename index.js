@@ -3,7 +3,11 @@ import Config from 'react-native-config';
 import { nativeAdapters } from './src/adapters';
 import App from './App';
 import packageJson from './package.json';
+import { requireSecureUrl } from './src/utils/releaseConfig';
 
-const config = { apiUrl: Config.API_URL, appVersion: packageJson.version };
+const config = {
+  apiUrl: requireSecureUrl(Config.API_URL),
+  appVersion: packageJson.version,
+};
 
 registerRootComponent(() => <App adapters={nativeAdapters} config={config} />);

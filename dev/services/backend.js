@@ -51,12 +51,16 @@ const startBackend = async ({
   const { inboxProcess, inboxUrl, smtpUrl } = await startMailInbox(inboxPort);
   const serverEnvironment = {
     ARNICA_ALLOWED_ORIGINS: previewUrl,
+    // The seed and parallel tests all come from one address.
+    ARNICA_AUTH_REQUESTS_PER_MINUTE: '100000',
     ARNICA_BIND_ADDRESS: `${apiHost}:${apiPort}`,
     ARNICA_ENCRYPTION_KEYS: `1:${ENCRYPTION_KEY}`,
     ARNICA_JWT_SECRET: JWT_SECRET,
     ARNICA_MAIL_FROM: 'Arnica <no-reply@arnica.example>',
     ARNICA_MEDIA_DIRECTORY: mediaDirectory,
     ARNICA_SMTP_URL: smtpUrl,
+    // Permits plain HTTP on the address that a physical phone uses.
+    ARNICA_TRUSTED_PROXIES: '127.0.0.1',
     DATABASE_URL: databaseUrl,
     RUST_LOG: process.env.RUST_LOG ?? 'warn',
   };

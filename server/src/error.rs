@@ -20,6 +20,10 @@ pub enum ApiError {
     MethodNotAllowed,
     #[error("The request body exceeds {max_bytes} bytes")]
     PayloadTooLarge { max_bytes: usize },
+    #[error("The request body did not arrive in time")]
+    BodyTimeout,
+    #[error("Too many requests; retry after {retry_after_seconds} seconds")]
+    RateLimited { retry_after_seconds: u64 },
     #[error(transparent)]
     Unavailable(anyhow::Error),
     #[error(transparent)]
@@ -58,6 +62,11 @@ impl ApiError {
             }
             Self::PayloadTooLarge { .. } => {
                 build_body(StatusCode::PAYLOAD_TOO_LARGE, "payload_too_large")
+            }
+            Self::BodyTimeout => build_body(StatusCode::REQUEST_TIMEOUT, "timeout"),
+            Self::RateLimited { retry_after_seconds } => {
+                build_body(StatusCode::TOO_MANY_REQUESTS, "rate_limited")
+                    .with_details(serde_json::json!({ "retryAfterSeconds": retry_after_seconds }))
             }
             Self::Unavailable(_) => {
                 ErrorBody::from_status(StatusCode::SERVICE_UNAVAILABLE, "service_unavailable")

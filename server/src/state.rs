@@ -7,13 +7,16 @@ use std::sync::Arc;
 use axum::extract::FromRequestParts;
 use axum::http::HeaderValue;
 use axum::http::request::Parts;
+use ipnet::IpNet;
 
 use crate::auth::{PasswordCheckMutexes, PasswordHasher, SigningKey};
-use crate::config::Config;
+use crate::config::{Config, Limits};
+use crate::http::RateLimits;
 use crate::infra::clock::Clock;
 use crate::infra::database::Database;
 use crate::infra::email::Mailer;
 use crate::infra::encryption::Cipher;
+use crate::infra::event_relay::start_relay;
 use crate::infra::media::MediaStore;
 
 /// Handlers take `state: AppState` rather than `State<AppState>`: this extractor's `database`
@@ -28,11 +31,14 @@ pub struct Services {
     pub allowed_origins: Vec<HeaderValue>,
     pub cipher: Cipher,
     pub clock: Arc<dyn Clock>,
+    pub limits: Limits,
     pub mailer: Arc<dyn Mailer>,
     pub media_store: MediaStore,
     pub password_check_mutexes: PasswordCheckMutexes,
     pub password_hasher: PasswordHasher,
+    pub rate_limits: RateLimits,
     pub signing_key: SigningKey,
+    pub trusted_proxies: Vec<IpNet>,
 }
 
 impl AppState {
@@ -45,16 +51,22 @@ impl AppState {
             allowed_origins: config.allowed_origins,
             cipher: config.cipher.clone(),
             clock,
+            limits: config.limits,
             mailer,
             media_store: MediaStore::open(&config.media_directory, config.cipher)?,
             password_check_mutexes: PasswordCheckMutexes::default(),
             password_hasher: PasswordHasher::default(),
+            rate_limits: RateLimits::new(&config.limits),
             signing_key: config.signing_key,
+            trusted_proxies: config.trusted_proxies,
         };
-        Ok(Self {
-            database: Database::connect(config.database_options, config.database_pool_size).await?,
-            services: Arc::new(services),
-        })
+        let database =
+            Database::connect(config.database_options.clone(), config.database_pool_size).await?;
+        if let Some(client) = config.redis_client {
+            let database_name = config.database_options.get_database().unwrap_or_default();
+            start_relay(client, database_name, &database.event_bus).await?;
+        }
+        Ok(Self { database, services: Arc::new(services) })
     }
 }
 

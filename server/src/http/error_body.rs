@@ -1,6 +1,7 @@
 use std::collections::BTreeMap;
 
 use axum::http::StatusCode;
+use axum::http::header::RETRY_AFTER;
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -61,6 +62,8 @@ impl ApiError {
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
         let body = self.report_error();
-        (body.status, axum::Json(body)).into_response()
+        let delay = body.details.as_ref().and_then(|details| details["retryAfterSeconds"].as_u64());
+        (body.status, delay.map(|seconds| [(RETRY_AFTER, seconds)]), axum::Json(body))
+            .into_response()
     }
 }

@@ -16,16 +16,17 @@ use serde::de::DeserializeOwned;
 
 use crate::error::{ApiError, ApiResult};
 use crate::infra::database::Database;
+use crate::state::AppState;
 
 const MAX_JSON_BYTES: usize = 64 * 1024;
 
 pub struct Json<T>(pub T);
 
-impl<T: DeserializeOwned + Validate<Context = ()>, S: Sync> FromRequest<S> for Json<T> {
+impl<T: DeserializeOwned + Validate<Context = ()>> FromRequest<AppState> for Json<T> {
     type Rejection = ApiError;
 
-    async fn from_request(request: Request, _: &S) -> ApiResult<Self> {
-        let bytes = read_body(request).await?;
+    async fn from_request(request: Request, state: &AppState) -> ApiResult<Self> {
+        let bytes = apply_body_timeout(state, read_body(request)).await?;
         let object = serde_json::from_slice(&bytes).map_err(|error| {
             ApiError::MalformedRequest(format!("The body is not a JSON object: {error}"))
         })?;
@@ -62,6 +63,15 @@ impl<T: DeserializeOwned + Send, S: Sync> FromRequestParts<S> for Path<T> {
             .map(|path| Self(path.0))
             .map_err(|rejection| ApiError::MalformedRequest(rejection.body_text()))
     }
+}
+
+pub(super) async fn apply_body_timeout<T>(
+    state: &AppState,
+    read: impl Future<Output = ApiResult<T>>,
+) -> ApiResult<T> {
+    tokio::time::timeout(state.limits.body_timeout, read)
+        .await
+        .map_err(|_| ApiError::BodyTimeout)?
 }
 
 async fn read_body(mut request: Request) -> ApiResult<Bytes> {

@@ -10,11 +10,13 @@ use garde::Validate;
 use serde::Deserialize;
 use serde::de::DeserializeOwned;
 use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
 
-use super::extractors::parse_fields;
+use super::extractors::{apply_body_timeout, parse_fields};
 use crate::error::{ApiError, ApiResult};
 use crate::infra::database::Database;
-use crate::infra::media::{ImageError, ImageSize, MAX_IMAGE_BYTES};
+use crate::infra::media::{ImageError, ImageSize, MAX_IMAGE_BYTES, StoredFile, check_quota};
+use crate::state::AppState;
 
 /// An image somewhat over its limit is read to the end: a client that is still sending would see a
 /// connection reset instead of the refusal, and retry.
@@ -26,10 +28,16 @@ pub struct ImageUpload<T> {
     pub file: Bytes,
 }
 
-impl<T: DeserializeOwned + Validate<Context = ()>, S: Sync> FromRequest<S> for ImageUpload<T> {
+impl<T: DeserializeOwned + Validate<Context = ()>> FromRequest<AppState> for ImageUpload<T> {
     type Rejection = ApiError;
 
-    async fn from_request(mut request: Request, _: &S) -> ApiResult<Self> {
+    async fn from_request(request: Request, state: &AppState) -> ApiResult<Self> {
+        apply_body_timeout(state, Self::read_form(request)).await
+    }
+}
+
+impl<T: DeserializeOwned + Validate<Context = ()>> ImageUpload<T> {
+    async fn read_form(mut request: Request) -> ApiResult<Self> {
         // A slow upload must not occupy the connection of the session check.
         if let Some(database) = request.extensions().get::<Database>() {
             database.release_connection();
@@ -52,6 +60,20 @@ impl<T: DeserializeOwned + Validate<Context = ()>, S: Sync> FromRequest<S> for I
             file: file.ok_or_else(|| ApiError::for_field("file", "is required"))?,
         })
     }
+}
+
+/// Stores an upload, unless it is past the uploader's rate limit or the quota of `owner_id`.
+pub async fn store_upload(
+    state: &AppState,
+    uploader_id: Uuid,
+    owner_id: Option<Uuid>,
+    image: Bytes,
+) -> ApiResult<StoredFile> {
+    state.rate_limits.uploads.count_request(uploader_id)?;
+    if let Some(owner_id) = owner_id {
+        check_quota(&mut *state.database.acquire().await?, owner_id).await?;
+    }
+    state.media_store.store_image(image).await
 }
 
 impl From<MultipartError> for ApiError {

@@ -11,14 +11,18 @@ use crate::error::ApiError;
 /// Logs the route pattern rather than the URI, whose query string can hold a patient's name.
 pub async fn log_request(request: Request, next: Next) -> Response {
     let request_id = Uuid::now_v7().to_string();
-    let route = request.extensions().get().map(MatchedPath::as_str);
+    let matched_path = request.extensions().get::<MatchedPath>().cloned();
+    let route = matched_path.as_ref().map_or("unmatched", MatchedPath::as_str);
     let span = tracing::info_span!("request", id = %request_id, method = %request.method(), route);
     let start_time = Instant::now();
 
     let response = next.run(request).instrument(span.clone()).await;
 
     let status = response.status().as_u16();
-    tracing::info!(parent: &span, status, duration = ?start_time.elapsed());
+    let duration = start_time.elapsed();
+    tracing::info!(parent: &span, status, ?duration);
+    let labels = [("route", route.to_owned()), ("status", status.to_string())];
+    metrics::histogram!("arnica_http_request_duration_seconds", &labels).record(duration);
     ([("x-request-id", request_id)], response).into_response()
 }
 

@@ -1,4 +1,4 @@
-//! Wraps the routes in the shared layers and serves them.
+//! Wraps the routes in the shared layers.
 
 use std::time::Duration;
 
@@ -6,36 +6,21 @@ use anyhow::anyhow;
 use axum::Router;
 use axum::http::HeaderValue;
 use axum::http::header::{CACHE_CONTROL, X_CONTENT_TYPE_OPTIONS};
-use axum::middleware::from_fn;
+use axum::middleware::{from_fn, from_fn_with_state};
 use axum::response::IntoResponse;
-use axum::serve::ListenerExt;
-use tokio::net::TcpListener;
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::cors::{AllowHeaders, AllowMethods, CorsLayer};
 use tower_http::set_header::SetResponseHeaderLayer;
 
 use super::middleware::{detach_mutation, log_request};
+use super::rate_limits::limit_auth_requests;
 use crate::error::ApiError;
 use crate::router::build_router;
 use crate::state::AppState;
 
 const CORS_MAX_AGE: Duration = Duration::from_secs(3600);
 
-/// Serves until `shutdown` completes and the requests in progress have been answered.
-pub async fn serve_api(
-    listener: TcpListener,
-    state: AppState,
-    shutdown: impl Future<Output = ()> + Send + 'static,
-) -> std::io::Result<()> {
-    let listener = listener.tap_io(|stream| {
-        if let Err(error) = stream.set_nodelay(true) {
-            tracing::warn!("cannot set TCP_NODELAY: {error}");
-        }
-    });
-    axum::serve(listener, build_service(state)).with_graceful_shutdown(shutdown).await
-}
-
-fn build_service(state: AppState) -> Router {
+pub fn build_service(state: AppState) -> Router {
     let cors = CorsLayer::new()
         .allow_origin(state.allowed_origins.clone())
         .allow_methods(AllowMethods::mirror_request())
@@ -55,6 +40,7 @@ fn build_service(state: AppState) -> Router {
             set_default_header(CACHE_CONTROL, "no-store"),
             set_default_header(X_CONTENT_TYPE_OPTIONS, "nosniff"),
             CatchPanicLayer::custom(handle_panic),
+            from_fn_with_state(state.clone(), limit_auth_requests),
         ))
         .with_state(state)
 }

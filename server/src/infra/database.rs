@@ -16,12 +16,12 @@ use super::event_bus::EventBus;
 use super::transaction::{Transaction, is_deadlock};
 use crate::error::{ApiError, ApiResult};
 
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
 const MAX_TRANSACTION_ATTEMPTS: u32 = 4;
 
 #[derive(Clone)]
 pub struct Database {
-    pool: MySqlPool,
+    pub(super) pool: MySqlPool,
     /// Carries a request's connection from the session check to the handler. Each return to the
     /// pool costs a round trip.
     retained_connection: Arc<Mutex<Option<PoolConnection<MySql>>>>,
@@ -144,11 +144,19 @@ pub fn check_inserted<T>(result: sqlx::Result<T>) -> sqlx::Result<bool> {
     }
 }
 
+fn is_outage(error: &sqlx::mysql::MySqlDatabaseError) -> bool {
+    // Too many connections, shutdown in progress, query interrupted, connection killed (MariaDB).
+    matches!(error.number(), 1040 | 1053 | 1317 | 1927)
+}
+
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
         match error {
             sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => {
                 Self::Unavailable(error.into())
+            }
+            sqlx::Error::Database(cause) if is_outage(cause.downcast_ref()) => {
+                Self::Unavailable(anyhow!("{cause}"))
             }
             // MySQL's message quotes the duplicate value, which must stay out of the logs.
             sqlx::Error::Database(cause) if cause.is_unique_violation() => {

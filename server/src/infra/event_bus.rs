@@ -1,12 +1,12 @@
 //! Publish and subscribe over rooms, each a tokio broadcast channel.
 
 use std::collections::HashMap;
-use std::sync::Arc;
+use std::sync::{Arc, OnceLock};
 
 use axum::extract::ws::Utf8Bytes;
 use parking_lot::Mutex;
-use serde::Serialize;
-use tokio::sync::broadcast;
+use serde::{Deserialize, Serialize};
+use tokio::sync::{broadcast, mpsc, watch};
 use tokio_stream::wrappers::BroadcastStream;
 use tokio_stream::{StreamExt, StreamMap};
 use uuid::Uuid;
@@ -15,15 +15,12 @@ use uuid::Uuid;
 const ROOM_CAPACITY: usize = 64;
 
 /// An audience of events, written `kind:id` in the socket protocol.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
-pub struct Room {
-    kind: &'static str,
-    id: Uuid,
-}
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Deserialize, Serialize)]
+pub struct Room(Uuid);
 
 impl Room {
-    pub fn new(kind: &'static str, id: Uuid) -> Self {
-        Self { kind, id }
+    pub fn new(kind: &str, id: Uuid) -> Self {
+        Self(Uuid::new_v5(&id, kind.as_bytes()))
     }
 
     /// Every socket of one user.
@@ -42,28 +39,53 @@ impl Room {
     }
 }
 
+#[derive(Clone, Deserialize, Serialize)]
 pub struct Event {
     rooms: Vec<Room>,
-    json: Utf8Bytes,
+    json: String,
 }
 
 impl Event {
     pub fn new(rooms: Vec<Room>, payload: &impl Serialize) -> anyhow::Result<Self> {
-        Ok(Self { rooms, json: serde_json::to_string(payload)?.into() })
+        Ok(Self { rooms, json: serde_json::to_string(payload)? })
     }
 }
 
 #[derive(Clone, Default)]
 pub struct EventBus {
     channels: Arc<Mutex<HashMap<Room, broadcast::Sender<Arc<Event>>>>>,
+    relay_queue: Arc<OnceLock<mpsc::Sender<Event>>>,
+    missed_events_signal: watch::Sender<()>,
 }
 
 impl EventBus {
     pub fn create_subscriber(&self) -> Subscriber {
-        Subscriber { bus: self.clone(), streams: StreamMap::new() }
+        Subscriber {
+            bus: self.clone(),
+            streams: StreamMap::new(),
+            missed_events_signal: self.missed_events_signal.subscribe(),
+        }
+    }
+
+    /// From now on, each published event is also queued for the other instances.
+    pub(super) fn attach_relay(&self, queue: mpsc::Sender<Event>) {
+        self.relay_queue.get_or_init(|| queue);
+    }
+
+    /// Gives every subscriber a `Delivery::Lagged`.
+    pub(super) fn report_missed_events(&self) {
+        self.missed_events_signal.send_replace(());
     }
 
     pub(super) fn publish_event(&self, event: Event) {
+        if self.relay_queue.get().is_some_and(|queue| queue.try_send(event.clone()).is_err()) {
+            tracing::warn!("the Redis queue is full; an event was not relayed");
+        }
+        self.deliver_event(event);
+    }
+
+    /// Delivers `event` to the subscribers of this instance.
+    pub(super) fn deliver_event(&self, event: Event) {
         let event = Arc::new(event);
         let channels = self.channels.lock();
         for sender in event.rooms.iter().filter_map(|room| channels.get(room)) {
@@ -83,6 +105,7 @@ pub enum Delivery {
 pub struct Subscriber {
     bus: EventBus,
     streams: StreamMap<Room, BroadcastStream<Arc<Event>>>,
+    missed_events_signal: watch::Receiver<()>,
 }
 
 impl Subscriber {
@@ -106,17 +129,19 @@ impl Subscriber {
     /// Waits for the next event. One that was published to several joined rooms is delivered once,
     /// through the first of them.
     pub async fn receive_event(&mut self) -> Delivery {
-        while let Some((room, result)) = self.streams.next().await {
+        loop {
+            let (room, result) = tokio::select! {
+                Some(item) = self.streams.next() => item,
+                _ = self.missed_events_signal.changed() => return Delivery::Lagged,
+            };
             let Ok(event) = result else {
                 return Delivery::Lagged;
             };
             let first_joined_room = event.rooms.iter().find(|room| self.streams.contains_key(room));
             if first_joined_room == Some(&room) {
-                return Delivery::Event(event.json.clone());
+                return Delivery::Event(event.json.as_str().into());
             }
         }
-        // No room is joined, so no event can arrive.
-        std::future::pending().await
     }
 }
 
@@ -148,6 +173,15 @@ mod tests {
         for index in 0..=ROOM_CAPACITY {
             bus.publish_event(Event::new(vec![room], &index).unwrap());
         }
+
+        assert_eq!(subscriber.receive_event().await, Delivery::Lagged);
+    }
+
+    #[tokio::test]
+    async fn subscriber_gets_lagged_after_a_relay_outage() {
+        let (bus, mut subscriber, _) = subscribe_to_new_room();
+
+        bus.report_missed_events();
 
         assert_eq!(subscriber.receive_event().await, Delivery::Lagged);
     }

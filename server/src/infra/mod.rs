@@ -6,6 +6,8 @@ pub mod database;
 pub mod email;
 pub mod encryption;
 pub mod event_bus;
+pub mod event_relay;
+pub mod job_locks;
 pub mod language;
 pub mod media;
 pub mod scheduler;

@@ -1,4 +1,4 @@
-//! Runs background jobs. Each job has one task, so its runs never overlap.
+//! Runs background jobs. Each job has one task and a database lock, so its runs never overlap.
 
 use std::time::Duration;
 
@@ -9,13 +9,15 @@ use tokio::task::JoinSet;
 use tokio_cron_scheduler::JobScheduler;
 use tokio_util::sync::CancellationToken;
 
+use super::job_locks::JobLocks;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
 /// Workers also poll, for retries and for rows that another process queued.
 const WORKER_POLL_INTERVAL: Duration = Duration::from_secs(5);
 
-type JobFunction = Box<dyn Fn(AppState, DateTime<Utc>) -> BoxFuture<'static, ApiResult<()>> + Send>;
+type JobFunction =
+    Box<dyn Fn(AppState, DateTime<Utc>) -> BoxFuture<'static, ApiResult<()>> + Send + Sync>;
 
 /// An idempotent `async fn(AppState, now)` that does all the work due at `now`.
 pub struct Job {
@@ -32,7 +34,7 @@ enum Trigger {
 impl Job {
     /// Runs `function` after each commit that called `wake_workers_on_commit`.
     pub fn on_commit<Run>(
-        function: impl Fn(AppState, DateTime<Utc>) -> Run + Send + 'static,
+        function: impl Fn(AppState, DateTime<Utc>) -> Run + Send + Sync + 'static,
     ) -> Self
     where
         Run: Future<Output = ApiResult<()>> + Send + 'static,
@@ -46,7 +48,7 @@ impl Job {
 
     pub fn on_schedule<Run>(
         cron_expression: &'static str,
-        function: impl Fn(AppState, DateTime<Utc>) -> Run + Send + 'static,
+        function: impl Fn(AppState, DateTime<Utc>) -> Run + Send + Sync + 'static,
     ) -> Self
     where
         Run: Future<Output = ApiResult<()>> + Send + 'static,
@@ -67,6 +69,7 @@ impl Scheduler {
         jobs: impl IntoIterator<Item = Job>,
     ) -> anyhow::Result<Self> {
         let cron = JobScheduler::new().await?;
+        let locks = JobLocks::new(&state.database);
         let mut tasks = JoinSet::new();
         let shutdown = CancellationToken::new();
 
@@ -85,7 +88,7 @@ impl Scheduler {
                     receiver
                 }
             };
-            tasks.spawn(run_job_loop(job, state.clone(), signal, shutdown.clone()));
+            tasks.spawn(run_job_loop(job, state.clone(), locks.clone(), signal, shutdown.clone()));
         }
         cron.start().await?;
         Ok(Self { cron, tasks, shutdown })
@@ -103,15 +106,25 @@ impl Scheduler {
 async fn run_job_loop(
     job: Job,
     state: AppState,
+    locks: JobLocks,
     mut signal: watch::Receiver<()>,
     shutdown: CancellationToken,
 ) {
     while let Some(Ok(())) = shutdown.run_until_cancelled(signal.changed()).await {
-        // A task per run keeps this loop alive when the job panics.
-        let run = tokio::spawn((job.function)(state.clone(), state.clock.now()));
-        let result = run.await.unwrap_or_else(|panic| Err(anyhow::Error::from(panic).into()));
-        if let Err(error) = result {
+        if let Err(error) = run_job(&job, &state, &locks).await {
             tracing::error!(job = job.name, "job failed: {error:#}");
+            metrics::counter!("arnica_job_failures_total", "job" => job.name).increment(1);
         }
     }
+}
+
+/// Skips the run while another instance is running the same job.
+async fn run_job(job: &Job, state: &AppState, locks: &JobLocks) -> ApiResult<()> {
+    if !locks.try_acquire(job.name).await? {
+        return Ok(());
+    }
+    // A task per run keeps the loop alive when the job panics.
+    let result = tokio::spawn((job.function)(state.clone(), state.clock.now())).await;
+    locks.release_lock(job.name).await?;
+    result.map_err(anyhow::Error::from)?
 }

@@ -6,7 +6,9 @@ use super::models::{ImageMessageForm, Message, MessageFields, SendMessageRequest
 use super::{delivery, message_queries, queries};
 use crate::auth::Caller;
 use crate::error::ApiResult;
-use crate::http::{ImageQuery, ImageUpload, Jpeg, Json, Page, PageQuery, Path, Query};
+use crate::http::{
+    ImageQuery, ImageUpload, Jpeg, Json, Page, PageQuery, Path, Query, store_upload,
+};
 use crate::infra::media::StoredFile;
 use crate::state::AppState;
 
@@ -51,6 +53,7 @@ pub async fn send_message(
     Path(thread_id): Path<Uuid>,
     Json(body): Json<SendMessageRequest>,
 ) -> ApiResult<Json<Message>> {
+    state.rate_limits.messages.count_request(caller.user_id)?;
     let fields =
         MessageFields { id: body.id, text: Some(body.text), prescription_id: body.prescription_id };
     commit_message(&state, caller, thread_id, &fields, None).await.map(Json)
@@ -80,7 +83,7 @@ pub async fn send_image_message(
     }
     drop(connection);
 
-    let file = state.media_store.store_image(upload.file).await?;
+    let file = store_upload(&state, caller.user_id, Some(thread.patient_id), upload.file).await?;
     commit_message(&state, caller, thread_id, &upload.fields, Some(&file)).await.map(Json)
 }
 

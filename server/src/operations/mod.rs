@@ -1,6 +1,7 @@
 //! Health probes and the OpenAPI document.
 
 mod handlers;
+pub mod metrics;
 
 use axum::routing::get;
 use utoipa_axum::router::OpenApiRouter;

@@ -8,7 +8,7 @@ use super::status::PrescriptionStatus;
 use super::{PrescriptionError, events, page_queries};
 use crate::auth::{Patient, Pharmacist};
 use crate::error::{ApiError, ApiResult};
-use crate::http::{ImageQuery, ImageUpload, Jpeg, Json, Path, Query};
+use crate::http::{ImageQuery, ImageUpload, Jpeg, Json, Path, Query, store_upload};
 use crate::infra::media::{self, MediaOwner};
 use crate::state::AppState;
 
@@ -110,7 +110,7 @@ async fn add_page(
     order: u8,
     image: Bytes,
 ) -> ApiResult<PrescriptionPage> {
-    let file = state.media_store.store_image(image).await?;
+    let file = store_upload(state, patient.user_id, Some(patient.user_id), image).await?;
     let now = state.clock.now();
     state
         .database

@@ -63,7 +63,11 @@ impl Connection {
             }
             delivery = self.event_subscriber.receive_event() => match delivery {
                 Delivery::Event(json) => Ok(Message::Text(json)),
-                Delivery::Lagged => ServerFrame::Lagged.to_message(),
+                Delivery::Lagged => {
+                    // The missed events may include the end of the session.
+                    self.session_checked_at = DateTime::UNIX_EPOCH;
+                    ServerFrame::Lagged.to_message()
+                }
             },
         }
     }

@@ -1,73 +1,10 @@
-use std::io::{BufRead, BufReader, Read};
-use std::process::{Child, ChildStderr, Command, ExitStatus, Stdio};
+use std::process::Command;
 
 use sqlx::ConnectOptions;
 use tempfile::TempDir;
 
 use crate::support::smtp::TestSmtpServer;
 use crate::support::*;
-
-/// `arnica-server serve` in a process of its own, on a new database.
-struct ServerProcess {
-    client: TestClient,
-    child: Child,
-    stderr: BufReader<ChildStderr>,
-    _database: TestDatabase,
-    _media_directory: TempDir,
-}
-
-impl ServerProcess {
-    async fn start(smtp_server: &TestSmtpServer) -> Self {
-        let (database, media_directory) = (TestDatabase::reserve().await, TempDir::new().unwrap());
-        assert_success(&mut build_command(&["migrate"], &database));
-        let mut child = build_serve_command(&database, &media_directory, smtp_server)
-            .stderr(Stdio::piped())
-            .spawn()
-            .unwrap();
-        let mut stderr = BufReader::new(child.stderr.take().unwrap());
-        let address = stderr
-            .by_ref()
-            .lines()
-            .find_map(|line| line.unwrap().split_once("listening on http://")?.1.parse().ok())
-            .expect("the server exited before listening");
-        Self {
-            client: TestClient::new(address),
-            child,
-            stderr,
-            _database: database,
-            _media_directory: media_directory,
-        }
-    }
-
-    /// Sends SIGTERM, and returns the exit status and the log.
-    fn terminate(mut self) -> (ExitStatus, String) {
-        assert_success(Command::new("sh").args(["-c", &format!("kill {}", self.child.id())]));
-        let log = std::io::read_to_string(&mut self.stderr).unwrap();
-        (self.child.wait().unwrap(), log)
-    }
-}
-
-impl Drop for ServerProcess {
-    fn drop(&mut self) {
-        self.child.kill().unwrap();
-        self.child.wait().unwrap();
-    }
-}
-
-fn build_serve_command(
-    database: &TestDatabase,
-    media_directory: &TempDir,
-    smtp_server: &TestSmtpServer,
-) -> Command {
-    let mut command = build_command(&["serve"], database);
-    command
-        .env("ARNICA_BIND_ADDRESS", "127.0.0.1:0")
-        .env("ARNICA_JWT_SECRET", JWT_SECRET)
-        .env("ARNICA_MAIL_FROM", "Arnica <no-reply@example.com>")
-        .env("ARNICA_MEDIA_DIRECTORY", media_directory.path())
-        .env("ARNICA_SMTP_URL", &smtp_server.url);
-    command
-}
 
 #[test]
 fn committed_openapi_document_is_current() {
@@ -106,6 +43,12 @@ async fn serve_names_a_missing_or_invalid_setting_without_its_value() {
         ("ARNICA_SMTP_URL", "hunter2"),
         ("ARNICA_MAIL_FROM", "hunter2"),
         ("ARNICA_BIND_ADDRESS", "hunter2"),
+        ("ARNICA_BIND_ADDRESS", "0.0.0.0:0"),
+        ("ARNICA_METRICS_ADDRESS", "0.0.0.0:0"),
+        ("ARNICA_TRUSTED_PROXIES", "hunter2"),
+        ("ARNICA_TLS_CERTIFICATE_PATH", "hunter2"),
+        ("ARNICA_REDIS_URL", "hunter2"),
+        ("ARNICA_LOG_FORMAT", "hunter2"),
         ("ARNICA_ALLOWED_ORIGINS", "*"),
         ("ARNICA_DATABASE_POOL_SIZE", "0"),
     ];

@@ -11,6 +11,7 @@ use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
 use crate::state::AppState;
 
+pub const STORAGE_QUOTA_BYTES: u64 = 2 * 1024 * 1024 * 1024;
 /// A younger file may belong to a transaction that has not committed yet.
 const MIN_ORPHAN_AGE: TimeDelta = TimeDelta::hours(1);
 
@@ -21,12 +22,32 @@ pub struct MediaOwner {
     pub profile_id: Option<Uuid>,
 }
 
+/// Fails once the user's images have reached the quota. Locks the user until the commit.
+pub async fn check_quota(connection: &mut MySqlConnection, user_id: Uuid) -> ApiResult<()> {
+    sqlx::query!("SELECT id FROM users WHERE id = ? FOR UPDATE", user_id)
+        .fetch_optional(&mut *connection)
+        .await?;
+    let used_bytes = sqlx::query_scalar!(
+        "SELECT CAST(SUM(byte_count) AS UNSIGNED) FROM media_files WHERE user_id = ?",
+        user_id
+    )
+    .fetch_one(connection)
+    .await?;
+    if used_bytes.unwrap_or(0) >= STORAGE_QUOTA_BYTES {
+        return Err(super::ImageError::QuotaExceeded.into());
+    }
+    Ok(())
+}
+
 pub async fn register_file(
     connection: &mut MySqlConnection,
     file: &StoredFile,
     owner: MediaOwner,
     now: DateTime<Utc>,
-) -> sqlx::Result<()> {
+) -> ApiResult<()> {
+    if let Some(user_id) = owner.user_id {
+        check_quota(connection, user_id).await?;
+    }
     sqlx::query!(
         "INSERT INTO media_files (id, user_id, profile_id, byte_count, created_at)
          VALUES (?, ?, ?, ?, ?)",

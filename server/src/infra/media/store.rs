@@ -78,6 +78,12 @@ impl MediaStore {
         self.image_pool.run_task(task).await?
     }
 
+    /// Fails when the volume is unmounted or read-only.
+    pub async fn check_writable(&self) -> anyhow::Result<()> {
+        let path = self.get_shard_path(0).join("readiness");
+        tokio::fs::write(path, []).await.context("cannot write to the media directory")
+    }
+
     pub async fn read_image(&self, id: Uuid, size: ImageSize) -> anyhow::Result<Vec<u8>> {
         let store = self.clone();
         spawn_blocking(move || {

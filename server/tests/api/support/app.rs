@@ -4,9 +4,10 @@ use std::num::NonZeroU32;
 use std::path::PathBuf;
 use std::sync::Arc;
 
-use arnica_server::config::Config;
+use arnica_server::config::{Config, Limits};
 use arnica_server::error::ApiResult;
-use arnica_server::http::server::serve_api;
+use arnica_server::http::listener::HttpServer;
+use arnica_server::http::server::build_service;
 use arnica_server::infra::database::run_migrations;
 use arnica_server::infra::scheduler::Scheduler;
 use arnica_server::jobs::list_workers;
@@ -22,6 +23,7 @@ use super::{TestClient, TestDatabase, wait_until};
 
 pub const ALLOWED_ORIGIN: &str = "https://preview.example.com";
 pub const POOL_SIZE: NonZeroU32 = NonZeroU32::new(4).unwrap();
+const HIGH_RATE: NonZeroU32 = NonZeroU32::new(100_000).unwrap();
 pub const JWT_SECRET: &str = "a test secret of at least 32 bytes";
 pub const ENCRYPTION_KEYS: &str = "1:AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA=";
 
@@ -39,6 +41,10 @@ pub struct TestApp {
 
 impl TestApp {
     pub async fn spawn() -> Self {
+        Self::spawn_with_config(|_| {}).await
+    }
+
+    pub async fn spawn_with_config(configure: impl FnOnce(&mut Config)) -> Self {
         let subscriber = tracing_subscriber::fmt().with_env_filter("warn");
         // Only the first test of the process can install it.
         subscriber.with_test_writer().try_init().ok();
@@ -46,21 +52,12 @@ impl TestApp {
         let database = TestDatabase::reserve().await;
         run_migrations(&database.options).await.unwrap();
         let media_directory = TempDir::new().unwrap();
-        let config = Config {
-            bind_address: "127.0.0.1:0".parse().unwrap(),
-            allowed_origins: vec![ALLOWED_ORIGIN.parse().unwrap()],
-            database_options: database.options.clone(),
-            database_pool_size: POOL_SIZE,
-            signing_key: JWT_SECRET.parse().unwrap(),
-            cipher: ENCRYPTION_KEYS.parse().unwrap(),
-            media_directory: media_directory.path().to_owned(),
-        };
-        let listener = TcpListener::bind(config.bind_address).await.unwrap();
-        let client = TestClient::new(listener.local_addr().unwrap());
+        let mut config = build_config(&database, &media_directory);
+        configure(&mut config);
         let clock = Arc::new(TestClock::default());
         let mailer = Arc::new(TestMailer::default());
         let state = AppState::new(config, clock.clone(), mailer.clone()).await.unwrap();
-        tokio::spawn(serve_api(listener, state.clone(), std::future::pending()));
+        let client = start_server(&state).await;
 
         Self {
             _scheduler: Scheduler::start(&state, list_workers()).await.unwrap(),
@@ -71,6 +68,14 @@ impl TestApp {
             database,
             media_directory,
         }
+    }
+
+    /// Starts another server on the same database and media directory.
+    pub async fn spawn_instance(&self, configure: impl FnOnce(&mut Config)) -> TestClient {
+        let mut config = build_config(&self.database, &self.media_directory);
+        configure(&mut config);
+        let state = AppState::new(config, self.clock.clone(), self.mailer.clone()).await.unwrap();
+        start_server(&state).await
     }
 
     /// Runs a job once, at the test clock's time.
@@ -124,4 +129,38 @@ impl TestApp {
             .map(|file| file.unwrap().path())
             .collect()
     }
+}
+
+fn build_config(database: &TestDatabase, media_directory: &TempDir) -> Config {
+    Config {
+        bind_address: "127.0.0.1:0".parse().unwrap(),
+        allowed_origins: vec![ALLOWED_ORIGIN.parse().unwrap()],
+        database_options: database.options.clone(),
+        database_pool_size: POOL_SIZE,
+        signing_key: JWT_SECRET.parse().unwrap(),
+        cipher: ENCRYPTION_KEYS.parse().unwrap(),
+        media_directory: media_directory.path().to_owned(),
+        trusted_proxies: Vec::new(),
+        limits: Limits {
+            auth_requests_per_minute: HIGH_RATE,
+            uploads_per_minute: HIGH_RATE,
+            messages_per_minute: HIGH_RATE,
+            code_lookups_per_minute: HIGH_RATE,
+            ..Limits::from_env().unwrap()
+        },
+        redis_client: None,
+    }
+}
+
+async fn start_server(state: &AppState) -> TestClient {
+    let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+    let client = TestClient::new(listener.local_addr().unwrap());
+    let server = HttpServer {
+        router: build_service(state.clone()),
+        tls_acceptor: None,
+        header_timeout: state.limits.header_timeout,
+        shutdown: Default::default(),
+    };
+    tokio::spawn(server.accept_connections(listener));
+    client
 }

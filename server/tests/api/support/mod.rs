@@ -13,6 +13,7 @@ mod pharmacies;
 mod prescriptions;
 mod profiles;
 mod response;
+mod server_process;
 pub mod smtp;
 mod socket;
 
@@ -32,6 +33,7 @@ pub use self::pharmacies::{PharmacyFixture, TestPharmacy, build_pharmacy_csv};
 pub use self::prescriptions::PrescriptionFixture;
 pub use self::profiles::build_profile;
 pub use self::response::{TestResponse, assert_excludes_text, collect_field, get_id, split_race};
+pub use self::server_process::{ServerProcess, build_serve_command};
 pub use self::socket::TestSocket;
 
 /// Turns a hang into a failure. No passing test waits this long.

@@ -1,5 +1,8 @@
 //! Settings from the environment. Errors name the variable and never repeat its value.
 
+mod limits;
+mod transport;
+
 use std::net::SocketAddr;
 use std::num::NonZeroU32;
 use std::path::PathBuf;
@@ -7,8 +10,11 @@ use std::str::FromStr;
 
 use anyhow::{Context, Result};
 use axum::http::HeaderValue;
+use ipnet::IpNet;
 use sqlx::mysql::MySqlConnectOptions;
 
+pub use self::limits::Limits;
+pub use self::transport::{read_metrics_address, read_tls_acceptor};
 use crate::auth::SigningKey;
 use crate::infra::email::SmtpMailer;
 use crate::infra::encryption::Cipher;
@@ -22,6 +28,9 @@ pub struct Config {
     pub signing_key: SigningKey,
     pub cipher: Cipher,
     pub media_directory: PathBuf,
+    pub trusted_proxies: Vec<IpNet>,
+    pub limits: Limits,
+    pub redis_client: Option<redis::Client>,
 }
 
 impl Config {
@@ -34,12 +43,19 @@ impl Config {
             signing_key: read_required("ARNICA_JWT_SECRET")?,
             cipher: read_cipher()?,
             media_directory: read_required("ARNICA_MEDIA_DIRECTORY")?,
+            trusted_proxies: transport::read_trusted_proxies()?,
+            limits: Limits::from_env()?,
+            redis_client: read_optional("ARNICA_REDIS_URL")
+                .map(redis::Client::open)
+                .transpose()
+                .context("ARNICA_REDIS_URL is invalid")?,
         })
     }
 }
 
 pub fn read_database_options() -> Result<MySqlConnectOptions> {
-    read_required("DATABASE_URL")
+    transport::build_database_options(&read_required("DATABASE_URL")?)
+        .context("DATABASE_URL is invalid")
 }
 
 pub fn read_cipher() -> Result<Cipher> {
@@ -47,9 +63,9 @@ pub fn read_cipher() -> Result<Cipher> {
 }
 
 pub fn read_mailer() -> Result<SmtpMailer> {
-    let smtp_url: String = read_required("ARNICA_SMTP_URL")?;
+    let smtp_url = transport::secure_smtp_url(read_required("ARNICA_SMTP_URL")?);
     let sender = read_required("ARNICA_MAIL_FROM")?;
-    SmtpMailer::new(&smtp_url, sender).context("ARNICA_SMTP_URL is invalid")
+    SmtpMailer::new(smtp_url.as_str(), sender).context("ARNICA_SMTP_URL is invalid")
 }
 
 fn read_allowed_origins() -> Result<Vec<HeaderValue>> {

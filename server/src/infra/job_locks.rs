@@ -1,0 +1,42 @@
+//! MySQL named locks, so that one instance at a time runs each job.
+
+use sqlx::MySqlPool;
+
+use super::database::Database;
+
+/// A named lock belongs to its connection and ends with it, so all of them share one connection
+/// that is outside the request pool and is never recycled.
+#[derive(Clone)]
+pub struct JobLocks(MySqlPool);
+
+impl JobLocks {
+    pub fn new(database: &Database) -> Self {
+        let options = database
+            .pool
+            .options()
+            .clone()
+            .max_connections(1)
+            .idle_timeout(None)
+            .max_lifetime(None);
+        Self(options.connect_lazy_with(database.pool.connect_options().as_ref().clone()))
+    }
+
+    /// Returns `false` at once if another instance holds the lock.
+    pub async fn try_acquire(&self, job_name: &str) -> sqlx::Result<bool> {
+        // Lock names are global to the MySQL server and have at most 64 characters.
+        let result: Option<i64> =
+            sqlx::query_scalar("SELECT GET_LOCK(SHA2(CONCAT(DATABASE(), ?), 256), 0)")
+                .bind(job_name)
+                .fetch_one(&self.0)
+                .await?;
+        Ok(result == Some(1))
+    }
+
+    pub async fn release_lock(&self, job_name: &str) -> sqlx::Result<()> {
+        sqlx::query("SELECT RELEASE_LOCK(SHA2(CONCAT(DATABASE(), ?), 256))")
+            .bind(job_name)
+            .execute(&self.0)
+            .await?;
+        Ok(())
+    }
+}
