@@ -10,8 +10,6 @@ module.exports = {
     // React Native pins the compiler that matches its Hermes runtime.
     'hermes-compiler',
     // Installed ahead of their features. Knip prints a hint once an entry here is unnecessary.
-    'expo-sharing',
-    'react-native-calendars',
     'react-native-qrcode-svg',
     'react-native-vision-camera-barcode-scanner',
   ],

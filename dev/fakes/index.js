@@ -8,6 +8,7 @@ import {
 import FakeDatePicker from './FakeDatePicker';
 import { createFakeImageAdapters } from './images';
 import { createFakeNotifier, createFakePushGateway } from './notifications';
+import { createFakeSharing } from './sharing';
 import {
   createFakeAsyncStorage,
   createFakeEncryptedFiles,
@@ -43,6 +44,7 @@ export const createFakeAdapters = (overrides = {}) => {
     permissions: createFakePermissions(),
     preferenceStorage: createFakeAsyncStorage(),
     pushGateway,
+    sharing: createFakeSharing(),
     uploads: {
       appendJpeg: (formData, fieldName, bytes) =>
         formData.append(fieldName, new Blob([bytes], { type: 'image/jpeg' })),

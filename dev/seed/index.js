@@ -10,6 +10,7 @@ const SEED_STEPS = [
   require('./favourites'),
   require('./openingExceptions'),
   require('./advice'),
+  require('./appointments'),
   require('./prescriptions'),
   require('./notifications'),
 ];

@@ -11,6 +11,7 @@ import { gallery } from './gallery';
 import { notifier } from './notifier';
 import { permissions } from './permissions';
 import { resizer } from './resizer';
+import { sharing } from './sharing';
 import { encryptedStorage, keychain, preferenceStorage } from './storage';
 import { temporaryFiles } from './temporaryFiles';
 
@@ -42,6 +43,7 @@ export const browserAdapters = {
   permissions,
   preferenceStorage,
   resizer,
+  sharing,
   temporaryFiles,
   uploads: {
     appendJpeg: (formData, fieldName, bytes) =>

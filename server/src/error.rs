@@ -26,6 +26,8 @@ pub enum ApiError {
     Internal(#[from] anyhow::Error),
 
     #[error(transparent)]
+    Appointment(#[from] crate::appointments::AppointmentError),
+    #[error(transparent)]
     Auth(#[from] crate::auth::AuthError),
     #[error(transparent)]
     Image(#[from] crate::infra::media::ImageError),
@@ -35,6 +37,8 @@ pub enum ApiError {
     Prescription(#[from] crate::prescriptions::PrescriptionError),
     #[error(transparent)]
     Profile(#[from] crate::profiles::ProfileError),
+    #[error(transparent)]
+    Scheduling(#[from] crate::scheduling::SchedulingError),
 }
 
 impl ApiError {
@@ -66,11 +70,13 @@ impl ApiError {
                 ErrorBody::from_status(StatusCode::INTERNAL_SERVER_ERROR, "internal_error")
             }
 
+            Self::Appointment(error) => error.to_body(),
             Self::Auth(error) => error.to_body(),
             Self::Image(error) => error.to_body(),
             Self::Pharmacy(error) => error.to_body(),
             Self::Prescription(error) => error.to_body(),
             Self::Profile(error) => error.to_body(),
+            Self::Scheduling(error) => error.to_body(),
         }
     }
 }

@@ -2,7 +2,7 @@
 
 use crate::infra::scheduler::Job;
 use crate::infra::{email, media};
-use crate::{auth, notifications};
+use crate::{appointments, auth, notifications, scheduling};
 
 /// Jobs that carry out the side effects which transactions queue.
 pub fn list_workers() -> Vec<Job> {
@@ -12,6 +12,8 @@ pub fn list_workers() -> Vec<Job> {
 /// Jobs on a cron schedule: second, minute, hour, day, month and weekday, in UTC.
 pub fn list_scheduled_jobs() -> Vec<Job> {
     vec![
+        Job::on_schedule("20 * * * * *", appointments::send_due_reminders),
+        Job::on_schedule("0 7 * * * *", scheduling::generate_slots),
         Job::on_schedule("0 */5 * * * *", auth::delete_expired_lockouts),
         Job::on_schedule("0 17 3 * * *", media::sweep_orphan_files),
         Job::on_schedule("*/15 * * * * *", notifications::queue_fallback_emails),

@@ -2,6 +2,7 @@
 
 pub mod account;
 pub mod advice;
+pub mod appointments;
 pub mod auth;
 pub mod cli;
 pub mod config;
@@ -18,5 +19,6 @@ pub mod prescriptions;
 pub mod profiles;
 pub mod realtime;
 pub mod router;
+pub mod scheduling;
 pub mod staff;
 pub mod state;

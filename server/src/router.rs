@@ -8,6 +8,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .merge(crate::account::router())
         .merge(crate::advice::router())
+        .merge(crate::appointments::router())
         .merge(crate::auth::router())
         .merge(crate::home::router())
         .merge(crate::notifications::router())
@@ -16,4 +17,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(crate::prescriptions::router())
         .merge(crate::profiles::router())
         .merge(crate::realtime::router())
+        .merge(crate::scheduling::router())
 }

@@ -21,6 +21,7 @@ import { createMapAdapter } from './map';
 import { notifier } from './notifier';
 import { permissions } from './permissions';
 import { resizer } from './resizer';
+import { sharing } from './sharing';
 import { createSocketPushGateway } from './socketPushGateway';
 import { temporaryFiles } from './temporaryFiles';
 import { uploads } from './uploads';
@@ -49,6 +50,7 @@ export const nativeAdapters = {
   permissions,
   preferenceStorage: AsyncStorage,
   resizer,
+  sharing,
   temporaryFiles,
   uploads,
   WebSocket,

@@ -24,6 +24,7 @@
  * @property {Permissions} permissions
  * @property {AsyncStringStorage} preferenceStorage Unencrypted, so it holds no health data.
  * @property {Resizer} resizer
+ * @property {Sharing} sharing
  * @property {TemporaryFiles} temporaryFiles
  * @property {Uploads} uploads
  * @property {typeof WebSocket} WebSocket
@@ -186,6 +187,12 @@
  * @typedef {object} Resizer
  * @property {(image: Image, options: {maxSide: number, quality: number}) => Promise<Image>} resizeToJpeg
  *   Resolves a new image, never enlarged. `quality` is from 0 to 100.
+ */
+
+/**
+ * @typedef {object} Sharing
+ * @property {(file: {name: string, mimeType: string, content: string|Uint8Array}) => Promise<void>} shareFile
+ *   Opens the share sheet on a temporary file, which is deleted when the sheet closes.
  */
 
 /**

@@ -5,6 +5,8 @@ import { baseQuery } from './baseQuery';
 export const TAG_TYPES = [
   'Account',
   'Advice',
+  'Appointment',
+  'Availability',
   'FailedImage',
   'Home',
   'Notification',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import AgendaScreen from '../screens/staff/agenda/AgendaScreen';
 import StaffInboxScreen from '../screens/staff/prescriptions/StaffInboxScreen';
 import StaffPharmacyScreen from '../screens/staff/pharmacy/StaffPharmacyScreen';
 import ScreenTabs from './ScreenTabs';
@@ -18,6 +19,13 @@ const StaffTabs = () => {
           title: t('staffPrescriptions:inbox.title'),
           icon: 'inbox-arrow-down-outline',
           selectedIcon: 'inbox-arrow-down',
+        },
+        {
+          name: 'Agenda',
+          component: AgendaScreen,
+          title: t('agenda:title'),
+          icon: 'calendar-month-outline',
+          selectedIcon: 'calendar-month',
         },
         {
           name: 'StaffPharmacy',

@@ -3,6 +3,7 @@ import { SELF_PROFILE } from './profiles';
 export const buildHomeSummary = overrides => ({
   profiles: [SELF_PROFILE],
   activePrescriptions: [],
+  upcomingAppointments: [],
   favouritePharmacy: null,
   ...overrides,
 });

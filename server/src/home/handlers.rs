@@ -1,6 +1,7 @@
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::appointments::{Appointment, list_next_appointments};
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::Json;
@@ -15,6 +16,8 @@ pub struct HomeSummary {
     profiles: Vec<Profile>,
     /// Prescriptions in progress, and those rejected in the last 3 days.
     active_prescriptions: Vec<PrescriptionSummary>,
+    /// The next 20 booked appointments, soonest first.
+    upcoming_appointments: Vec<Appointment>,
     #[schema(required)]
     favourite_pharmacy: Option<Pharmacy>,
 }
@@ -32,6 +35,7 @@ pub async fn get_home_summary(state: AppState, patient: Patient) -> ApiResult<Js
     Ok(Json(HomeSummary {
         profiles: list_profiles(connection, patient.user_id).await?,
         active_prescriptions: list_active_prescriptions(connection, cipher, patient, now).await?,
+        upcoming_appointments: list_next_appointments(connection, patient, now).await?,
         favourite_pharmacy: find_favourite_pharmacy(connection, patient, now).await?,
     }))
 }

@@ -13,6 +13,9 @@ use crate::infra::language::Language;
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum NotificationKind {
+    AgendaChanged,
+    AppointmentChanged,
+    AppointmentReminder,
     PrescriptionNew,
     PrescriptionStatus,
     PrescriptionWithdrawn,
@@ -42,6 +45,24 @@ struct Definition {
 impl NotificationKind {
     fn get_definition(self) -> Definition {
         match self {
+            Self::AgendaChanged => Definition {
+                category: NotificationCategory::Appointments,
+                recipient_role: Role::Pharmacist,
+                english_text: "A patient booked or changed an appointment.",
+                french_text: "Un patient a pris ou modifié un rendez-vous.",
+            },
+            Self::AppointmentChanged => Definition {
+                category: NotificationCategory::Appointments,
+                recipient_role: Role::Patient,
+                english_text: "There is a change to one of your appointments.",
+                french_text: "Il y a un changement pour l’un de vos rendez-vous.",
+            },
+            Self::AppointmentReminder => Definition {
+                category: NotificationCategory::Appointments,
+                recipient_role: Role::Patient,
+                english_text: "You have an appointment coming up.",
+                french_text: "Vous avez bientôt un rendez-vous.",
+            },
             Self::PrescriptionNew => Definition {
                 category: NotificationCategory::Prescriptions,
                 recipient_role: Role::Pharmacist,

@@ -25,11 +25,13 @@ pub use self::errors::PharmacyError;
 pub use self::events::{ROOM_KIND, authorize_room, list_directory_rooms};
 pub use self::favourites::find_favourite_pharmacy;
 pub use self::import::PharmacyImporter;
+pub use self::intervals::{OpeningInterval, TimeOfDay};
 pub use self::models::Pharmacy;
-pub use self::opening_hours::{OpeningState, OpeningStatus, Schedule};
+pub use self::opening_hours::{OpeningState, OpeningStatus, Schedule, get_weekday};
 pub use self::queries::{
     check_offers_app, find_pharmacy_by_external_id, get_pharmacy, get_schedule,
 };
+pub use self::staff_models::validate_day;
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

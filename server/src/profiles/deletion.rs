@@ -9,7 +9,7 @@ use crate::error::ApiResult;
 use crate::infra::event_bus::Room;
 use crate::infra::media;
 use crate::infra::transaction::Transaction;
-use crate::{account, prescriptions};
+use crate::{account, appointments, prescriptions};
 
 /// Deletes a dependant and all that belongs to them. Rows go by `ON DELETE CASCADE`; a feature that
 /// must also notify or release something adds its clean-up below.
@@ -29,6 +29,7 @@ pub async fn delete_profile(
         return Err(ProfileError::SelfProfileRequired.into());
     }
 
+    appointments::delete_profile_appointments(transaction, profile_id, now).await?;
     prescriptions::delete_profile_prescriptions(transaction, patient, profile_id, now).await?;
     media::queue_profile_file_deletions(transaction, profile_id).await?;
 

@@ -2,6 +2,7 @@
 
 mod account;
 mod advice;
+mod appointments;
 mod auth;
 mod cli;
 mod home;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { callPhoneNumber } from '../../utils/phoneCalls';
+import BookAction from '../appointments/BookAction';
 import RoundAction from '../RoundAction';
 
 const PharmacyActions = ({ pharmacy }) => {
@@ -15,6 +16,7 @@ const PharmacyActions = ({ pharmacy }) => {
         disabled={!pharmacy.phone}
         onPress={() => callPhoneNumber(pharmacy.phone)}
       />
+      <BookAction pharmacy={pharmacy} />
     </View>
   );
 };

@@ -1,5 +1,7 @@
 import account from './account.json';
 import advice from './advice.json';
+import agenda from './agenda.json';
+import appointments from './appointments.json';
 import auth from './auth.json';
 import common from './common.json';
 import home from './home.json';
@@ -15,6 +17,8 @@ import staffPrescriptions from './staffPrescriptions.json';
 export default {
   account,
   advice,
+  agenda,
+  appointments,
   auth,
   common,
   home,

@@ -1,5 +1,6 @@
 import { notificationEventTags } from '../../api/notifications';
 import { adviceEventTags } from '../../api/advice';
+import { appointmentEventTags } from '../../api/appointments';
 import { pharmacyEventTags } from '../../api/pharmacies';
 import { prescriptionEventTags } from '../../api/prescriptions';
 import { profileEventTags } from '../../api/profiles';
@@ -8,6 +9,7 @@ import { profileEventTags } from '../../api/profiles';
 export const EVENT_TAGS = {
   ...notificationEventTags,
   ...adviceEventTags,
+  ...appointmentEventTags,
   ...pharmacyEventTags,
   ...prescriptionEventTags,
   ...profileEventTags,

@@ -30,6 +30,12 @@ const AccountScreen = () => {
             tone="primary"
             title={t('profiles:list.title')}
           />
+          <LinkRow
+            to="AppointmentList"
+            icon="calendar-check-outline"
+            tone="primary"
+            title={t('appointments:list.title')}
+          />
         </RowGroup>
       )}
       <PreferencesGroup />

@@ -4,15 +4,19 @@ import OfflineNotice from '../../../components/OfflineNotice';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useOfflineQuery from '../../../hooks/useOfflineQuery';
+import useSavedAppointments from '../../../hooks/useSavedAppointments';
 import ActivePrescriptions from './ActivePrescriptions';
 import FavouritePharmacyCard from './FavouritePharmacyCard';
 import HomeHeader from './HomeHeader';
+import HomeTiles from './HomeTiles';
+import NextAppointmentTile from './NextAppointmentTile';
 import ProfileInvitation from './ProfileInvitation';
 import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
 
 const HomeScreen = () => {
   const query = useOfflineQuery(useGetHomeSummaryQuery(), HOME_RECORD_KEY);
+  const [nextAppointment] = useSavedAppointments().appointments;
 
   return (
     <ScrollScreen header={<HomeHeader />} onRefresh={query.refetch}>
@@ -24,6 +28,11 @@ const HomeScreen = () => {
             <ProfileInvitation />
             <RejectedProfileNotice />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+            <HomeTiles>
+              {nextAppointment && (
+                <NextAppointmentTile appointment={nextAppointment} />
+              )}
+            </HomeTiles>
             <FavouritePharmacyCard />
           </>
         )}

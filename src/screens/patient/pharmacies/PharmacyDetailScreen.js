@@ -10,6 +10,7 @@ import FavouriteButton from './FavouriteButton';
 import OpeningHoursCard from './OpeningHoursCard';
 import PharmacyHero from './PharmacyHero';
 import PharmacySkeleton from './PharmacySkeleton';
+import ServicesCard from './ServicesCard';
 
 const PharmacyDetailScreen = ({ route }) => {
   const { pharmacyId } = route.params;
@@ -36,6 +37,7 @@ const PharmacyDetailScreen = ({ route }) => {
             <UnavailableBanner pharmacy={pharmacy} />
             <EmergencyCard pharmacy={pharmacy} />
             <OpeningHoursCard pharmacy={pharmacy} />
+            {pharmacy.offersApp && <ServicesCard pharmacy={pharmacy} />}
             <AdviceSection pharmacy={pharmacy} />
           </>
         )}
