@@ -9,6 +9,7 @@ use super::intervals::{OpeningException, OpeningHours};
 use super::opening_hours::OpeningStatus;
 use super::queries::PharmacyRow;
 use crate::error::{ApiError, ApiResult};
+use crate::scheduling::ServiceCategory;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -105,6 +106,10 @@ pub struct PharmacyFilter {
     #[garde(skip)]
     #[serde(default)]
     pub loyalty: bool,
+    /// Keeps the pharmacies where a service of this category can be booked.
+    #[garde(skip)]
+    #[param(inline)]
+    pub service: Option<ServiceCategory>,
 }
 
 #[derive(Deserialize, IntoParams, Validate)]

@@ -45,6 +45,15 @@ pub struct Schedule {
 }
 
 impl Schedule {
+    #[cfg(test)]
+    pub fn without_hours(timezone: Tz) -> Self {
+        Self { timezone, week: Vec::new(), exceptions: Vec::new() }
+    }
+
+    pub fn to_offset_time(&self, instant: DateTime<Utc>) -> DateTime<FixedOffset> {
+        instant.with_timezone(&self.timezone).fixed_offset()
+    }
+
     pub fn get_local_date(&self, now: DateTime<Utc>) -> NaiveDate {
         now.with_timezone(&self.timezone).date_naive()
     }
@@ -129,7 +138,11 @@ impl Schedule {
 
     /// A time that a clock change repeats becomes its first occurrence after `after`, and a time
     /// that it skips becomes the instant of the change.
-    fn resolve_local_time(&self, mut time: NaiveDateTime, after: DateTime<Utc>) -> DateTime<Tz> {
+    pub fn resolve_local_time(
+        &self,
+        mut time: NaiveDateTime,
+        after: DateTime<Utc>,
+    ) -> DateTime<Tz> {
         loop {
             let instants = self.timezone.from_local_datetime(&time);
             match instants.earliest().filter(|instant| *instant > after).or(instants.latest()) {

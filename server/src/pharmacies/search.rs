@@ -12,6 +12,7 @@ use super::opening_hours::OpeningState;
 use super::queries::PharmacyRow;
 use super::search_index::{get_prefix, is_selective, split_words};
 use crate::error::ApiResult;
+use crate::scheduling::ServiceCategory;
 
 /// A search by distance looks this far past its cursor, then further, until its page is full.
 const RING_WIDTHS_METERS: [u32; 5] = [1_500, 6_000, 25_000, 100_000, 400_000];
@@ -36,6 +37,7 @@ pub struct Search {
     words: Vec<String>,
     has_only_punctuation: bool,
     requires_loyalty: bool,
+    service_category: Option<ServiceCategory>,
     open_candidates: Option<OpenCandidates>,
     origin: Option<Position>,
     now: DateTime<Utc>,
@@ -55,6 +57,7 @@ impl Search {
             has_only_punctuation: words.is_empty() && !filter.search.trim().is_empty(),
             words,
             requires_loyalty: filter.loyalty,
+            service_category: filter.service,
             open_candidates,
             origin,
             now,
@@ -195,6 +198,13 @@ impl Search {
         }
         if self.requires_loyalty {
             query.push(" AND p.loyalty_enabled = TRUE");
+        }
+        if let Some(category) = self.service_category {
+            query.push(
+                " AND p.offers_app = TRUE
+                  AND p.id IN (SELECT pharmacy_id FROM services WHERE active = TRUE AND category = ",
+            );
+            query.push_bind(category).push(")");
         }
         if let Some(candidates) = &self.open_candidates {
             candidates.push_condition(query.push(" AND "));

@@ -12,6 +12,7 @@ use crate::auth::Pharmacist;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Path};
 use crate::import::Change;
+use crate::scheduling;
 use crate::state::AppState;
 
 /// Returns the caller's pharmacy with its hours.
@@ -120,6 +121,7 @@ async fn edit_pharmacy(
             edit(&mut row, &mut schedule)?;
             row.set_schedule(&schedule);
             queries::save_rows(transaction, &[Change { previous, current: row.clone() }]).await?;
+            scheduling::sync_slots(transaction, pharmacy_id, &schedule, state.clock.now()).await?;
             let event = PharmacyEvent::Updated { pharmacy_id };
             transaction.queue_event(list_directory_rooms(pharmacy_id), &event)?;
             Ok(row)

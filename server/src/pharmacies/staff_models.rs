@@ -44,6 +44,6 @@ fn validate_week(week: &[OpeningHours], _: &()) -> garde::Result {
     check_week(week).map_err(garde::Error::new)
 }
 
-fn validate_day(intervals: &[OpeningInterval], _: &()) -> garde::Result {
+pub fn validate_day(intervals: &[OpeningInterval], _: &()) -> garde::Result {
     check_day(intervals).map_err(garde::Error::new)
 }

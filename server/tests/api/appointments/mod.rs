@@ -1,0 +1,6 @@
+mod agenda;
+mod booking;
+mod changes;
+mod fixture;
+mod reminders;
+mod slots;
