@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { deleteIfExists, listFiles } from './fileSystem';
+import { getSharingDirectory } from './sharing';
 
 const IMAGE_NAME_PATTERN =
   /\.(avif|bmp|dng|gif|heic|heif|jpe?g|png|tiff?|webp)$/i;
@@ -22,9 +23,11 @@ const getTemporaryDirectories = () => {
 export const temporaryFiles = {
   readBytes: async uri => new File(uri).bytes(),
   remove: async uri => deleteIfExists(new File(uri)),
-  removeAll: async () =>
+  removeAll: async () => {
+    deleteIfExists(getSharingDirectory());
     getTemporaryDirectories()
       .flatMap(listFiles)
       .filter(file => IMAGE_NAME_PATTERN.test(file.name))
-      .forEach(deleteIfExists),
+      .forEach(deleteIfExists);
+  },
 };

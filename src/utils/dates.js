@@ -1,5 +1,6 @@
 // Metro does not tree-shake, so date-fns is imported one function at a time.
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { addDays } from 'date-fns/addDays';
+import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
@@ -9,6 +10,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import i18n from '../i18n';
 
 const LOCALES = { en: enGB, fr };
@@ -83,6 +85,41 @@ export const formatWeekdayAndDate = calendarDate =>
   formatInLocale(parseISO(calendarDate), 'EEE d MMM');
 
 export const getWeekday = calendarDate => parseISO(calendarDate).getDay();
+
+export const getDayOfMonth = calendarDate => parseISO(calendarDate).getDate();
+
+/** "Mon" for 1. */
+export const formatShortWeekday = weekday =>
+  LOCALES[i18n.resolvedLanguage].localize.day(weekday, {
+    width: 'abbreviated',
+  });
+
+const formatAsTitle = (calendarDate, pattern) => {
+  const text = formatInLocale(parseISO(calendarDate), pattern);
+  return text[0].toUpperCase() + text.slice(1);
+};
+
+/** "January 2027" for "2027-01-12". */
+export const formatMonth = calendarDate =>
+  formatAsTitle(calendarDate, 'LLLL yyyy');
+
+/** "Tuesday 12 January" for "2027-01-12", followed by the year if that is not the current one. */
+export const formatLongDate = calendarDate =>
+  formatAsTitle(
+    calendarDate,
+    isThisYear(parseISO(calendarDate)) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy',
+  );
+
+export const addCalendarDays = (calendarDate, dayCount) =>
+  getCalendarDate(addDays(parseISO(calendarDate), dayCount));
+
+/** The dates from Monday to Sunday of the week that contains `calendarDate`. */
+export const listWeekDates = calendarDate => {
+  const monday = getCalendarDate(startOfISOWeek(parseISO(calendarDate)));
+  return Array.from({ length: daysInWeek }, (_, index) =>
+    addCalendarDays(monday, index),
+  );
+};
 
 // An offset time is an RFC 3339 string with a pharmacy's UTC offset. It is shown
 // as sent, whatever the phone's time zone.

@@ -8,6 +8,11 @@ import { spacing } from '../../../styles/metrics';
 /** `name` is the query parameter that takes `value` while the chip is selected. */
 const FILTERS = [
   { name: 'openNow', value: true, labelKey: 'filters.openNow' },
+  ...['vaccination', 'screening', 'follow_up'].map(category => ({
+    name: 'service',
+    value: category,
+    labelKey: `appointments:categories.${category}`,
+  })),
   { name: 'loyalty', value: true, labelKey: 'filters.loyalty' },
 ];
 

@@ -1,0 +1,10 @@
+export const createFakeSharing = () => {
+  const sharedFiles = [];
+
+  return {
+    sharedFiles,
+    shareFile: async file => {
+      sharedFiles.push(file);
+    },
+  };
+};

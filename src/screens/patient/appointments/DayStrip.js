@@ -1,0 +1,55 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import DayTile from '../../../components/appointments/DayTile';
+import { spacing } from '../../../styles/metrics';
+import { formatFreeSlots } from './formatFreeSlots';
+
+const TILE_WIDTH = 62;
+
+const DayStrip = ({ days, value, onChange }) => {
+  const { t } = useTranslation('appointments');
+  const scrollViewRef = useRef(null);
+
+  const revealSelectedDay = () => {
+    const previousIndex = days.findIndex(day => day.date === value) - 1;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, previousIndex) * (TILE_WIDTH + spacing.sm),
+      animated: false,
+    });
+  };
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      role="radiogroup"
+      aria-label={t('slots.day')}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={revealSelectedDay}
+      style={styles.strip}
+      contentContainerStyle={styles.tiles}
+    >
+      {days.map(({ date, freeSlotCount }) => (
+        <DayTile
+          key={date}
+          date={date}
+          caption={formatFreeSlots(freeSlotCount)}
+          isSelected={date === value}
+          disabled={freeSlotCount === 0}
+          onPress={() => onChange(date)}
+          style={styles.tile}
+        />
+      ))}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  tiles: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  tile: { width: TILE_WIDTH },
+});
+
+export default DayStrip;

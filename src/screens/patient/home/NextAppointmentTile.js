@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { formatOffsetDayAndTime } from '../../../utils/appointments';
+import HomeTile from './HomeTile';
+
+const NextAppointmentTile = ({ appointment }) => {
+  const { id: appointmentId, profile, service, startsAt } = appointment;
+  const { t } = useTranslation('appointments');
+  const navigation = useNavigation();
+
+  return (
+    <HomeTile
+      icon="calendar-blank-outline"
+      label={t('next')}
+      value={formatOffsetDayAndTime(startsAt)}
+      detail={`${service.name} · ${profile.firstName}`}
+      onPress={() =>
+        navigation.navigate('AppointmentDetail', { appointmentId })
+      }
+    />
+  );
+};
+
+export default NextAppointmentTile;

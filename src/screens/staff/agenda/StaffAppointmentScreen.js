@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetStaffAppointmentQuery } from '../../../api/appointments';
+import AppointmentSummary from '../../../components/appointments/AppointmentSummary';
+import OfflineNotice from '../../../components/OfflineNotice';
+import QueryBoundary from '../../../components/QueryBoundary';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScrollScreen from '../../../components/ScrollScreen';
+import { formatCalendarDate } from '../../../utils/dates';
+import StaffAppointmentActions from './StaffAppointmentActions';
+
+const StaffAppointmentScreen = ({ route }) => {
+  const { appointmentId } = route.params;
+  const { t } = useTranslation('agenda');
+  const query = useGetStaffAppointmentQuery({ appointmentId });
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t('appointments:detail.title')} />}
+      onRefresh={query.refetch}
+    >
+      <QueryBoundary query={query}>
+        {appointment => (
+          <>
+            <OfflineNotice query={query} />
+            <AppointmentSummary
+              appointment={appointment}
+              profileDetail={t('detail.birthDate', {
+                date: formatCalendarDate(appointment.profile.birthDate),
+              })}
+            />
+            <StaffAppointmentActions appointment={appointment} />
+          </>
+        )}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+};
+
+export default StaffAppointmentScreen;

@@ -1,0 +1,52 @@
+import { get } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import FormTimeField from '../../../components/form/FormTimeField';
+import IconButton from '../../../components/IconButton';
+import { spacing } from '../../../styles/metrics';
+
+export const EMPTY_INTERVAL = { opens: '', closes: '' };
+
+/** Edits the `{opens, closes}` at `name`. `labels` has the same keys. */
+const IntervalRow = ({ control, name, labels, onRemove }) => {
+  const { t } = useTranslation('pharmacies');
+
+  return (
+    <View style={styles.interval}>
+      <FormTimeField
+        control={control}
+        name={`${name}.opens`}
+        label={labels.opens}
+        style={styles.time}
+      />
+      <FormTimeField
+        control={control}
+        name={`${name}.closes`}
+        label={labels.closes}
+        allowsEndOfDay
+        validate={(closes, values) =>
+          closes !== get(values, `${name}.opens`) || t('hours.emptyInterval')
+        }
+        style={styles.time}
+      />
+      {onRemove && (
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label={t('hours.removeInterval')}
+          onPress={onRemove}
+          style={styles.removeButton}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  interval: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  time: { flex: 1 },
+  removeButton: { marginTop: spacing.md, marginHorizontal: -spacing.sm },
+});
+
+export default IntervalRow;
