@@ -26,7 +26,7 @@ const openBooking = async (page, pharmacy) => {
 };
 
 test(
-  'of two patients who book the last place at once, one sees "Slot just taken"',
+  'of two patients who book a slot of capacity 1 at once, one sees "Slot just taken"',
   { tag: '@check-6' },
   async ({ factory, openApp, patient, pharmacist, pharmacy }) => {
     await createService(pharmacist);

@@ -5,7 +5,6 @@ import { useCancelAppointmentMutation } from '../../../api/appointments';
 import CancelAppointmentButton from '../../../components/appointments/CancelAppointmentButton';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import useIsExpired from '../../../hooks/useIsExpired';
 import { formatDayAndTimeParts } from '../../../utils/appointments';
 import { callPhoneNumber } from '../../../utils/phoneCalls';
@@ -38,17 +37,16 @@ const ChangeActions = ({ appointment }) => {
   return (
     <>
       <DeadlineNote cancelUntil={cancelUntil} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('reschedule.action')}
-          onPress={() => navigation.navigate('Reschedule', { appointment })}
-        />
-        <CancelAppointmentButton
-          message={t('cancel.message', formatDayAndTimeParts(startsAt))}
-          onCancel={() => cancelAppointment({ appointmentId })}
-        />
-      </ButtonRow>
+
+      <Button
+        variant="secondary"
+        label={t('reschedule.action')}
+        onPress={() => navigation.navigate('Reschedule', { appointment })}
+      />
+      <CancelAppointmentButton
+        message={t('cancel.message', formatDayAndTimeParts(startsAt))}
+        onCancel={() => cancelAppointment({ appointmentId })}
+      />
     </>
   );
 };

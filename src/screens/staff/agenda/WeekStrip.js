@@ -22,7 +22,7 @@ const WeekStrip = ({ days, today, value, onChange }) => {
       <DayTile
         key={date}
         date={date}
-        caption={count ? t('week.shortCount', { count }) : '–'}
+        caption={count ? `• ${count}` : '–'}
         description={
           days
             ? t('week.appointmentCount', { count })

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Badge from '../../../components/Badge';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import TextLink from '../../../components/TextLink';
+import { spacing } from '../../../styles/metrics';
 import {
   formatServiceDuration,
   SERVICE_ICONS,
@@ -58,9 +60,14 @@ const StaffServiceCard = ({ service }) => {
         label={t('template.add')}
         accessibilityLabel={`${t('template.add')}, ${service.name}`}
         onPress={openTemplate}
+        style={styles.link}
       />
     </RowGroup>
   );
 };
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -spacing.sm },
+});
 
 export default StaffServiceCard;
