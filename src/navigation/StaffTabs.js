@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCountStaffThreadsQuery } from '../api/messaging';
 import StaffThreadListScreen from '../screens/staff/messaging/StaffThreadListScreen';
+import AgendaScreen from '../screens/staff/agenda/AgendaScreen';
 import StaffInboxScreen from '../screens/staff/prescriptions/StaffInboxScreen';
 import StaffPharmacyScreen from '../screens/staff/pharmacy/StaffPharmacyScreen';
 import ScreenTabs from './ScreenTabs';
@@ -29,6 +30,13 @@ const StaffTabs = () => {
           icon: 'message-text-outline',
           selectedIcon: 'message-text',
           tabBarBadge: threadCounts?.needsReply,
+        },
+        {
+          name: 'Agenda',
+          component: AgendaScreen,
+          title: t('agenda:title'),
+          icon: 'calendar-month-outline',
+          selectedIcon: 'calendar-month',
         },
         {
           name: 'StaffPharmacy',

@@ -15,6 +15,9 @@ use crate::infra::language::Language;
 pub enum NotificationKind {
     MessageFromPatient,
     MessageFromPharmacy,
+    AgendaChanged,
+    AppointmentChanged,
+    AppointmentReminder,
     PrescriptionNew,
     PrescriptionStatus,
     PrescriptionWithdrawn,
@@ -55,6 +58,24 @@ impl NotificationKind {
                 recipient_role: Role::Patient,
                 english_text: "You have a new message.",
                 french_text: "Vous avez un nouveau message.",
+            },
+            Self::AgendaChanged => Definition {
+                category: NotificationCategory::Appointments,
+                recipient_role: Role::Pharmacist,
+                english_text: "A patient booked or changed an appointment.",
+                french_text: "Un patient a pris ou modifié un rendez-vous.",
+            },
+            Self::AppointmentChanged => Definition {
+                category: NotificationCategory::Appointments,
+                recipient_role: Role::Patient,
+                english_text: "There is a change to one of your appointments.",
+                french_text: "Il y a un changement pour l’un de vos rendez-vous.",
+            },
+            Self::AppointmentReminder => Definition {
+                category: NotificationCategory::Appointments,
+                recipient_role: Role::Patient,
+                english_text: "You have an appointment coming up.",
+                french_text: "Vous avez bientôt un rendez-vous.",
             },
             Self::PrescriptionNew => Definition {
                 category: NotificationCategory::Prescriptions,

@@ -126,7 +126,11 @@ async fn connection_without_headers_is_closed() {
 async fn stalled_body_gets_408() {
     let app = TestApp::spawn_with_config(|config| config.limits.body_timeout = SHORT_TIMEOUT).await;
 
-    let stream = app.client.send_request_head("/auth/login", &["Content-Length: 100"]).await;
+    let stream = app
+        .client
+        .with_token("unused")
+        .send_request_head("/auth/login", &["Content-Length: 100"])
+        .await;
 
     let response = read_until_closed(stream).await;
     assert!(response.starts_with("HTTP/1.1 408"), "{response}");

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { callPhoneNumber } from '../../utils/phoneCalls';
+import BookAction from '../appointments/BookAction';
 import RoundAction from '../RoundAction';
 
 const PharmacyActions = ({ pharmacy }) => {
@@ -25,6 +26,7 @@ const PharmacyActions = ({ pharmacy }) => {
           navigation.navigate('Thread', { pharmacyId: pharmacy.id })
         }
       />
+      <BookAction pharmacy={pharmacy} />
     </View>
   );
 };

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accountRoutes';
+import { appointmentRoutes } from './appointmentRoutes';
 import { messagingRoutes } from './messagingRoutes';
 import { pharmacyRoutes } from './pharmacyRoutes';
 import { prescriptionRoutes } from './prescriptionRoutes';
@@ -9,6 +10,7 @@ import { prescriptionRoutes } from './prescriptionRoutes';
  */
 const FEATURE_ROUTES = [
   accountRoutes,
+  appointmentRoutes,
   messagingRoutes,
   pharmacyRoutes,
   prescriptionRoutes,

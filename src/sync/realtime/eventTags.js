@@ -1,6 +1,7 @@
 import { messagingEventTags } from '../../api/messaging';
 import { notificationEventTags } from '../../api/notifications';
 import { adviceEventTags } from '../../api/advice';
+import { appointmentEventTags } from '../../api/appointments';
 import { pharmacyEventTags } from '../../api/pharmacies';
 import { prescriptionEventTags } from '../../api/prescriptions';
 import { profileEventTags } from '../../api/profiles';
@@ -10,6 +11,7 @@ export const EVENT_TAGS = {
   ...messagingEventTags,
   ...notificationEventTags,
   ...adviceEventTags,
+  ...appointmentEventTags,
   ...pharmacyEventTags,
   ...prescriptionEventTags,
   ...profileEventTags,

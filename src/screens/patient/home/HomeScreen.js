@@ -4,9 +4,12 @@ import OfflineNotice from '../../../components/OfflineNotice';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useOfflineQuery from '../../../hooks/useOfflineQuery';
+import useSavedAppointments from '../../../hooks/useSavedAppointments';
 import ActivePrescriptions from './ActivePrescriptions';
 import FavouritePharmacyCard from './FavouritePharmacyCard';
 import HomeHeader from './HomeHeader';
+import HomeTiles from './HomeTiles';
+import NextAppointmentTile from './NextAppointmentTile';
 import ProfileInvitation from './ProfileInvitation';
 import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
@@ -14,6 +17,7 @@ import UnreadMessagesRow from './UnreadMessagesRow';
 
 const HomeScreen = () => {
   const query = useOfflineQuery(useGetHomeSummaryQuery(), HOME_RECORD_KEY);
+  const [nextAppointment] = useSavedAppointments().appointments;
 
   return (
     <ScrollScreen header={<HomeHeader />} onRefresh={query.refetch}>
@@ -26,6 +30,11 @@ const HomeScreen = () => {
             <RejectedProfileNotice />
             <UnreadMessagesRow count={summary.unreadMessageCount} />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+            <HomeTiles>
+              {nextAppointment && (
+                <NextAppointmentTile appointment={nextAppointment} />
+              )}
+            </HomeTiles>
             <FavouritePharmacyCard />
           </>
         )}
