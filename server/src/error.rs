@@ -28,6 +28,8 @@ pub enum ApiError {
     #[error(transparent)]
     Auth(#[from] crate::auth::AuthError),
     #[error(transparent)]
+    HealthRecord(#[from] crate::health_records::HealthRecordError),
+    #[error(transparent)]
     Image(#[from] crate::infra::media::ImageError),
     #[error(transparent)]
     Pharmacy(#[from] crate::pharmacies::PharmacyError),
@@ -67,6 +69,7 @@ impl ApiError {
             }
 
             Self::Auth(error) => error.to_body(),
+            Self::HealthRecord(error) => error.to_body(),
             Self::Image(error) => error.to_body(),
             Self::Pharmacy(error) => error.to_body(),
             Self::Prescription(error) => error.to_body(),

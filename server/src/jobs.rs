@@ -14,6 +14,7 @@ pub fn list_scheduled_jobs() -> Vec<Job> {
     vec![
         Job::on_schedule("0 */5 * * * *", auth::delete_expired_lockouts),
         Job::on_schedule("0 17 3 * * *", media::sweep_orphan_files),
+        Job::on_schedule("0 37 3 * * *", crate::sharing::delete_expired_accesses),
         Job::on_schedule("*/15 * * * * *", notifications::queue_fallback_emails),
     ]
 }

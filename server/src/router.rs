@@ -9,6 +9,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(crate::account::router())
         .merge(crate::advice::router())
         .merge(crate::auth::router())
+        .merge(crate::health_records::router())
         .merge(crate::home::router())
         .merge(crate::notifications::router())
         .merge(crate::operations::router())
@@ -16,4 +17,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(crate::prescriptions::router())
         .merge(crate::profiles::router())
         .merge(crate::realtime::router())
+        .merge(crate::sharing::router())
 }

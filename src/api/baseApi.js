@@ -4,8 +4,11 @@ import { baseQuery } from './baseQuery';
 
 export const TAG_TYPES = [
   'Account',
+  'AccessLog',
   'Advice',
+  'Consent',
   'FailedImage',
+  'HealthRecord',
   'Home',
   'Notification',
   'Pharmacy',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import HealthScreen from '../screens/patient/health/HealthScreen';
 import HomeScreen from '../screens/patient/home/HomeScreen';
 import DirectoryScreen from '../screens/patient/pharmacies/DirectoryScreen';
 import PrescriptionListScreen from '../screens/patient/prescriptions/PrescriptionListScreen';
@@ -33,6 +34,13 @@ const PatientTabs = () => {
           title: t('pharmacies:directory.title'),
           icon: 'map-marker-outline',
           selectedIcon: 'map-marker',
+        },
+        {
+          name: 'Health',
+          component: HealthScreen,
+          title: t('health:tabTitle'),
+          icon: 'heart-outline',
+          selectedIcon: 'heart',
         },
       ]}
     />

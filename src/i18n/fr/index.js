@@ -2,6 +2,7 @@ import account from './account.json';
 import advice from './advice.json';
 import auth from './auth.json';
 import common from './common.json';
+import health from './health.json';
 import home from './home.json';
 import legal from './legal.json';
 import notifications from './notifications.json';
@@ -10,6 +11,7 @@ import pharmacies from './pharmacies.json';
 import prescriptions from './prescriptions.json';
 import profiles from './profiles.json';
 import scan from './scan.json';
+import sharing from './sharing.json';
 import staffPrescriptions from './staffPrescriptions.json';
 
 export default {
@@ -17,6 +19,7 @@ export default {
   advice,
   auth,
   common,
+  health,
   home,
   legal,
   notifications,
@@ -25,5 +28,6 @@ export default {
   prescriptions,
   profiles,
   scan,
+  sharing,
   staffPrescriptions,
 };

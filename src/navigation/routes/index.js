@@ -1,4 +1,5 @@
 import { accountRoutes } from './accountRoutes';
+import { healthRoutes } from './healthRoutes';
 import { pharmacyRoutes } from './pharmacyRoutes';
 import { prescriptionRoutes } from './prescriptionRoutes';
 
@@ -6,7 +7,12 @@ import { prescriptionRoutes } from './prescriptionRoutes';
  * Each feature gives `patient` and `staff` (route name to screen), and
  * `notifications` (notification kind to a function from the target id to a route).
  */
-const FEATURE_ROUTES = [accountRoutes, pharmacyRoutes, prescriptionRoutes];
+const FEATURE_ROUTES = [
+  accountRoutes,
+  healthRoutes,
+  pharmacyRoutes,
+  prescriptionRoutes,
+];
 
 const mergeRoutes = group =>
   Object.assign({}, ...FEATURE_ROUTES.map(routes => routes[group]));

@@ -1,3 +1,4 @@
+import { healthRecordHandler } from './healthRecordHandler';
 import { profileHandler } from './profileHandler';
 import { scanDeletionHandler, scanHandler } from './scanHandler';
 
@@ -16,6 +17,7 @@ import { scanDeletionHandler, scanHandler } from './scanHandler';
 
 /** @type {Record<string, OutboxHandler>} */
 export const OUTBOX_HANDLERS = {
+  healthRecord: healthRecordHandler,
   profile: profileHandler,
   scan: scanHandler,
   scanDeletion: scanDeletionHandler,

@@ -1,14 +1,18 @@
 import { notificationEventTags } from '../../api/notifications';
 import { adviceEventTags } from '../../api/advice';
+import { healthRecordEventTags } from '../../api/healthRecords';
 import { pharmacyEventTags } from '../../api/pharmacies';
 import { prescriptionEventTags } from '../../api/prescriptions';
 import { profileEventTags } from '../../api/profiles';
+import { sharingEventTags } from '../../api/sharing';
 
 /** Maps each socket event type to a function from the event to the cache tags that it outdates. */
 export const EVENT_TAGS = {
   ...notificationEventTags,
   ...adviceEventTags,
+  ...healthRecordEventTags,
   ...pharmacyEventTags,
   ...prescriptionEventTags,
   ...profileEventTags,
+  ...sharingEventTags,
 };

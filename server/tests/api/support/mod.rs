@@ -6,6 +6,7 @@ mod cli;
 mod client;
 mod clock;
 mod database;
+mod health_records;
 pub mod images;
 mod mailer;
 mod pharmacies;

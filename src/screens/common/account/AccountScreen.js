@@ -49,6 +49,13 @@ const AccountScreen = () => {
         <DeviceUnlockRow userId={user.id} />
       </RowGroup>
       <RowGroup title={t('groups.privacy')}>
+        {isPatient && (
+          <LinkRow
+            to="Sharing"
+            icon="shield-account-outline"
+            title={t('sharing:title')}
+          />
+        )}
         <LinkRow
           to="LegalDocument"
           params={{ document: 'privacy' }}

@@ -20,7 +20,10 @@ import { buildPageSources } from '../../../utils/prescriptions';
 import { getQueryData } from '../../../utils/queries';
 import HandlingCard from './HandlingCard';
 import PatientNote from './PatientNote';
+import SevereAllergyBanners from './SevereAllergyBanners';
+import SharedRecordCard from './SharedRecordCard';
 import StatusActions from './StatusActions';
+import useSharedRecordQuery from './useSharedRecordQuery';
 
 const StaffPrescriptionScreen = ({ route }) => {
   const { prescriptionId } = route.params;
@@ -29,6 +32,12 @@ const StaffPrescriptionScreen = ({ route }) => {
   useRealtimeRoom(`prescription:${prescriptionId}`);
   const prescription = getQueryData(query);
   const patient = prescription?.patient;
+  const sharedQuery = useSharedRecordQuery(prescription);
+
+  const refreshScreen = () => {
+    sharedQuery?.refetch();
+    return query.refetch();
+  };
 
   return (
     <ScrollScreen
@@ -48,13 +57,16 @@ const StaffPrescriptionScreen = ({ route }) => {
           <StatusActions prescription={prescription} />
         ) : null
       }
-      onRefresh={query.refetch}
+      onRefresh={refreshScreen}
     >
       <OfflineNotice query={query} />
       <QueryBoundary query={query} skeleton={<PrescriptionSkeleton />}>
         {({ status, note, rejectReason }) => (
           <>
             <HandlingCard prescription={prescription} />
+            <SevereAllergyBanners
+              allergies={sharedQuery?.currentData?.allergies}
+            />
             {status === 'rejected' && (
               <Banner
                 tone="danger"
@@ -78,6 +90,7 @@ const StaffPrescriptionScreen = ({ route }) => {
                 {note && <PatientNote note={note} />}
               </Card>
             )}
+            {sharedQuery && <SharedRecordCard query={sharedQuery} />}
             <Card>
               <StatusTimeline prescription={prescription} />
             </Card>
