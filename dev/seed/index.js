@@ -11,6 +11,7 @@ const SEED_STEPS = [
   require('./openingExceptions'),
   require('./advice'),
   require('./prescriptions'),
+  require('./healthRecords'),
   require('./notifications'),
 ];
 
