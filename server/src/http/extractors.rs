@@ -95,7 +95,7 @@ where
     deserialize_valid(serde_urlencoded::Deserializer::new(pairs))
 }
 
-fn deserialize_valid<'de, T>(deserializer: impl serde::Deserializer<'de>) -> ApiResult<T>
+pub fn deserialize_valid<'de, T>(deserializer: impl serde::Deserializer<'de>) -> ApiResult<T>
 where
     T: DeserializeOwned + Validate<Context = ()>,
 {

@@ -10,6 +10,6 @@ pub mod server;
 pub mod text;
 
 pub use self::error_body::{ErrorBody, FieldErrors};
-pub use self::extractors::{Json, Path, Query};
+pub use self::extractors::{Json, Path, Query, deserialize_valid};
 pub use self::images::{ImageQuery, ImageUpload, Jpeg};
 pub use self::pagination::{Page, PageQuery, SortOrder, TimeCursor};

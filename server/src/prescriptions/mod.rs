@@ -22,6 +22,7 @@ pub use self::errors::PrescriptionError;
 pub use self::events::{ROOM_KIND, authorize_room};
 pub use self::models::PrescriptionSummary;
 pub use self::profile_deletion::delete_profile_prescriptions;
+pub use self::queries::{PrescriptionRow, get_prescription};
 pub use self::views::list_active_prescriptions;
 use crate::state::AppState;
 

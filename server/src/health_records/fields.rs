@@ -1,0 +1,91 @@
+//! The content of each type of record. It is stored as this JSON, encrypted, so a field that is
+//! added later needs `#[serde(default)]`.
+
+use chrono::{DateTime, Datelike, NaiveDate, Utc};
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::entry_values::HealthEntryKind;
+use crate::http::text::{trim_optional_text, trim_text};
+
+#[derive(Clone, PartialEq, Deserialize, Serialize, ToSchema)]
+#[serde(tag = "type", rename_all = "camelCase")]
+pub enum HealthRecordContent {
+    Treatment(TreatmentFields),
+    Allergy(AllergyFields),
+    HealthEntry(HealthEntryFields),
+    Tombstone,
+}
+
+#[derive(Clone, PartialEq, Deserialize, Serialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct TreatmentFields {
+    #[garde(length(chars, min = 1, max = 200))]
+    #[schema(min_length = 1, max_length = 200)]
+    #[serde(deserialize_with = "trim_text")]
+    name: String,
+    #[garde(length(chars, min = 1, max = 500))]
+    #[schema(min_length = 1, max_length = 500)]
+    #[serde(deserialize_with = "trim_text")]
+    dosage: String,
+    #[garde(custom(validate_year))]
+    start_date: NaiveDate,
+    /// Inclusive, and not before `startDate`.
+    #[garde(inner(custom(validate_year), custom(|date, _| self.validate_end_date(date))))]
+    end_date: Option<NaiveDate>,
+}
+
+impl TreatmentFields {
+    fn validate_end_date(&self, end_date: &NaiveDate) -> garde::Result {
+        if *end_date < self.start_date {
+            return Err(garde::Error::new("must not be before startDate"));
+        }
+        Ok(())
+    }
+}
+
+#[derive(Clone, Copy, PartialEq, Deserialize, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum AllergySeverity {
+    Mild,
+    Moderate,
+    Severe,
+}
+
+#[derive(Clone, PartialEq, Deserialize, Serialize, ToSchema, Validate)]
+pub struct AllergyFields {
+    #[garde(length(chars, min = 1, max = 200))]
+    #[schema(min_length = 1, max_length = 200)]
+    #[serde(deserialize_with = "trim_text")]
+    substance: String,
+    #[garde(skip)]
+    severity: AllergySeverity,
+    #[garde(length(chars, max = 2000))]
+    #[schema(max_length = 2000)]
+    #[serde(default, deserialize_with = "trim_optional_text")]
+    notes: Option<String>,
+}
+
+#[derive(Clone, PartialEq, Deserialize, Serialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct HealthEntryFields {
+    #[garde(skip)]
+    kind: HealthEntryKind,
+    /// A number in the kind's unit (`64.2` or `64,2`), `128/79` for blood pressure, or text for a
+    /// vaccination or a note.
+    #[garde(length(chars, min = 1, max = 2000))]
+    #[garde(custom(|value: &str, _| self.kind.validate_value(value)))]
+    #[schema(min_length = 1, max_length = 2000)]
+    #[serde(deserialize_with = "trim_text")]
+    value: String,
+    #[garde(custom(validate_year))]
+    recorded_at: DateTime<Utc>,
+}
+
+fn validate_year(date: &impl Datelike, _: &()) -> garde::Result {
+    if !(1900..=2100).contains(&date.year()) {
+        return Err(garde::Error::new("must be in the years 1900 to 2100"));
+    }
+    Ok(())
+}

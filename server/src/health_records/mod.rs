@@ -1,0 +1,31 @@
+//! Each profile's treatments, allergies and health entries, which phones also edit offline.
+
+mod edit_handlers;
+mod edits;
+mod entry_values;
+mod errors;
+mod fields;
+mod handlers;
+mod models;
+mod queries;
+mod save_request;
+
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+pub use self::errors::HealthRecordError;
+pub use self::fields::HealthRecordContent;
+pub use self::models::{HealthCategory, HealthRecord};
+pub use self::queries::list_profile_records;
+use crate::state::AppState;
+
+pub fn router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(handlers::list_health_record_changes))
+        .routes(routes!(handlers::list_treatments))
+        .routes(routes!(handlers::list_allergies))
+        .routes(routes!(handlers::list_health_entries))
+        .routes(routes!(edit_handlers::save_treatment, edit_handlers::delete_treatment))
+        .routes(routes!(edit_handlers::save_allergy, edit_handlers::delete_allergy))
+        .routes(routes!(edit_handlers::save_health_entry, edit_handlers::delete_health_entry))
+}
