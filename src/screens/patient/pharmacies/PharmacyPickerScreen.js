@@ -6,9 +6,16 @@ import DirectoryFilters from './DirectoryFilters';
 import PharmacyList from './PharmacyList';
 import useDirectory from './useDirectory';
 
+/** Hands the chosen pharmacy back to `route.params.returnRoute`, or on to the send confirmation. */
 const PharmacyPickerScreen = ({ navigation, route }) => {
   const { t } = useTranslation('pharmacies');
   const directory = useDirectory();
+  const returnRoute = route.params?.returnRoute;
+
+  const selectPharmacy = pharmacy =>
+    returnRoute
+      ? navigation.popTo(returnRoute, { pharmacy })
+      : navigation.navigate('ConfirmSend', { ...route.params, pharmacy });
 
   return (
     <Screen header={<ScreenHeader title={t('picker.title')} />}>
@@ -16,9 +23,7 @@ const PharmacyPickerScreen = ({ navigation, route }) => {
       <PharmacyList
         directory={directory}
         isFavouriteFirst
-        onSelect={pharmacy =>
-          navigation.navigate('ConfirmSend', { ...route.params, pharmacy })
-        }
+        onSelect={selectPharmacy}
       />
     </Screen>
   );

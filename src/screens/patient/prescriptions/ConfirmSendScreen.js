@@ -21,6 +21,7 @@ import { spacing } from '../../../styles/metrics';
 import { submitToPharmacy } from '../../../sync/drafts';
 import { formatCalendarDate } from '../../../utils/dates';
 import { formatFullName } from '../../../utils/names';
+import SharingSummary from './SharingSummary';
 
 const ConfirmSendScreen = ({ navigation, route }) => {
   const { submission, pharmacy } = route.params;
@@ -83,6 +84,7 @@ const ConfirmSendScreen = ({ navigation, route }) => {
         </Card>
       )}
       <PharmacySummary pharmacy={currentPharmacy ?? pharmacy} />
+      <SharingSummary pharmacy={pharmacy} />
       <BringOriginalBanner />
     </ScrollScreen>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import DiscardGuard from '../../../components/sheets/DiscardGuard';
 import useAdapters from '../../../hooks/useAdapters';
+import useFormClosing from '../../../hooks/useFormClosing';
 import { selectProfile } from '../../../redux/selectors/profiles';
 import { spacing } from '../../../styles/metrics';
 import { saveProfile } from '../../../sync/profiles';
@@ -26,7 +27,7 @@ const EMPTY_FIELDS = {
 };
 
 /** Edits the profile `route.params.profileId`, or adds a dependant without that parameter. */
-const ProfileFormScreen = ({ navigation, route }) => {
+const ProfileFormScreen = ({ route }) => {
   const { t } = useTranslation('profiles');
   const { ids } = useAdapters();
   const dispatch = useDispatch();
@@ -39,15 +40,7 @@ const ProfileFormScreen = ({ navigation, route }) => {
   );
   const isSelf = profile?.relationship === 'self';
   const form = useForm({ defaultValues: profile ?? EMPTY_FIELDS });
-
-  // Going back waits for the render that switches DiscardGuard off.
-  const [isClosing, setIsClosing] = useState(false);
-  const closeScreen = () => setIsClosing(true);
-  useEffect(() => {
-    if (isClosing) {
-      navigation.goBack();
-    }
-  }, [isClosing, navigation]);
+  const [isClosing, closeScreen] = useFormClosing();
 
   const submitProfile = form.handleSubmit(fields => {
     dispatch(saveProfile(profileId, fields));

@@ -1,0 +1,65 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import FormChoiceField from '../../../components/form/FormChoiceField';
+import FormDateField from '../../../components/form/FormDateField';
+import FormTimeField from '../../../components/form/FormTimeField';
+import { getTodayDate } from '../../../utils/dates';
+import { MAX_TEXT_LENGTH, MIN_DATE } from '../../../utils/healthRecords';
+import {
+  ENTRY_KINDS,
+  formatUnit,
+  isNumericKind,
+} from '../../../utils/measurements';
+import MeasurementField from './MeasurementField';
+import RecordTextField from './RecordTextField';
+
+const HealthEntryFields = ({ form: { control } }) => {
+  const { t } = useTranslation('health');
+  const kind = useWatch({ control, name: 'kind' });
+
+  return (
+    <>
+      <FormChoiceField
+        control={control}
+        name="kind"
+        label={t('healthEntry.kind')}
+        options={Object.keys(ENTRY_KINDS).map(value => ({
+          value,
+          label: t(`kinds.${value}`),
+        }))}
+      />
+      {ENTRY_KINDS[kind].components.map(component => (
+        <MeasurementField
+          key={component.name}
+          control={control}
+          component={component}
+          unit={formatUnit(kind)}
+        />
+      ))}
+      {!isNumericKind(kind) && (
+        <RecordTextField
+          control={control}
+          name="text"
+          label={t(`healthEntry.textLabels.${kind}`)}
+          maxLength={MAX_TEXT_LENGTH}
+          multiline={kind === 'note'}
+        />
+      )}
+      <FormDateField
+        control={control}
+        name="date"
+        label={t('healthEntry.date')}
+        minimumDate={MIN_DATE}
+        maximumDate={getTodayDate()}
+      />
+      <FormTimeField
+        control={control}
+        name="time"
+        label={t('healthEntry.time')}
+      />
+    </>
+  );
+};
+
+export default HealthEntryFields;

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePageConsentChangesInfiniteQuery } from '../../../api/sharing';
+import Card from '../../../components/Card';
+import EmptyState from '../../../components/EmptyState';
+import SpotIllustration from '../../../components/illustrations/SpotIllustration';
+import ListRow from '../../../components/ListRow';
+import PagedList from '../../../components/PagedList';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { formatDayAndTime } from '../../../utils/dates';
+
+const ConsentHistoryScreen = () => {
+  const { t } = useTranslation('sharing');
+  const query = usePageConsentChangesInfiniteQuery();
+
+  const renderChange = ({
+    item: { granted, category, pharmacyName, createdAt },
+  }) => (
+    <Card>
+      <ListRow
+        accessible
+        icon={granted ? 'lock-open-variant-outline' : 'lock-outline'}
+        tone={granted ? 'success' : 'neutral'}
+        title={t(granted ? 'history.granted' : 'history.revoked', {
+          category: t(`categories.${category}`),
+        })}
+        subtitle={`${pharmacyName} · ${formatDayAndTime(createdAt)}`}
+      />
+    </Card>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('history.title')} />}>
+      <PagedList
+        query={query}
+        renderItem={renderChange}
+        empty={
+          <EmptyState
+            illustration={<SpotIllustration icon="history" tone="info" />}
+            title={t('history.emptyTitle')}
+            message={t('history.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default ConsentHistoryScreen;
