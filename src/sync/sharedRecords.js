@@ -1,4 +1,9 @@
+import { isInProgress } from '../utils/prescriptions';
 import { watchConnection } from './connection';
+
+const affectsSharing = ({ type, status }) =>
+  type === 'sharing:updated' ||
+  (type === 'prescription:status' && !isInProgress(status));
 
 /** Calls `onChange` whenever what a prescription's patient shares may have changed. Returns the stop function. */
 export const watchSharedRecord =
@@ -8,10 +13,7 @@ export const watchSharedRecord =
       dispatch(watchConnection(onChange)),
       realtime.onReady(onChange),
       realtime.onEvent(event => {
-        if (
-          event.type === 'sharing:updated' &&
-          event.prescriptionId === prescriptionId
-        ) {
+        if (affectsSharing(event) && event.prescriptionId === prescriptionId) {
           onChange();
         }
       }),

@@ -40,13 +40,25 @@ const removeProfileRecords = profileId => (dispatch, getState) => {
   }
 };
 
+/**
+ * The server read `serverTime` between `requestTime` and now. The previous offset moves only as far
+ * as those bounds require, so a slow response does not make it less accurate.
+ */
+const estimateClockOffset = (serverTime, requestTime, previousOffsetMs = 0) =>
+  Math.min(
+    Math.max(previousOffsetMs, serverTime - Date.now()),
+    serverTime - requestTime,
+  );
+
 const pullChanges = async (
   _args,
   { dispatch, getState },
   _options,
   baseQuery,
 ) => {
-  const afterRevision = selectHealthReplica(getState())?.revision ?? 0;
+  const replica = selectHealthReplica(getState());
+  const afterRevision = replica?.revision ?? 0;
+  const requestTime = Date.now();
   const { data, error } = await baseQuery(
     buildRequest('listHealthRecordChanges', { afterRevision }),
   );
@@ -55,8 +67,11 @@ const pullChanges = async (
   }
 
   const revision = data.items.at(-1)?.revision ?? afterRevision;
-  // Too low by the response's transit time, so a corrected time is never in the server's future.
-  const clockOffsetMs = Date.parse(data.serverTime) - Date.now();
+  const clockOffsetMs = estimateClockOffset(
+    Date.parse(data.serverTime),
+    requestTime,
+    replica?.clockOffsetMs,
+  );
   dispatch(storeServerRecords(data.items, { revision, clockOffsetMs }));
   data.deletedProfileIds.forEach(profileId =>
     dispatch(removeProfileRecords(profileId)),

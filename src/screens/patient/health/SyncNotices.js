@@ -7,6 +7,7 @@ import {
   selectSupersededEdits,
 } from '../../../redux/selectors/healthRecords';
 import { selectProfiles } from '../../../redux/selectors/profiles';
+import { selectActiveEntryId } from '../../../redux/slices/outboxSlice';
 import {
   discardRejectedHealthEdits,
   setSupersededEdit,
@@ -14,15 +15,19 @@ import {
 import { getErrorMessage } from '../../../utils/errors';
 import { describeRecord } from '../../../utils/healthRecords';
 
-/** Reports the edits, of any profile, that lost to a more recent one or that the server refused. */
+/** Reports, for every profile, what no row can: unsent deletions, and superseded or refused edits. */
 const SyncNotices = () => {
   const { t } = useTranslation('health');
   const dispatch = useDispatch();
   const profiles = useSelector(selectProfiles);
   const supersededEdits = useSelector(selectSupersededEdits);
-  const rejectedEntries = useSelector(selectHealthOutboxEntries).filter(
-    entry => entry.error,
-  );
+  const entries = useSelector(selectHealthOutboxEntries);
+  const activeEntryId = useSelector(selectActiveEntryId);
+  const rejectedEntries = entries.filter(entry => entry.error);
+  const waitingDeletionCount = entries.filter(
+    ({ id, payload, error }) =>
+      payload.isDeletion && !error && id !== activeEntryId,
+  ).length;
 
   const formatSubject = ({ profileId, record }) => {
     const profile = profiles?.find(({ id }) => id === profileId);
@@ -32,6 +37,13 @@ const SyncNotices = () => {
 
   return (
     <>
+      {waitingDeletionCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={t('syncStatuses.deletions', { count: waitingDeletionCount })}
+        />
+      )}
       {supersededEdits.map(edit => (
         <Banner
           key={edit.record.id}

@@ -7,7 +7,6 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ErrorBanner from '../../../components/ErrorBanner';
-import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import ListRow from '../../../components/ListRow';
 import PharmacySummary from '../../../components/pharmacies/PharmacySummary';
 import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
@@ -66,7 +65,6 @@ const ConfirmSendScreen = ({ navigation, route }) => {
     >
       <ErrorBanner error={submitError} />
       <View style={styles.introduction}>
-        <SpotIllustration icon="send-outline" tone="primary" />
         <AppText variant="title" align="center">
           {t('confirm.heading')}
         </AppText>
@@ -94,7 +92,7 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.xs,
   },
 });
 
