@@ -12,6 +12,7 @@ const SEED_STEPS = [
   require('./advice'),
   require('./appointments'),
   require('./prescriptions'),
+  require('./healthRecords'),
   require('./notifications'),
   require('./messaging'),
 ];

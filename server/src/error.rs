@@ -34,6 +34,8 @@ pub enum ApiError {
     #[error(transparent)]
     Auth(#[from] crate::auth::AuthError),
     #[error(transparent)]
+    HealthRecord(#[from] crate::health_records::HealthRecordError),
+    #[error(transparent)]
     Image(#[from] crate::infra::media::ImageError),
     #[error(transparent)]
     Pharmacy(#[from] crate::pharmacies::PharmacyError),
@@ -81,6 +83,7 @@ impl ApiError {
 
             Self::Appointment(error) => error.to_body(),
             Self::Auth(error) => error.to_body(),
+            Self::HealthRecord(error) => error.to_body(),
             Self::Image(error) => error.to_body(),
             Self::Pharmacy(error) => error.to_body(),
             Self::Prescription(error) => error.to_body(),

@@ -10,6 +10,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(crate::advice::router())
         .merge(crate::appointments::router())
         .merge(crate::auth::router())
+        .merge(crate::health_records::router())
         .merge(crate::home::router())
         .merge(crate::messaging::router())
         .merge(crate::notifications::router())
@@ -19,4 +20,5 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(crate::profiles::router())
         .merge(crate::realtime::router())
         .merge(crate::scheduling::router())
+        .merge(crate::sharing::router())
 }

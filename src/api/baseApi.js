@@ -4,10 +4,13 @@ import { baseQuery } from './baseQuery';
 
 export const TAG_TYPES = [
   'Account',
+  'AccessLog',
   'Advice',
   'Appointment',
   'Availability',
+  'Consent',
   'FailedImage',
+  'HealthRecord',
   'Home',
   'Message',
   'Notification',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { selectUnreadMessageCount } from '../redux/selectors/messages';
+import HealthScreen from '../screens/patient/health/HealthScreen';
 import HomeScreen from '../screens/patient/home/HomeScreen';
 import ThreadListScreen from '../screens/patient/messaging/ThreadListScreen';
 import DirectoryScreen from '../screens/patient/pharmacies/DirectoryScreen';
@@ -37,6 +38,13 @@ const PatientTabs = () => {
           title: t('pharmacies:directory.title'),
           icon: 'map-marker-outline',
           selectedIcon: 'map-marker',
+        },
+        {
+          name: 'Health',
+          component: HealthScreen,
+          title: t('health:tabTitle'),
+          icon: 'heart-outline',
+          selectedIcon: 'heart',
         },
         {
           name: 'Messages',

@@ -1,5 +1,6 @@
 use super::connect_database;
 use crate::import::{ImportOptions, import_file};
+use crate::infra::clock::{Clock, SystemClock};
 use crate::pharmacies::PharmacyImporter;
 
 #[derive(clap::Subcommand)]
@@ -15,7 +16,8 @@ pub enum Command {
 
 pub async fn run_command(Command::Import(options): Command) -> anyhow::Result<()> {
     let database = connect_database().await?;
-    let report = import_file(&database, &PharmacyImporter, &options).await?;
+    let report =
+        import_file(&database, &PharmacyImporter { now: SystemClock.now() }, &options).await?;
     database.close().await;
     report.print_summary(&options)
 }

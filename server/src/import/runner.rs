@@ -8,6 +8,7 @@ use super::table::{Row, read_table};
 use super::{ImportOptions, ImportReport, RowReader};
 use crate::error::ApiResult;
 use crate::infra::database::Database;
+use crate::infra::transaction::Transaction;
 
 const BATCH_SIZE: usize = 1000;
 
@@ -39,7 +40,7 @@ pub trait Importer {
 
     fn save_records(
         &self,
-        connection: &mut MySqlConnection,
+        transaction: &mut Transaction,
         changes: &[Change<Self::Record>],
     ) -> impl Future<Output = ApiResult<()>>;
 }

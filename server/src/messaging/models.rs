@@ -105,6 +105,7 @@ pub struct OpenStaffThreadRequest {
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum PatientRecordKind {
+    Appointment,
     Prescription,
 }
 

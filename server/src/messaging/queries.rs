@@ -172,6 +172,11 @@ pub async fn get_record_owner_id(
 ) -> ApiResult<Uuid> {
     let (id, pharmacy_id) = (record.record_id, pharmacist.pharmacy_id);
     let query = match record.record_kind {
+        PatientRecordKind::Appointment => sqlx::query_scalar!(
+            "SELECT owner_id FROM appointments WHERE id = ? AND pharmacy_id = ?",
+            id,
+            pharmacy_id
+        ),
         PatientRecordKind::Prescription => sqlx::query_scalar!(
             "SELECT owner_id FROM prescriptions WHERE id = ? AND pharmacy_id = ?",
             id,

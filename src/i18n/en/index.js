@@ -4,6 +4,7 @@ import agenda from './agenda.json';
 import appointments from './appointments.json';
 import auth from './auth.json';
 import common from './common.json';
+import health from './health.json';
 import home from './home.json';
 import legal from './legal.json';
 import messaging from './messaging.json';
@@ -13,6 +14,7 @@ import pharmacies from './pharmacies.json';
 import prescriptions from './prescriptions.json';
 import profiles from './profiles.json';
 import scan from './scan.json';
+import sharing from './sharing.json';
 import staffPrescriptions from './staffPrescriptions.json';
 
 export default {
@@ -22,6 +24,7 @@ export default {
   appointments,
   auth,
   common,
+  health,
   home,
   legal,
   messaging,
@@ -31,5 +34,6 @@ export default {
   prescriptions,
   profiles,
   scan,
+  sharing,
   staffPrescriptions,
 };

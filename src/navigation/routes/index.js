@@ -1,5 +1,6 @@
 import { accountRoutes } from './accountRoutes';
 import { appointmentRoutes } from './appointmentRoutes';
+import { healthRoutes } from './healthRoutes';
 import { messagingRoutes } from './messagingRoutes';
 import { pharmacyRoutes } from './pharmacyRoutes';
 import { prescriptionRoutes } from './prescriptionRoutes';
@@ -11,6 +12,7 @@ import { prescriptionRoutes } from './prescriptionRoutes';
 const FEATURE_ROUTES = [
   accountRoutes,
   appointmentRoutes,
+  healthRoutes,
   messagingRoutes,
   pharmacyRoutes,
   prescriptionRoutes,

@@ -1,3 +1,4 @@
+import { syncHealthRecords } from './healthRecords';
 import { syncPrescriptions } from './prescriptions';
 import { syncThreads } from './threads';
 
@@ -5,4 +6,8 @@ import { syncThreads } from './threads';
  * Thunks that keep offline records current while a patient is signed in, whichever screen is open.
  * Each returns its stop function.
  */
-export const OFFLINE_SYNCS = [syncPrescriptions, syncThreads];
+export const OFFLINE_SYNCS = [
+  syncHealthRecords,
+  syncPrescriptions,
+  syncThreads,
+];

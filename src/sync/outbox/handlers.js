@@ -1,4 +1,5 @@
 import { messageHandler } from './messageHandler';
+import { healthRecordHandler } from './healthRecordHandler';
 import { profileHandler } from './profileHandler';
 import { scanDeletionHandler, scanHandler } from './scanHandler';
 
@@ -18,6 +19,7 @@ import { scanDeletionHandler, scanHandler } from './scanHandler';
 /** @type {Record<string, OutboxHandler>} */
 export const OUTBOX_HANDLERS = {
   message: messageHandler,
+  healthRecord: healthRecordHandler,
   profile: profileHandler,
   scan: scanHandler,
   scanDeletion: scanDeletionHandler,

@@ -5,6 +5,7 @@ mod osm_hours;
 
 use std::collections::HashMap;
 
+use chrono::{DateTime, Utc};
 use chrono_tz::{TZ_VARIANTS, Tz};
 use serde_json::json;
 use sqlx::MySqlConnection;
@@ -17,10 +18,14 @@ use super::search_index::{build_search_text, build_sort_key};
 use crate::error::ApiResult;
 use crate::import::values::{parse_boolean, parse_decimal, parse_identifier, parse_text};
 use crate::import::{Change, Importer, RowReader};
+use crate::infra::transaction::Transaction;
+use crate::scheduling::sync_slots;
 
 const EMPTY_JSON_ARRAY: &str = "[]";
 
-pub struct PharmacyImporter;
+pub struct PharmacyImporter {
+    pub now: DateTime<Utc>,
+}
 
 impl Importer for PharmacyImporter {
     type Record = PharmacyRow;
@@ -63,10 +68,19 @@ impl Importer for PharmacyImporter {
 
     async fn save_records(
         &self,
-        connection: &mut MySqlConnection,
+        transaction: &mut Transaction,
         changes: &[Change<PharmacyRow>],
     ) -> ApiResult<()> {
-        queries::save_rows(connection, changes).await
+        queries::save_rows(transaction, changes).await?;
+        for Change { previous, current } in changes {
+            if let Some(previous) = previous
+                && (previous.opening_hours != current.opening_hours
+                    || previous.timezone != current.timezone)
+            {
+                sync_slots(transaction, current.id, &current.parse_schedule()?, self.now).await?;
+            }
+        }
+        Ok(())
     }
 }
 

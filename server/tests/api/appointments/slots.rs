@@ -148,3 +148,16 @@ async fn invalid_template_names_its_field() {
         fixture.pharmacist.put(&fixture.template_path, body).await.assert_invalid_field(field);
     }
 }
+
+#[tokio::test]
+async fn imported_hours_withdraw_the_slots_of_a_closed_weekday() {
+    let fixture = BookingFixture::spawn(1).await;
+    let starts_at: chrono::DateTime<chrono::FixedOffset> =
+        fixture.list_slots().await[0]["startsAt"].as_str().unwrap().parse().unwrap();
+    let other_weekday = (starts_at + TimeDelta::days(3)).format("%a").to_string();
+    let row = format!("{},{} 09:00-19:00", fixture.pharmacy.name, &other_weekday[..2]);
+
+    fixture.app.import_pharmacies("external_id,opening_hours", &[row]).await;
+
+    assert!(fixture.list_slots().await.is_empty());
+}

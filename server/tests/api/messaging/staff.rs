@@ -104,3 +104,14 @@ async fn another_pharmacy_cannot_change_a_saved_reply() {
     other_pharmacist.put(&path, json!({ "text": "Edited" })).await.assert_not_found();
     other_pharmacist.delete(&path).await.assert_not_found();
 }
+
+#[tokio::test]
+async fn staff_open_a_thread_from_an_appointment() {
+    let fixture = BookingFixture::spawn(1).await;
+    let appointment = fixture.request_booking(0).await.expect_json();
+    let body = json!({ "recordKind": "appointment", "recordId": appointment["id"] });
+
+    let thread = fixture.pharmacist.post("/staff/threads", body).await.expect_json();
+
+    assert_eq!(thread["patientId"], fixture.patient.id);
+}

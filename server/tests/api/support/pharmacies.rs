@@ -65,7 +65,13 @@ impl TestApp {
         let file = NamedTempFile::new().unwrap();
         std::fs::write(&file, build_pharmacy_csv(header, rows)).unwrap();
         let options = ImportOptions::parse_from(["import", file.path().to_str().unwrap()]);
-        let report = import_file(&self.state.database, &PharmacyImporter, &options).await.unwrap();
+        let report = import_file(
+            &self.state.database,
+            &PharmacyImporter { now: self.state.clock.now() },
+            &options,
+        )
+        .await
+        .unwrap();
         assert_eq!(report.invalid_count, 0);
     }
 

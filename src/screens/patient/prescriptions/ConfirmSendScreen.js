@@ -7,7 +7,6 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ErrorBanner from '../../../components/ErrorBanner';
-import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import ListRow from '../../../components/ListRow';
 import PharmacySummary from '../../../components/pharmacies/PharmacySummary';
 import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
@@ -21,6 +20,7 @@ import { spacing } from '../../../styles/metrics';
 import { submitToPharmacy } from '../../../sync/drafts';
 import { formatCalendarDate } from '../../../utils/dates';
 import { formatFullName } from '../../../utils/names';
+import SharingSummary from './SharingSummary';
 
 const ConfirmSendScreen = ({ navigation, route }) => {
   const { submission, pharmacy } = route.params;
@@ -65,7 +65,6 @@ const ConfirmSendScreen = ({ navigation, route }) => {
     >
       <ErrorBanner error={submitError} />
       <View style={styles.introduction}>
-        <SpotIllustration icon="send-outline" tone="primary" />
         <AppText variant="title" align="center">
           {t('confirm.heading')}
         </AppText>
@@ -83,6 +82,7 @@ const ConfirmSendScreen = ({ navigation, route }) => {
         </Card>
       )}
       <PharmacySummary pharmacy={currentPharmacy ?? pharmacy} />
+      <SharingSummary pharmacy={pharmacy} />
       <BringOriginalBanner />
     </ScrollScreen>
   );
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.xs,
   },
 });
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetStaffAppointmentQuery } from '../../../api/appointments';
 import AppointmentSummary from '../../../components/appointments/AppointmentSummary';
+import MessagePatientButton from '../../../components/messaging/MessagePatientButton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -16,7 +17,17 @@ const StaffAppointmentScreen = ({ route }) => {
 
   return (
     <ScrollScreen
-      header={<ScreenHeader title={t('appointments:detail.title')} />}
+      header={
+        <ScreenHeader
+          title={t('appointments:detail.title')}
+          actions={
+            <MessagePatientButton
+              recordKind="appointment"
+              recordId={route.params.appointmentId}
+            />
+          }
+        />
+      }
       onRefresh={query.refetch}
     >
       <QueryBoundary query={query}>

@@ -21,7 +21,10 @@ import { buildPageSources } from '../../../utils/prescriptions';
 import { getQueryData } from '../../../utils/queries';
 import HandlingCard from './HandlingCard';
 import PatientNote from './PatientNote';
+import SevereAllergyBanners from './SevereAllergyBanners';
+import SharedRecordCard from './SharedRecordCard';
 import StatusActions from './StatusActions';
+import useSharedRecordQuery from './useSharedRecordQuery';
 
 const StaffPrescriptionScreen = ({ route }) => {
   const { prescriptionId } = route.params;
@@ -30,6 +33,12 @@ const StaffPrescriptionScreen = ({ route }) => {
   useRealtimeRoom(`prescription:${prescriptionId}`);
   const prescription = getQueryData(query);
   const patient = prescription?.patient;
+  const sharedQuery = useSharedRecordQuery(prescription);
+
+  const refreshScreen = () => {
+    sharedQuery?.refetch();
+    return query.refetch();
+  };
 
   return (
     <ScrollScreen
@@ -62,13 +71,16 @@ const StaffPrescriptionScreen = ({ route }) => {
           <StatusActions prescription={prescription} />
         ) : null
       }
-      onRefresh={query.refetch}
+      onRefresh={refreshScreen}
     >
       <OfflineNotice query={query} />
       <QueryBoundary query={query} skeleton={<PrescriptionSkeleton />}>
         {({ status, note, rejectReason }) => (
           <>
             <HandlingCard prescription={prescription} />
+            <SevereAllergyBanners
+              allergies={sharedQuery?.currentData?.allergies}
+            />
             {status === 'rejected' && (
               <Banner
                 tone="danger"
@@ -92,6 +104,7 @@ const StaffPrescriptionScreen = ({ route }) => {
                 {note && <PatientNote note={note} />}
               </Card>
             )}
+            {sharedQuery && <SharedRecordCard query={sharedQuery} />}
             <Card>
               <StatusTimeline prescription={prescription} />
             </Card>
