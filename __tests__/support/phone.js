@@ -22,6 +22,8 @@ export const createPhone = async ({
     getHomeSummary: buildHomeSummary(),
     listProfiles: buildPage([SELF_PROFILE]),
     listPrescriptions: buildPage([]),
+    listReservations: buildPage([]),
+    listLoyaltyCards: buildPage([]),
     ...handlers,
   });
   const adapters = createFakeAdapters({ fetch: api.fetch, ...overrides });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fixedLocation } from '../fixedLocation';
+import { createFakeCodeScanner } from './codeScanner';
 import {
   createFakeAppState,
   createFakeConnectivity,
@@ -23,6 +24,7 @@ export const createFakeAdapters = (overrides = {}) => {
     ...createFakeImageAdapters(),
     appState: createFakeAppState(),
     appSwitcher: { hideContent: async () => {} },
+    codeScanner: createFakeCodeScanner(),
     connectivity: createFakeConnectivity(),
     createPushGateway: () => pushGateway,
     datePicker: { DatePicker: FakeDatePicker, isDialog: false },

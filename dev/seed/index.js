@@ -11,6 +11,8 @@ const SEED_STEPS = [
   require('./openingExceptions'),
   require('./advice'),
   require('./prescriptions'),
+  require('./shop'),
+  require('./loyalty'),
   require('./notifications'),
 ];
 

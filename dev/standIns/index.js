@@ -2,6 +2,7 @@ import { createSocketPushGateway } from '../../src/adapters/socketPushGateway';
 import { fixedLocation } from '../fixedLocation';
 import { appState } from './appState';
 import CameraView from './CameraView';
+import CodeScannerView from './CodeScannerView';
 import { connectivity } from './connectivity';
 import { cropper } from './cropper';
 import DatePicker from './DatePicker';
@@ -19,6 +20,7 @@ export const browserAdapters = {
   appState,
   appSwitcher: { hideContent: async () => {} },
   camera: { CameraView },
+  codeScanner: { CodeScannerView },
   connectivity,
   createPushGateway: createSocketPushGateway,
   cropper,

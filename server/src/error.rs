@@ -28,13 +28,21 @@ pub enum ApiError {
     #[error(transparent)]
     Auth(#[from] crate::auth::AuthError),
     #[error(transparent)]
+    Code(#[from] crate::codes::CodeError),
+    #[error(transparent)]
     Image(#[from] crate::infra::media::ImageError),
+    #[error(transparent)]
+    Loyalty(#[from] crate::loyalty::LoyaltyError),
     #[error(transparent)]
     Pharmacy(#[from] crate::pharmacies::PharmacyError),
     #[error(transparent)]
     Prescription(#[from] crate::prescriptions::PrescriptionError),
     #[error(transparent)]
+    Product(#[from] crate::products::ProductError),
+    #[error(transparent)]
     Profile(#[from] crate::profiles::ProfileError),
+    #[error(transparent)]
+    Reservation(#[from] crate::reservations::ReservationError),
 }
 
 impl ApiError {
@@ -67,10 +75,14 @@ impl ApiError {
             }
 
             Self::Auth(error) => error.to_body(),
+            Self::Code(error) => error.to_body(),
             Self::Image(error) => error.to_body(),
+            Self::Loyalty(error) => error.to_body(),
             Self::Pharmacy(error) => error.to_body(),
             Self::Prescription(error) => error.to_body(),
+            Self::Product(error) => error.to_body(),
             Self::Profile(error) => error.to_body(),
+            Self::Reservation(error) => error.to_body(),
         }
     }
 }

@@ -2,7 +2,7 @@
 
 use crate::infra::scheduler::Job;
 use crate::infra::{email, media};
-use crate::{auth, notifications};
+use crate::{auth, notifications, reservations};
 
 /// Jobs that carry out the side effects which transactions queue.
 pub fn list_workers() -> Vec<Job> {
@@ -15,5 +15,7 @@ pub fn list_scheduled_jobs() -> Vec<Job> {
         Job::on_schedule("0 */5 * * * *", auth::delete_expired_lockouts),
         Job::on_schedule("0 17 3 * * *", media::sweep_orphan_files),
         Job::on_schedule("*/15 * * * * *", notifications::queue_fallback_emails),
+        Job::on_schedule("5 * * * * *", reservations::expire_reservations),
+        Job::on_schedule("35 */5 * * * *", reservations::send_pickup_reminders),
     ]
 }

@@ -6,6 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { appState } from './appState';
 import { appSwitcher } from './appSwitcher';
 import CameraView from './CameraView';
+import CodeScannerView from './CodeScannerView';
 import { connectivity } from './connectivity';
 import { cropper } from './cropper';
 import { datePicker } from './datePicker';
@@ -30,6 +31,7 @@ export const nativeAdapters = {
   appState,
   appSwitcher,
   camera: { CameraView },
+  codeScanner: { CodeScannerView },
   connectivity,
   createPushGateway: createSocketPushGateway,
   cropper,

@@ -5,6 +5,7 @@
  * @property {AppState} appState
  * @property {{hideContent: () => Promise<void>}} appSwitcher Keeps the app's screens out of the system's snapshots.
  * @property {{CameraView: React.ComponentType<CameraViewProps>}} camera
+ * @property {{CodeScannerView: React.ComponentType<CodeScannerViewProps>}} codeScanner
  * @property {Connectivity} connectivity
  * @property {CreatePushGateway} createPushGateway
  * @property {Cropper} cropper
@@ -50,6 +51,14 @@
  * @property {React.Ref<{takePhoto: () => Promise<Image>}>} ref
  * @property {boolean} isActive
  * @property {boolean} isTorchOn Ignored by a camera without a torch.
+ * @property {() => void} onUnavailable Called when there is no back camera or it fails to start.
+ * @property {object} style
+ */
+
+/**
+ * @typedef {object} CodeScannerViewProps
+ * @property {boolean} isActive
+ * @property {(payload: string) => void} onScan Called for every frame that shows a QR code.
  * @property {() => void} onUnavailable Called when there is no back camera or it fails to start.
  * @property {object} style
  */

@@ -7,11 +7,15 @@ export const TAG_TYPES = [
   'Advice',
   'FailedImage',
   'Home',
+  'Loyalty',
   'Notification',
   'Pharmacy',
   'Prescription',
   'PrescriptionList',
+  'Product',
   'Profile',
+  'Reservation',
+  'Reward',
 ];
 
 export const baseApi = createApi({

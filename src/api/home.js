@@ -17,7 +17,14 @@ const saveHomeRecords = (_args, { dispatch, queryFulfilled }) =>
 export const { useGetHomeSummaryQuery } = generatedApi.enhanceEndpoints({
   endpoints: {
     getHomeSummary: {
-      providesTags: ['Home', 'Pharmacy', 'PrescriptionList', 'Profile'],
+      providesTags: [
+        'Home',
+        'Loyalty',
+        'Pharmacy',
+        'PrescriptionList',
+        'Profile',
+        'Reservation',
+      ],
       onQueryStarted: saveHomeRecords,
     },
   },

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCountStaffReservationsQuery } from '../api/reservations';
 import StaffInboxScreen from '../screens/staff/prescriptions/StaffInboxScreen';
 import StaffPharmacyScreen from '../screens/staff/pharmacy/StaffPharmacyScreen';
+import StaffReservationListScreen from '../screens/staff/reservations/StaffReservationListScreen';
 import ScreenTabs from './ScreenTabs';
 import useNotificationPress from './useNotificationPress';
 
 const StaffTabs = () => {
   const { t } = useTranslation();
+  const { data: reservationCounts } = useCountStaffReservationsQuery();
   useNotificationPress();
 
   return (
@@ -18,6 +21,14 @@ const StaffTabs = () => {
           title: t('staffPrescriptions:inbox.title'),
           icon: 'inbox-arrow-down-outline',
           selectedIcon: 'inbox-arrow-down',
+        },
+        {
+          name: 'StaffReservations',
+          component: StaffReservationListScreen,
+          title: t('reservations:title'),
+          icon: 'shopping-outline',
+          selectedIcon: 'shopping',
+          tabBarBadge: reservationCounts?.requested,
         },
         {
           name: 'StaffPharmacy',

@@ -6,6 +6,7 @@ import {
 
 import { baseApi } from '../api/baseApi';
 import { sessionEnded, sessionStarted } from '../api/sessionActions';
+import { cartsSlice } from './slices/cartsSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { lockSlice } from './slices/lockSlice';
 import { offlineRecordsSlice } from './slices/offlineRecordsSlice';
@@ -16,6 +17,7 @@ import { sessionSlice } from './slices/sessionSlice';
 
 const combinedReducer = combineSlices(
   baseApi,
+  cartsSlice,
   connectionSlice,
   lockSlice,
   offlineRecordsSlice,

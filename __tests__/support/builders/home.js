@@ -4,5 +4,7 @@ export const buildHomeSummary = overrides => ({
   profiles: [SELF_PROFILE],
   activePrescriptions: [],
   favouritePharmacy: null,
+  readyReservations: [],
+  loyaltyCard: null,
   ...overrides,
 });

@@ -4,9 +4,11 @@ use utoipa::ToSchema;
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::Json;
+use crate::loyalty::{LoyaltyCard, find_favourite_card};
 use crate::pharmacies::{Pharmacy, find_favourite_pharmacy};
 use crate::prescriptions::{PrescriptionSummary, list_active_prescriptions};
 use crate::profiles::{Profile, list_profiles};
+use crate::reservations::{Reservation, list_ready_reservations};
 use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
@@ -17,6 +19,10 @@ pub struct HomeSummary {
     active_prescriptions: Vec<PrescriptionSummary>,
     #[schema(required)]
     favourite_pharmacy: Option<Pharmacy>,
+    ready_reservations: Vec<Reservation>,
+    /// The caller's card at the favourite pharmacy.
+    #[schema(required)]
+    loyalty_card: Option<LoyaltyCard>,
 }
 
 /// Returns the content of the caller's Home screen.
@@ -33,5 +39,7 @@ pub async fn get_home_summary(state: AppState, patient: Patient) -> ApiResult<Js
         profiles: list_profiles(connection, patient.user_id).await?,
         active_prescriptions: list_active_prescriptions(connection, cipher, patient, now).await?,
         favourite_pharmacy: find_favourite_pharmacy(connection, patient, now).await?,
+        ready_reservations: list_ready_reservations(connection, cipher, patient, now).await?,
+        loyalty_card: find_favourite_card(connection, patient).await?,
     }))
 }

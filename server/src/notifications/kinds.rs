@@ -16,6 +16,11 @@ pub enum NotificationKind {
     PrescriptionNew,
     PrescriptionStatus,
     PrescriptionWithdrawn,
+    ReservationNew,
+    ReservationWithdrawn,
+    ReservationStatus,
+    ReservationReminder,
+    LoyaltyBalance,
 }
 
 /// A group of kinds that a user switches on or off together.
@@ -59,6 +64,36 @@ impl NotificationKind {
                 recipient_role: Role::Pharmacist,
                 english_text: "A patient withdrew a prescription.",
                 french_text: "Un patient a supprimé une ordonnance.",
+            },
+            Self::ReservationNew => Definition {
+                category: NotificationCategory::Reservations,
+                recipient_role: Role::Pharmacist,
+                english_text: "A new reservation has arrived.",
+                french_text: "Une nouvelle réservation est arrivée.",
+            },
+            Self::ReservationWithdrawn => Definition {
+                category: NotificationCategory::Reservations,
+                recipient_role: Role::Pharmacist,
+                english_text: "A customer withdrew a reservation.",
+                french_text: "Un client a renoncé à une réservation.",
+            },
+            Self::ReservationStatus => Definition {
+                category: NotificationCategory::Reservations,
+                recipient_role: Role::Patient,
+                english_text: "Your reservation status changed.",
+                french_text: "Le statut de votre réservation a changé.",
+            },
+            Self::ReservationReminder => Definition {
+                category: NotificationCategory::Reservations,
+                recipient_role: Role::Patient,
+                english_text: "Remember to collect your reservation.",
+                french_text: "Pensez à retirer votre réservation.",
+            },
+            Self::LoyaltyBalance => Definition {
+                category: NotificationCategory::Loyalty,
+                recipient_role: Role::Patient,
+                english_text: "Your loyalty balance changed.",
+                french_text: "Votre solde de points a changé.",
             },
         }
     }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { callPhoneNumber } from '../../utils/phoneCalls';
 import RoundAction from '../RoundAction';
+import ShopAction from './ShopAction';
 
 const PharmacyActions = ({ pharmacy }) => {
   const { t } = useTranslation('pharmacies');
@@ -15,6 +16,7 @@ const PharmacyActions = ({ pharmacy }) => {
         disabled={!pharmacy.phone}
         onPress={() => callPhoneNumber(pharmacy.phone)}
       />
+      <ShopAction pharmacy={pharmacy} />
     </View>
   );
 };

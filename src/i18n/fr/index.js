@@ -1,14 +1,18 @@
 import account from './account.json';
 import advice from './advice.json';
 import auth from './auth.json';
+import codes from './codes.json';
 import common from './common.json';
 import home from './home.json';
 import legal from './legal.json';
+import loyalty from './loyalty.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
 import pharmacies from './pharmacies.json';
 import prescriptions from './prescriptions.json';
+import products from './products.json';
 import profiles from './profiles.json';
+import reservations from './reservations.json';
 import scan from './scan.json';
 import staffPrescriptions from './staffPrescriptions.json';
 
@@ -16,14 +20,18 @@ export default {
   account,
   advice,
   auth,
+  codes,
   common,
   home,
   legal,
+  loyalty,
   notifications,
   offline,
   pharmacies,
   prescriptions,
+  products,
   profiles,
+  reservations,
   scan,
   staffPrescriptions,
 };

@@ -1,12 +1,20 @@
 import { accountRoutes } from './accountRoutes';
+import { loyaltyRoutes } from './loyaltyRoutes';
 import { pharmacyRoutes } from './pharmacyRoutes';
 import { prescriptionRoutes } from './prescriptionRoutes';
+import { shopRoutes } from './shopRoutes';
 
 /**
  * Each feature gives `patient` and `staff` (route name to screen), and
  * `notifications` (notification kind to a function from the target id to a route).
  */
-const FEATURE_ROUTES = [accountRoutes, pharmacyRoutes, prescriptionRoutes];
+const FEATURE_ROUTES = [
+  accountRoutes,
+  loyaltyRoutes,
+  pharmacyRoutes,
+  prescriptionRoutes,
+  shopRoutes,
+];
 
 const mergeRoutes = group =>
   Object.assign({}, ...FEATURE_ROUTES.map(routes => routes[group]));

@@ -1,7 +1,8 @@
+import { syncCodes } from './codes';
 import { syncPrescriptions } from './prescriptions';
 
 /**
  * Thunks that keep offline records current while a patient is signed in, whichever screen is open.
  * Each returns its stop function.
  */
-export const OFFLINE_SYNCS = [syncPrescriptions];
+export const OFFLINE_SYNCS = [syncCodes, syncPrescriptions];

@@ -6,7 +6,7 @@ import { migrateRecords } from './migrations';
 import { createOutboxStorage, removeOutboxIndex } from './outboxStorage';
 
 /** Slices stored whole, as JSON. The outbox is stored entry by entry. */
-const PERSISTED_SLICE_NAMES = ['offlineRecords'];
+const PERSISTED_SLICE_NAMES = ['carts', 'offlineRecords'];
 
 const getKeychainKey = userId => `account-keys.${userId}`;
 

@@ -12,6 +12,7 @@ mod pharmacies;
 mod prescriptions;
 mod profiles;
 mod response;
+mod shop;
 pub mod smtp;
 mod socket;
 
@@ -31,6 +32,7 @@ pub use self::pharmacies::{PharmacyFixture, TestPharmacy, build_pharmacy_csv};
 pub use self::prescriptions::PrescriptionFixture;
 pub use self::profiles::build_profile;
 pub use self::response::{TestResponse, assert_excludes_text, collect_field, get_id, split_race};
+pub use self::shop::ShopFixture;
 pub use self::socket::TestSocket;
 
 /// Turns a hang into a failure. No passing test waits this long.

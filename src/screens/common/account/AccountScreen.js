@@ -12,6 +12,7 @@ import DeviceUnlockRow from './DeviceUnlockRow';
 import IdentityCard from './IdentityCard';
 import LinkRow from './LinkRow';
 import PreferencesGroup from './PreferencesGroup';
+import ShopGroup from './ShopGroup';
 
 const AccountScreen = () => {
   const { t } = useTranslation('account');
@@ -32,6 +33,7 @@ const AccountScreen = () => {
           />
         </RowGroup>
       )}
+      {isPatient && <ShopGroup />}
       <PreferencesGroup />
       <RowGroup title={t('groups.security')}>
         <LinkRow

@@ -7,7 +7,10 @@ import useOfflineQuery from '../../../hooks/useOfflineQuery';
 import ActivePrescriptions from './ActivePrescriptions';
 import FavouritePharmacyCard from './FavouritePharmacyCard';
 import HomeHeader from './HomeHeader';
+import HomeTiles from './HomeTiles';
+import LoyaltyTile from './LoyaltyTile';
 import ProfileInvitation from './ProfileInvitation';
+import ReadyReservations from './ReadyReservations';
 import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
 
@@ -24,6 +27,12 @@ const HomeScreen = () => {
             <ProfileInvitation />
             <RejectedProfileNotice />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+            <ReadyReservations reservations={summary.readyReservations} />
+            <HomeTiles>
+              {summary.loyaltyCard && (
+                <LoyaltyTile card={summary.loyaltyCard} />
+              )}
+            </HomeTiles>
             <FavouritePharmacyCard />
           </>
         )}

@@ -7,6 +7,7 @@ import usePharmacyQuery from '../../../hooks/usePharmacyQuery';
 import AdviceSection from './AdviceSection';
 import EmergencyCard from './EmergencyCard';
 import FavouriteButton from './FavouriteButton';
+import LoyaltyEntry from './LoyaltyEntry';
 import OpeningHoursCard from './OpeningHoursCard';
 import PharmacyHero from './PharmacyHero';
 import PharmacySkeleton from './PharmacySkeleton';
@@ -35,6 +36,7 @@ const PharmacyDetailScreen = ({ route }) => {
             <OfflineNotice query={query} />
             <UnavailableBanner pharmacy={pharmacy} />
             <EmergencyCard pharmacy={pharmacy} />
+            <LoyaltyEntry pharmacy={pharmacy} />
             <OpeningHoursCard pharmacy={pharmacy} />
             <AdviceSection pharmacy={pharmacy} />
           </>

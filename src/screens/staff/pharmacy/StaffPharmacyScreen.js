@@ -12,6 +12,7 @@ import { selectUser } from '../../../redux/slices/sessionSlice';
 import { formatFullName } from '../../../utils/names';
 import InformationSection from './InformationSection';
 import SettingsSection from './SettingsSection';
+import ShopSection from './ShopSection';
 
 const StaffPharmacyScreen = ({ navigation }) => {
   const { t } = useTranslation('pharmacies');
@@ -38,6 +39,7 @@ const StaffPharmacyScreen = ({ navigation }) => {
       </Card>
       {pharmacy ? (
         <>
+          <ShopSection pharmacy={pharmacy} />
           <InformationSection pharmacy={pharmacy} />
           <SettingsSection pharmacy={pharmacy} />
         </>
