@@ -3,6 +3,7 @@
 mod migrate;
 mod openapi;
 mod pharmacies;
+mod products;
 mod serve;
 mod staff;
 
@@ -27,6 +28,9 @@ pub enum Cli {
     /// Manage the pharmacy directory
     #[command(subcommand)]
     Pharmacies(pharmacies::Command),
+    /// Manage the pharmacies' catalogues
+    #[command(subcommand)]
+    Products(products::Command),
     /// Manage pharmacists' accounts
     #[command(subcommand)]
     Staff(staff::Command),
@@ -39,6 +43,7 @@ impl Cli {
             Self::Migrate => migrate::run_command().await,
             Self::Openapi(command) => openapi::run_command(command),
             Self::Pharmacies(command) => pharmacies::run_command(command).await,
+            Self::Products(command) => products::run_command(command).await,
             Self::Staff(command) => staff::run_command(command).await,
         }
     }
