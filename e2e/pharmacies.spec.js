@@ -1,3 +1,4 @@
+import { openPharmacy, searchDirectory } from './support/directory';
 import { expect, test } from './support/fixtures';
 import {
   fillField,
@@ -9,16 +10,6 @@ import {
 } from './support/locators';
 import { relaunchApp } from './support/phone';
 import { scanPages } from './support/scanFlow';
-
-const searchDirectory = async (page, text) => {
-  await openTab(page, 'Pharmacies');
-  await page.getByRole('searchbox').fill(text);
-};
-
-const openPharmacy = async (page, pharmacy) => {
-  await searchDirectory(page, pharmacy.name);
-  await pressButton(page, new RegExp(pharmacy.name));
-};
 
 test(
   'without location the directory is alphabetical and searches by postcode',

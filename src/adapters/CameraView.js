@@ -1,29 +1,12 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useState,
-} from 'react';
-import {
-  Camera,
-  getDefaultCameraDevice,
-  usePhotoOutput,
-} from 'react-native-vision-camera';
+import { useImperativeHandle, useState } from 'react';
+import { Camera, usePhotoOutput } from 'react-native-vision-camera';
 import { convertToFileUri } from './fileUris';
+import useBackCamera from './useBackCamera';
 
 const CameraView = ({ ref, isActive, isTorchOn, onUnavailable, style }) => {
-  const [device, setDevice] = useState(null);
+  const device = useBackCamera(onUnavailable);
   const [isRunning, setIsRunning] = useState(false);
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
-  const reportUnavailable = useEffectEvent(() => onUnavailable());
-
-  // `useCameraDevice` returns undefined both while loading and when there is no camera.
-  useEffect(() => {
-    getDefaultCameraDevice('back').then(
-      backDevice => (backDevice ? setDevice(backDevice) : reportUnavailable()),
-      () => reportUnavailable(),
-    );
-  }, []);
 
   useImperativeHandle(ref, () => ({
     takePhoto: async () => {

@@ -24,6 +24,7 @@ const getDisabledTokens = ({ background, border }) => ({
 /** Shows progress and ignores presses while a promise returned by `onPress` is pending. */
 const Button = ({
   label,
+  detail,
   icon,
   variant = 'primary',
   size = 'regular',
@@ -58,7 +59,13 @@ const Button = ({
       ]}
       {...touchableProps}
     >
-      <View style={[styles.content, isBusy && styles.hidden]}>
+      <View
+        style={[
+          styles.content,
+          detail && styles.splitContent,
+          isBusy && styles.hidden,
+        ]}
+      >
         {icon && <Icon name={icon} size={20} color={foreground} />}
         <AppText
           variant="bodyStrong"
@@ -68,6 +75,11 @@ const Button = ({
         >
           {label}
         </AppText>
+        {detail && (
+          <AppText variant="heading" color={foreground}>
+            {detail}
+          </AppText>
+        )}
       </View>
       {isBusy && (
         <ActivityIndicator
@@ -95,6 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  splitContent: { justifyContent: 'space-between' },
   hidden: { opacity: 0 },
   label: { flexShrink: 1, fontSize: 17 },
   compactLabel: { fontSize: 15 },

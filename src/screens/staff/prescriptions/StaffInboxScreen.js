@@ -6,6 +6,7 @@ import {
   useCountStaffPrescriptionsQuery,
   usePageStaffPrescriptionsInfiniteQuery,
 } from '../../../api/staffPrescriptions';
+import ScanCodeButton from '../../../components/codes/ScanCodeButton';
 import EmptyState from '../../../components/EmptyState';
 import SearchField from '../../../components/form/SearchField';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
@@ -55,7 +56,12 @@ const StaffInboxScreen = () => {
         <TabHeader
           title={t('inbox.title')}
           subtitle={pharmacyName}
-          actions={<NotificationBell />}
+          actions={
+            <>
+              <NotificationBell />
+              <ScanCodeButton />
+            </>
+          }
         >
           <UnderlineTabs
             options={Object.keys(TAB_STATUSES).map(value => ({

@@ -1,0 +1,3 @@
+import { generatedApi } from './generated/endpoints';
+
+export const { useLookUpCodeMutation } = generatedApi;

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/metrics';
+import { formatDayAndTime } from '../../utils/dates';
+import { formatPrice } from '../../utils/money';
+import AppText from '../AppText';
+import Card from '../Card';
+import IconButton from '../IconButton';
+import ListRow from '../ListRow';
+
+const formatDelta = delta => (delta < 0 ? `−${-delta}` : `+${delta}`);
+
+const LoyaltyEventRow = ({ event, onVoid }) => {
+  const { t } = useTranslation('loyalty');
+  const { amountCents, delta, isVoided, reason, rewardTitle } = event;
+  const amount = amountCents && formatPrice(amountCents);
+  const time = formatDayAndTime(event.createdAt);
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={rewardTitle ?? t(`history.${reason}`, { amount })}
+        subtitle={isVoided ? t('history.voided', { time }) : time}
+        trailing={
+          <View style={styles.trailing}>
+            {onVoid && reason === 'purchase' && !isVoided && (
+              <IconButton
+                icon="undo-variant"
+                color="primaryText"
+                label={t('void.label', { amount })}
+                onPress={() => onVoid(event)}
+              />
+            )}
+            <AppText
+              variant="bodyStrong"
+              color={delta > 0 && !isVoided ? 'success' : 'text'}
+            >
+              {formatDelta(delta)}
+            </AppText>
+          </View>
+        }
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
+
+export default LoyaltyEventRow;

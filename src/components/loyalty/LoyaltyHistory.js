@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import Banner from '../Banner';
+import PagedList from '../PagedList';
+import SectionHeader from '../SectionHeader';
+import LoyaltyEventRow from './LoyaltyEventRow';
+
+/** The events of an infinite `query`, under `children`. */
+const LoyaltyHistory = ({ query, onVoid, children }) => {
+  const { t } = useTranslation('loyalty');
+
+  return (
+    <PagedList
+      query={query}
+      header={
+        <>
+          {children}
+          <SectionHeader title={t('history.title')} />
+        </>
+      }
+      renderItem={({ item }) => (
+        <LoyaltyEventRow event={item} onVoid={onVoid} />
+      )}
+      empty={
+        <Banner tone="neutral" icon="history" message={t('history.empty')} />
+      }
+    />
+  );
+};
+
+export default LoyaltyHistory;

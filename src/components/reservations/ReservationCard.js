@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDayAndTime } from '../../utils/dates';
+import { formatPrice } from '../../utils/money';
+import { formatCollectBy, formatLine } from '../../utils/reservations';
+import AppText from '../AppText';
+import Card from '../Card';
+import SplitRow from '../SplitRow';
+import ReservationStatusBadge from './ReservationStatusBadge';
+
+const ReservationCard = ({ reservation, title, onPress }) => {
+  const { t } = useTranslation('reservations');
+
+  return (
+    <Card onPress={onPress}>
+      <SplitRow>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <ReservationStatusBadge status={reservation.status} />
+      </SplitRow>
+      <AppText variant="secondary" numberOfLines={3}>
+        {reservation.lines.map(formatLine).join('\n')}
+      </AppText>
+      <SplitRow>
+        <AppText variant="secondary" color="textMuted">
+          {reservation.status === 'ready'
+            ? t('collectBy', { time: formatCollectBy(reservation) })
+            : t('reservedAt', {
+                time: formatDayAndTime(reservation.createdAt),
+              })}
+        </AppText>
+        <AppText variant="bodyStrong">
+          {formatPrice(reservation.totalCents)}
+        </AppText>
+      </SplitRow>
+    </Card>
+  );
+};
+
+export default ReservationCard;

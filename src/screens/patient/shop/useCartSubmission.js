@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useCreateReservationMutation } from '../../../api/reservations';
+import useAdapters from '../../../hooks/useAdapters';
+import { selectOpenReservation } from '../../../redux/selectors/reservations';
+import { cartSubmitted, selectCart } from '../../../redux/slices/cartsSlice';
+
+/** Submits the cart, and opens its reservation once it exists, even if the response was lost. */
+const useCartSubmission = pharmacyId => {
+  const { haptics, ids } = useAdapters();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const cart = useSelector(state => selectCart(state, pharmacyId));
+  const [reservationId] = useState(
+    () => cart.reservationId ?? ids.createUuid(),
+  );
+  const [createReservation, { error, isSuccess }] =
+    useCreateReservationMutation();
+  const reservation = useSelector(state =>
+    selectOpenReservation(state, reservationId),
+  );
+  const isReserved = isSuccess || Boolean(reservation);
+
+  useEffect(() => {
+    if (isReserved) {
+      haptics.notifySuccess();
+      navigation.replace('Reservation', { reservationId });
+    }
+  }, [haptics, isReserved, navigation, reservationId]);
+
+  const submitCart = () => {
+    const lines = cart.lines.map(({ id, qty }) => ({ productId: id, qty }));
+    dispatch(cartSubmitted({ pharmacyId, reservationId }));
+    return createReservation({
+      body: { id: reservationId, pharmacyId, lines },
+    });
+  };
+
+  return { submitCart, isReserved, error };
+};
+
+export default useCartSubmission;

@@ -1,0 +1,123 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useGetStaffPharmacyQuery } from '../../../api/pharmacies';
+import { useSaveProductMutation } from '../../../api/products';
+import Card from '../../../components/Card';
+import FormAmountField from '../../../components/form/FormAmountField';
+import FormChoiceField from '../../../components/form/FormChoiceField';
+import FormSwitchRow from '../../../components/form/FormSwitchRow';
+import FormTextField from '../../../components/form/FormTextField';
+import ScreenHeader from '../../../components/ScreenHeader';
+import useRequestId from '../../../hooks/useRequestId';
+import { buildIntegerRules } from '../../../utils/integerRules';
+import { formatAmount, parseAmount } from '../../../utils/money';
+import { MAX_STOCK, PRODUCT_CATEGORIES } from '../../../utils/products';
+import { showSuccessToast } from '../../../utils/toasts';
+import EditorLayout from '../pharmacy/EditorLayout';
+
+const MAX_NAME_LENGTH = 200;
+const MAX_DESCRIPTION_LENGTH = 2000;
+
+const buildFormValues = product => ({
+  name: product?.name ?? '',
+  description: product?.description ?? '',
+  category: product?.category ?? null,
+  price: product ? formatAmount(product.priceCents) : '',
+  initialStock: '',
+  loyaltyEligible: product?.loyaltyEligible ?? false,
+});
+
+const ProductEditorScreen = ({ navigation, route }) => {
+  const { product } = route.params;
+  const { t } = useTranslation('products');
+  const [newProductId] = useRequestId();
+  const [saveProduct] = useSaveProductMutation();
+  const pharmacy = useGetStaffPharmacyQuery().currentData;
+  const form = useForm({ defaultValues: buildFormValues(product) });
+  const { control } = form;
+
+  const submitProduct = async ({ price, initialStock, ...fields }) => {
+    const productId = product?.id ?? newProductId;
+    await saveProduct({
+      productId,
+      body: {
+        ...fields,
+        priceCents: parseAmount(price),
+        initialStock: Number(initialStock),
+      },
+    }).unwrap();
+    navigation.popTo('StaffProduct', { productId });
+    showSuccessToast(t('editor.saved'));
+  };
+
+  return (
+    <EditorLayout
+      form={form}
+      header={
+        <ScreenHeader title={t(product ? 'editor.edit' : 'editor.new')} />
+      }
+      onSubmit={submitProduct}
+    >
+      <Card>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('editor.name')}
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('price')}
+          rules={{
+            validate: name =>
+              name.trim() !== '' || t('common:validation.required'),
+          }}
+        />
+        <FormAmountField
+          control={control}
+          name="price"
+          label={t('editor.price')}
+        />
+        {!product && (
+          <FormTextField
+            control={control}
+            name="initialStock"
+            label={t('editor.initialStock')}
+            keyboardType="number-pad"
+            rules={buildIntegerRules(0, MAX_STOCK)}
+          />
+        )}
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('editor.description')}
+          maxLength={MAX_DESCRIPTION_LENGTH}
+          multiline
+        />
+      </Card>
+      <Card>
+        <FormChoiceField
+          control={control}
+          name="category"
+          label={t('editor.category')}
+          options={PRODUCT_CATEGORIES.map(value => ({
+            value,
+            label: t(`categories.${value}`),
+          }))}
+          rules={{ required: t('editor.categoryRequired') }}
+        />
+      </Card>
+      {pharmacy?.loyaltyEnabled && (
+        <Card>
+          <FormSwitchRow
+            control={control}
+            name="loyaltyEligible"
+            title={t('editor.loyaltyEligible')}
+            subtitle={t('editor.loyaltyNote')}
+          />
+        </Card>
+      )}
+    </EditorLayout>
+  );
+};
+
+export default ProductEditorScreen;
