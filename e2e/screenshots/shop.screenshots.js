@@ -1,4 +1,5 @@
 import { PATIENT_LOGINS, PHARMACIST_LOGINS } from '../../dev/seed/logins';
+import { openPharmacy } from '../support/directory';
 import { expect, test } from '../support/fixtures';
 import {
   fillField,
@@ -6,6 +7,7 @@ import {
   openTab,
   pressButton,
 } from '../support/locators';
+import { holdRequests } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 
 test('patient', { tag: '@fr' }, async ({ openApp, translate }) => {
@@ -75,4 +77,34 @@ test('staff', { tag: '@fr' }, async ({ factory, openApp, translate }) => {
   await submitCode(card.memberCode);
   await fillField(page, translate('loyalty:purchase.amount'), '23,80');
   await captureScreen(page, 'staff-purchase');
+});
+
+test('states', async ({ openApp, patient, pharmacist, pharmacy }) => {
+  const page = await openApp({ user: patient });
+  await openPharmacy(page, pharmacy);
+  await captureScreen(page, 'pharmacy');
+  await pressButton(page, /Loyalty card/);
+  await captureScreen(page, 'loyalty-join');
+  await pressButton(page, 'Get my card');
+  await expect(page.getByText('No purchases yet.')).toBeVisible();
+  await captureScreen(page, 'loyalty-empty');
+  await pressButton(page, 'Back');
+  const releaseRequests = await holdRequests(
+    page,
+    `/pharmacies/${pharmacy.id}/products`,
+  );
+  await pressButton(page, 'Shop');
+  await captureScreen(page, 'shop-loading');
+  await releaseRequests();
+  await expect(page.getByText('No products yet')).toBeVisible();
+  await captureScreen(page, 'shop-empty');
+  await pressButton(page, 'Reservations');
+  await captureScreen(page, 'reservations-empty');
+
+  const staffPage = await openApp({
+    user: pharmacist,
+    permissions: { camera: 'blocked' },
+  });
+  await pressButton(staffPage, 'Scan code');
+  await captureScreen(staffPage, 'staff-scan-denied');
 });

@@ -11,6 +11,8 @@ import ListRow from '../ListRow';
 
 const formatDelta = delta => (delta < 0 ? `−${-delta}` : `+${delta}`);
 
+const capitalizeText = text => text[0].toUpperCase() + text.slice(1);
+
 const LoyaltyEventRow = ({ event, onVoid }) => {
   const { t } = useTranslation('loyalty');
   const { amountCents, delta, isVoided, reason, rewardTitle } = event;
@@ -21,7 +23,9 @@ const LoyaltyEventRow = ({ event, onVoid }) => {
     <Card style={styles.card}>
       <ListRow
         title={rewardTitle ?? t(`history.${reason}`, { amount })}
-        subtitle={isVoided ? t('history.voided', { time }) : time}
+        subtitle={
+          isVoided ? t('history.voided', { time }) : capitalizeText(time)
+        }
         trailing={
           <View style={styles.trailing}>
             {onVoid && reason === 'purchase' && !isVoided && (
@@ -35,6 +39,8 @@ const LoyaltyEventRow = ({ event, onVoid }) => {
             <AppText
               variant="bodyStrong"
               color={delta > 0 && !isVoided ? 'success' : 'text'}
+              align="right"
+              style={styles.delta}
             >
               {formatDelta(delta)}
             </AppText>
@@ -47,6 +53,7 @@ const LoyaltyEventRow = ({ event, onVoid }) => {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
+  delta: { minWidth: 40 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
 

@@ -38,7 +38,12 @@ const ProductPicture = ({ product, size = 'thumbnail', style }) => {
             stroke={illustrationColors.paperEdge}
             strokeWidth={0.6}
           />
-          <Path d={accent} fill={lightColors[toneTokens[tone].foreground]} />
+          <Path
+            d={accent}
+            fill={lightColors[toneTokens[tone].foreground]}
+            stroke={tones[tone].foreground}
+            strokeWidth={0.6}
+          />
           {detail && <Path d={detail} fill={illustrationColors.paper} />}
         </Svg>
       )}

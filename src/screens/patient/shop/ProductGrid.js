@@ -9,6 +9,18 @@ import ProductTile from './ProductTile';
 const MIN_COLUMN_WIDTH = 150;
 const SKELETON_ROW_COUNT = 2;
 
+const GridSkeleton = ({ columnCount, tileWidth }) => (
+  <View style={[styles.row, styles.skeleton]}>
+    {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_, index) => (
+      <Card key={index} style={{ width: tileWidth }}>
+        <Skeleton height={96} />
+        <Skeleton width="70%" />
+        <Skeleton height={44} />
+      </Card>
+    ))}
+  </View>
+);
+
 const ProductGrid = ({ isLoyaltyEnabled, ...listProps }) => {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(
@@ -35,18 +47,7 @@ const ProductGrid = ({ isLoyaltyEnabled, ...listProps }) => {
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       renderItem={renderTile}
       skeleton={
-        <View style={[styles.row, styles.skeleton]}>
-          {Array.from(
-            { length: SKELETON_ROW_COUNT * columnCount },
-            (_, index) => (
-              <Card key={index} style={{ width: tileWidth }}>
-                <Skeleton height={96} />
-                <Skeleton width="70%" />
-                <Skeleton height={44} />
-              </Card>
-            ),
-          )}
-        </View>
+        <GridSkeleton columnCount={columnCount} tileWidth={tileWidth} />
       }
       {...listProps}
     />

@@ -13,6 +13,7 @@ import DiscardGuard from '../../../components/sheets/DiscardGuard';
 import useAdapters from '../../../hooks/useAdapters';
 import useFormSubmit from '../../../hooks/useFormSubmit';
 import useRequestId from '../../../hooks/useRequestId';
+import { typography } from '../../../styles/typography';
 import { getErrorCode } from '../../../utils/errors';
 import { formatPrice, parseAmount } from '../../../utils/money';
 import { showSuccessToast } from '../../../utils/toasts';
@@ -62,6 +63,7 @@ const PurchaseForm = ({ account }) => {
         label={t('purchase.amount')}
         hint={t('products:editor.loyaltyNote')}
         autoFocus
+        inputStyle={typography.title}
         onSubmitEditing={submitForm}
       />
       {amountCents > 0 && !error && (
