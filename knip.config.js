@@ -12,7 +12,5 @@ module.exports = {
     // Installed ahead of their features. Knip prints a hint once an entry here is unnecessary.
     'expo-sharing',
     'react-native-calendars',
-    'react-native-qrcode-svg',
-    'react-native-vision-camera-barcode-scanner',
   ],
 };
