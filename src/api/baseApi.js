@@ -3,8 +3,8 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import { baseQuery } from './baseQuery';
 
 export const TAG_TYPES = [
-  'Account',
   'AccessLog',
+  'Account',
   'Advice',
   'Appointment',
   'Availability',
@@ -12,12 +12,16 @@ export const TAG_TYPES = [
   'FailedImage',
   'HealthRecord',
   'Home',
+  'Loyalty',
   'Message',
   'Notification',
   'Pharmacy',
   'Prescription',
   'PrescriptionList',
+  'Product',
   'Profile',
+  'Reservation',
+  'Reward',
   'SavedReply',
   'Thread',
   'ThreadList',

@@ -19,9 +19,11 @@ export const { useGetHomeSummaryQuery } = generatedApi.enhanceEndpoints({
     getHomeSummary: {
       providesTags: [
         'Home',
+        'Loyalty',
         'Pharmacy',
         'PrescriptionList',
         'Profile',
+        'Reservation',
         'ThreadList',
       ],
       onQueryStarted: saveHomeRecords,

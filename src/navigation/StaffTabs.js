@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useCountStaffThreadsQuery } from '../api/messaging';
 import StaffThreadListScreen from '../screens/staff/messaging/StaffThreadListScreen';
 import AgendaScreen from '../screens/staff/agenda/AgendaScreen';
+import { useCountStaffReservationsQuery } from '../api/reservations';
 import StaffInboxScreen from '../screens/staff/prescriptions/StaffInboxScreen';
 import StaffPharmacyScreen from '../screens/staff/pharmacy/StaffPharmacyScreen';
+import StaffReservationListScreen from '../screens/staff/reservations/StaffReservationListScreen';
 import ScreenTabs from './ScreenTabs';
 import useNotificationPress from './useNotificationPress';
 
 const StaffTabs = () => {
   const { t } = useTranslation();
   const { data: threadCounts } = useCountStaffThreadsQuery();
+  const { data: reservationCounts } = useCountStaffReservationsQuery();
   useNotificationPress();
 
   return (
@@ -37,6 +40,14 @@ const StaffTabs = () => {
           title: t('agenda:title'),
           icon: 'calendar-month-outline',
           selectedIcon: 'calendar-month',
+        },
+        {
+          name: 'StaffReservations',
+          component: StaffReservationListScreen,
+          title: t('reservations:title'),
+          icon: 'shopping-outline',
+          selectedIcon: 'shopping',
+          tabBarBadge: reservationCounts?.requested,
         },
         {
           name: 'StaffPharmacy',

@@ -6,5 +6,7 @@ export const buildHomeSummary = overrides => ({
   upcomingAppointments: [],
   favouritePharmacy: null,
   unreadMessageCount: 0,
+  readyReservations: [],
+  loyaltyCard: null,
   ...overrides,
 });

@@ -5,10 +5,12 @@ use crate::appointments::{Appointment, list_next_appointments};
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::Json;
+use crate::loyalty::{LoyaltyCard, find_favourite_card};
 use crate::messaging::count_unread_messages;
 use crate::pharmacies::{Pharmacy, find_favourite_pharmacy};
 use crate::prescriptions::{PrescriptionSummary, list_active_prescriptions};
 use crate::profiles::{Profile, list_profiles};
+use crate::reservations::{Reservation, list_ready_reservations};
 use crate::state::AppState;
 
 #[derive(Serialize, ToSchema)]
@@ -22,6 +24,10 @@ pub struct HomeSummary {
     #[schema(required)]
     favourite_pharmacy: Option<Pharmacy>,
     unread_message_count: i64,
+    ready_reservations: Vec<Reservation>,
+    /// The caller's card at the favourite pharmacy.
+    #[schema(required)]
+    loyalty_card: Option<LoyaltyCard>,
 }
 
 /// Returns the content of the caller's Home screen.
@@ -40,5 +46,7 @@ pub async fn get_home_summary(state: AppState, patient: Patient) -> ApiResult<Js
         upcoming_appointments: list_next_appointments(connection, patient, now).await?,
         favourite_pharmacy: find_favourite_pharmacy(connection, patient, now).await?,
         unread_message_count: count_unread_messages(connection, patient).await?,
+        ready_reservations: list_ready_reservations(connection, cipher, patient, now).await?,
+        loyalty_card: find_favourite_card(connection, patient).await?,
     }))
 }

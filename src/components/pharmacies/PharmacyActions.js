@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { callPhoneNumber } from '../../utils/phoneCalls';
 import BookAction from '../appointments/BookAction';
 import RoundAction from '../RoundAction';
+import ShopAction from './ShopAction';
 
 const PharmacyActions = ({ pharmacy }) => {
   const { t } = useTranslation('pharmacies');
@@ -27,6 +28,7 @@ const PharmacyActions = ({ pharmacy }) => {
         }
       />
       <BookAction pharmacy={pharmacy} />
+      <ShopAction pharmacy={pharmacy} />
     </View>
   );
 };

@@ -10,7 +10,9 @@ import FavouritePharmacyCard from './FavouritePharmacyCard';
 import HomeHeader from './HomeHeader';
 import HomeTiles from './HomeTiles';
 import NextAppointmentTile from './NextAppointmentTile';
+import LoyaltyTile from './LoyaltyTile';
 import ProfileInvitation from './ProfileInvitation';
+import ReadyReservations from './ReadyReservations';
 import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
 import UnreadMessagesRow from './UnreadMessagesRow';
@@ -30,9 +32,13 @@ const HomeScreen = () => {
             <RejectedProfileNotice />
             <UnreadMessagesRow count={summary.unreadMessageCount} />
             <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+            <ReadyReservations reservations={summary.readyReservations} />
             <HomeTiles>
               {nextAppointment && (
                 <NextAppointmentTile appointment={nextAppointment} />
+              )}
+              {summary.loyaltyCard && (
+                <LoyaltyTile card={summary.loyaltyCard} />
               )}
             </HomeTiles>
             <FavouritePharmacyCard />
