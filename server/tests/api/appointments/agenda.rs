@@ -137,3 +137,14 @@ async fn other_pharmacy_sees_and_changes_nothing() {
     let day_path = format!("/staff/appointments?date={}", fixture.date);
     assert!(other.list_field(&day_path, "id").await.is_empty());
 }
+
+#[tokio::test]
+async fn staff_open_a_thread_from_an_appointment() {
+    let fixture = BookingFixture::spawn(1).await;
+    let appointment = fixture.request_booking(0).await.expect_json();
+    let body = json!({ "recordKind": "appointment", "recordId": appointment["id"] });
+
+    let thread = fixture.pharmacist.post("/staff/threads", body).await.expect_json();
+
+    assert_eq!(thread["patientId"], fixture.patient.id);
+}

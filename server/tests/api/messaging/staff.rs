@@ -106,10 +106,10 @@ async fn another_pharmacy_cannot_change_a_saved_reply() {
 }
 
 #[tokio::test]
-async fn staff_open_a_thread_from_an_appointment() {
-    let fixture = BookingFixture::spawn(1).await;
-    let appointment = fixture.request_booking(0).await.expect_json();
-    let body = json!({ "recordKind": "appointment", "recordId": appointment["id"] });
+async fn staff_open_a_thread_from_a_reservation() {
+    let (_app, fixture) = TestApp::spawn_with_shop_fixture().await;
+    let (_, reservation) = fixture.create_ready_reservation().await;
+    let body = json!({ "recordKind": "reservation", "recordId": reservation["id"] });
 
     let thread = fixture.pharmacist.post("/staff/threads", body).await.expect_json();
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetStaffReservationQuery } from '../../../api/reservations';
 import Banner from '../../../components/Banner';
 import ListSkeleton from '../../../components/ListSkeleton';
+import MessagePatientButton from '../../../components/messaging/MessagePatientButton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ReservationLines from '../../../components/reservations/ReservationLines';
@@ -26,6 +27,12 @@ const StaffReservationScreen = ({ route }) => {
     <ScrollScreen
       header={
         <ScreenHeader
+          actions={
+            <MessagePatientButton
+              recordKind="reservation"
+              recordId={reservationId}
+            />
+          }
           title={
             reservation
               ? formatCustomerName(reservation.customerName)
