@@ -38,6 +38,21 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-vision-camera-barcode-scanner',
 ];
 
+/** APIs that Node and Chromium have, so that no test would notice their absence on a phone. */
+const MISSING_IN_HERMES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({ object: 'Intl', property })),
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'crypto', property: 'subtle' },
+  { property: 'toSorted' },
+];
+
 const getSourcePaths = directories => directories.map(name => `./src/${name}`);
 
 const levelZones = LEVELS.slice(1).map((level, index) => ({
@@ -104,6 +119,7 @@ module.exports = [
         },
       ],
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-globals': [
         'error',
         'window',

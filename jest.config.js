@@ -18,8 +18,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'supercluster',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const createProject = platform => ({
+  preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/server/target/', '<rootDir>/dev/dist/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -29,6 +29,10 @@ module.exports = {
     '/node_modules/@react-native/babel-preset/',
   ],
   clearMocks: true,
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
   // React Native loads its modules lazily, so on a cold cache the first test of a file pays for their transformation.
   testTimeout: 120_000,
 };

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import App from '../App';
 import packageJson from '../package.json';
+import { navigationRef } from '../src/navigation/navigationRef';
 import { browserAdapters } from './standIns';
 import NotificationBanner from './standIns/NotificationBanner';
 import { loadSpecimens } from './standIns/specimens';
@@ -22,6 +23,9 @@ const config = {
     process.env.EXPO_PUBLIC_API_URL,
   appVersion: packageJson.version,
 };
+
+// The screenshot run opens each route through this.
+window.navigationRef = navigationRef;
 
 const Preview = () => (
   <>

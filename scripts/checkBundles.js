@@ -5,6 +5,7 @@ const path = require('node:path');
 const { runExpo } = require('../dev/services/expo');
 const { ROOT_DIRECTORY } = require('../dev/services/settings');
 
+const MAX_BYTECODE_MEGABYTES = 7;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/bundles');
 const COMPILER_DIRECTORIES = {
   darwin: 'osx-bin',
@@ -53,8 +54,13 @@ const checkBundle = async platform => {
   );
 
   const megabyteCount = fs.statSync(bytecodePath).size / 1e6;
+  if (megabyteCount >= MAX_BYTECODE_MEGABYTES) {
+    throw new Error(
+      `The ${platform} bytecode has ${megabyteCount.toFixed(2)} MB; the limit is ${MAX_BYTECODE_MEGABYTES} MB.`,
+    );
+  }
   console.log(
-    `${platform}: ${megabyteCount.toFixed(1)} MB of bytecode, no module from dev/`,
+    `${platform}: ${megabyteCount.toFixed(2)} MB of bytecode, no module from dev/`,
   );
 };
 

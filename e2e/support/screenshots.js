@@ -20,8 +20,12 @@ const waitForStableScreen = page =>
       }),
   );
 
-/** Writes `screenshots/<feature>/<name>.<project>.<colour scheme>.png` for each colour scheme of the project. */
-export const captureScreen = async (page, name) => {
+/** Writes `screenshots/<feature>/<name>.<project>.<colour scheme>.png` for each of `colorSchemes`. */
+export const captureScreen = async (
+  page,
+  name,
+  colorSchemes = test.info().project.metadata.colorSchemes,
+) => {
   const { file, project } = test.info();
   const outputDirectory = path.join(
     ROOT_DIRECTORY,
@@ -31,7 +35,7 @@ export const captureScreen = async (page, name) => {
 
   // A phone has no pointer that could leave a control hovered.
   await page.mouse.move(0, 0);
-  for (const colorScheme of project.metadata.colorSchemes) {
+  for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     await waitForStableScreen(page);
     await page.screenshot({

@@ -9,7 +9,7 @@ import VerifyEmailScreen from '../screens/auth/VerifyEmailScreen';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import ScreenStack from './ScreenStack';
 
-const ROUTES = {
+export const SIGNED_OUT_ROUTES = {
   Welcome: WelcomeScreen,
   SignIn: SignInScreen,
   SignUp: SignUpScreen,
@@ -21,6 +21,6 @@ const ROUTES = {
   LegalText: LegalTextScreen,
 };
 
-const AuthNavigator = () => <ScreenStack routes={ROUTES} />;
+const AuthNavigator = () => <ScreenStack routes={SIGNED_OUT_ROUTES} />;
 
 export default AuthNavigator;

@@ -7,11 +7,11 @@ import {
   usePreviewBlockedPeriodMutation,
 } from '../../../api/appointments';
 import Banner from '../../../components/Banner';
+import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import useAdapters from '../../../hooks/useAdapters';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
-import EditorLayout from '../pharmacy/EditorLayout';
 import PeriodFields from './PeriodFields';
 
 const BlockPeriodScreen = ({ navigation, route }) => {

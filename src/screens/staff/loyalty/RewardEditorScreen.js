@@ -7,12 +7,12 @@ import {
 } from '../../../api/loyalty';
 import Card from '../../../components/Card';
 import DeleteButton from '../../../components/DeleteButton';
+import EditorLayout from '../../../components/EditorLayout';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRequestId from '../../../hooks/useRequestId';
 import { buildIntegerRules } from '../../../utils/integerRules';
 import { showSuccessToast } from '../../../utils/toasts';
-import EditorLayout from '../pharmacy/EditorLayout';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_COST_POINTS = 100_000;

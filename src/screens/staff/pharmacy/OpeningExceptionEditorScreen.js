@@ -7,10 +7,10 @@ import {
   useSaveOpeningExceptionMutation,
 } from '../../../api/pharmacies';
 import DeleteButton from '../../../components/DeleteButton';
+import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useAdapters from '../../../hooks/useAdapters';
 import { showSuccessToast } from '../../../utils/toasts';
-import EditorLayout from './EditorLayout';
 import ExceptionFields from './ExceptionFields';
 
 const OpeningExceptionEditorScreen = ({ navigation, route }) => {

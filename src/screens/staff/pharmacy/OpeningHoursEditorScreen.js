@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateStaffPharmacyMutation } from '../../../api/pharmacies';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
+import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
 import {
   formatWeekdayTitle,
@@ -11,7 +12,6 @@ import {
   WEEKDAYS,
 } from '../../../utils/openingHours';
 import { showInfoToast, showSuccessToast } from '../../../utils/toasts';
-import EditorLayout from './EditorLayout';
 import IntervalFields from './IntervalFields';
 
 const MONDAY = 1;

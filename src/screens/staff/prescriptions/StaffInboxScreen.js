@@ -8,7 +8,7 @@ import {
 } from '../../../api/staffPrescriptions';
 import ScanCodeButton from '../../../components/codes/ScanCodeButton';
 import EmptyState from '../../../components/EmptyState';
-import SearchField from '../../../components/form/SearchField';
+import DebouncedSearchField from '../../../components/form/DebouncedSearchField';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import NotificationBell from '../../../components/notifications/NotificationBell';
 import OfflineNotice from '../../../components/OfflineNotice';
@@ -17,7 +17,6 @@ import Screen from '../../../components/Screen';
 import TabHeader from '../../../components/TabHeader';
 import UnderlineTabs from '../../../components/UnderlineTabs';
 import useAdapters from '../../../hooks/useAdapters';
-import useDebouncedValue from '../../../hooks/useDebouncedValue';
 import { selectUser } from '../../../redux/slices/sessionSlice';
 import { CLOSED_STATUSES } from '../../../utils/prescriptions';
 import InboxCard from './InboxCard';
@@ -37,8 +36,7 @@ const StaffInboxScreen = () => {
   const { permissions } = useAdapters();
   const { pharmacyName } = useSelector(selectUser);
   const [tab, setTab] = useState('sent');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText).trim() || undefined;
+  const [search, setSearch] = useState('');
   const { data: counts } = useCountStaffPrescriptionsQuery();
   const query = usePageStaffPrescriptionsInfiniteQuery({
     status: TAB_STATUSES[tab].join(','),
@@ -80,10 +78,9 @@ const StaffInboxScreen = () => {
         renderItem={renderCard}
         header={
           <>
-            <SearchField
-              value={searchText}
-              onChangeText={setSearchText}
+            <DebouncedSearchField
               placeholder={t('inbox.search')}
+              onSearch={setSearch}
             />
             <OfflineNotice query={query} />
           </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetStaffPharmacyQuery } from '../../../api/pharmacies';
 import { useSaveProductMutation } from '../../../api/products';
 import Card from '../../../components/Card';
+import EditorLayout from '../../../components/EditorLayout';
 import FormAmountField from '../../../components/form/FormAmountField';
 import FormChoiceField from '../../../components/form/FormChoiceField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
@@ -14,7 +15,6 @@ import { buildIntegerRules } from '../../../utils/integerRules';
 import { formatAmount, parseAmount } from '../../../utils/money';
 import { MAX_STOCK, PRODUCT_CATEGORIES } from '../../../utils/products';
 import { showSuccessToast } from '../../../utils/toasts';
-import EditorLayout from '../pharmacy/EditorLayout';
 
 const MAX_NAME_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 2000;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSaveServiceMutation } from '../../../api/services';
 import Card from '../../../components/Card';
+import EditorLayout from '../../../components/EditorLayout';
 import FormChoiceField from '../../../components/form/FormChoiceField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import FormTextField from '../../../components/form/FormTextField';
@@ -11,7 +12,6 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import useAdapters from '../../../hooks/useAdapters';
 import { SERVICE_ICONS } from '../../../utils/appointments';
 import { showSuccessToast } from '../../../utils/toasts';
-import EditorLayout from '../pharmacy/EditorLayout';
 import FormIntegerField from './FormIntegerField';
 
 const MAX_NAME_LENGTH = 100;

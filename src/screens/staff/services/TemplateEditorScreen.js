@@ -7,11 +7,11 @@ import {
   useSaveSlotTemplateMutation,
 } from '../../../api/services';
 import DeleteButton from '../../../components/DeleteButton';
+import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SectionHeader from '../../../components/SectionHeader';
 import useAdapters from '../../../hooks/useAdapters';
 import { showSuccessToast } from '../../../utils/toasts';
-import EditorLayout from '../pharmacy/EditorLayout';
 import TemplateFields from './TemplateFields';
 import { buildFormValues, buildRequestBody } from './templateForm';
 import TemplatePreview from './TemplatePreview';

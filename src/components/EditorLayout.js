@@ -1,11 +1,11 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
-import ScrollScreen from '../../../components/ScrollScreen';
-import DiscardGuard from '../../../components/sheets/DiscardGuard';
-import useFormSubmit from '../../../hooks/useFormSubmit';
+import Button from './Button';
+import ErrorBanner from './ErrorBanner';
+import ScrollScreen from './ScrollScreen';
+import DiscardGuard from './sheets/DiscardGuard';
+import useFormSubmit from '../hooks/useFormSubmit';
 
 /** The error that `onSubmit` throws shows above Save, since the top of a long form is out of view. */
 const EditorLayout = ({ form, header, onSubmit, children }) => {
