@@ -27,14 +27,6 @@ const StaffTabs = () => {
           selectedIcon: 'inbox-arrow-down',
         },
         {
-          name: 'StaffMessages',
-          component: StaffThreadListScreen,
-          title: t('messaging:title'),
-          icon: 'message-text-outline',
-          selectedIcon: 'message-text',
-          tabBarBadge: threadCounts?.needsReply,
-        },
-        {
           name: 'Agenda',
           component: AgendaScreen,
           title: t('agenda:title'),
@@ -48,6 +40,14 @@ const StaffTabs = () => {
           icon: 'shopping-outline',
           selectedIcon: 'shopping',
           tabBarBadge: reservationCounts?.requested,
+        },
+        {
+          name: 'StaffMessages',
+          component: StaffThreadListScreen,
+          title: t('messaging:title'),
+          icon: 'message-text-outline',
+          selectedIcon: 'message-text',
+          tabBarBadge: threadCounts?.needsReply,
         },
         {
           name: 'StaffPharmacy',

@@ -15,11 +15,10 @@ const PrivateImage = ({ source, style }) => {
   const uri = source?.uri ?? query.currentData;
 
   return (
-    <View style={[styles.frame, style]}>
+    <View aria-hidden style={[styles.frame, style]}>
       {uri ? (
         <Image
           source={{ uri }}
-          alt=""
           cachePolicy="memory"
           contentPosition="top"
           style={StyleSheet.absoluteFill}

@@ -8,7 +8,6 @@ use arnica_server::config::{Config, Limits};
 use arnica_server::error::ApiResult;
 use arnica_server::http::listener::HttpServer;
 use arnica_server::http::server::build_service;
-use arnica_server::infra::database::run_migrations;
 use arnica_server::infra::scheduler::Scheduler;
 use arnica_server::jobs::list_workers;
 use arnica_server::state::AppState;
@@ -49,8 +48,7 @@ impl TestApp {
         // Only the first test of the process can install it.
         subscriber.with_test_writer().try_init().ok();
 
-        let database = TestDatabase::reserve().await;
-        run_migrations(&database.options).await.unwrap();
+        let database = TestDatabase::reserve_migrated().await;
         let media_directory = TempDir::new().unwrap();
         let mut config = build_config(&database, &media_directory);
         configure(&mut config);
