@@ -13,6 +13,8 @@ const SEED_STEPS = [
   require('./appointments'),
   require('./prescriptions'),
   require('./healthRecords'),
+  require('./shop'),
+  require('./loyalty'),
   require('./notifications'),
   require('./messaging'),
 ];

@@ -6,6 +6,7 @@ import {
 
 import { baseApi } from '../api/baseApi';
 import { sessionEnded, sessionStarted } from '../api/sessionActions';
+import { cartsSlice } from './slices/cartsSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { lockSlice } from './slices/lockSlice';
 import { messageDraftsSlice } from './slices/messageDraftsSlice';
@@ -18,6 +19,7 @@ import { visibleThreadSlice } from './slices/visibleThreadSlice';
 
 const combinedReducer = combineSlices(
   baseApi,
+  cartsSlice,
   connectionSlice,
   lockSlice,
   messageDraftsSlice,

@@ -107,6 +107,7 @@ pub struct OpenStaffThreadRequest {
 pub enum PatientRecordKind {
     Appointment,
     Prescription,
+    Reservation,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]

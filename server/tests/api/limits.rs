@@ -135,3 +135,18 @@ async fn stalled_body_gets_408() {
     let response = read_until_closed(stream).await;
     assert!(response.starts_with("HTTP/1.1 408"), "{response}");
 }
+
+#[tokio::test]
+async fn code_lookups_are_limited() {
+    let app = TestApp::spawn_with_config(|config| {
+        config.limits.code_lookups_per_minute = NonZeroU32::MIN
+    })
+    .await;
+    let pharmacist = app.create_other_pharmacist().await;
+    let body = json!({ "code": "7KQ4M2XD" });
+    pharmacist.post("/staff/codes/lookup", body.clone()).await;
+
+    let response = pharmacist.post("/staff/codes/lookup", body).await;
+
+    response.assert_status(StatusCode::TOO_MANY_REQUESTS);
+}

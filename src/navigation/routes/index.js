@@ -1,9 +1,11 @@
 import { accountRoutes } from './accountRoutes';
 import { appointmentRoutes } from './appointmentRoutes';
 import { healthRoutes } from './healthRoutes';
+import { loyaltyRoutes } from './loyaltyRoutes';
 import { messagingRoutes } from './messagingRoutes';
 import { pharmacyRoutes } from './pharmacyRoutes';
 import { prescriptionRoutes } from './prescriptionRoutes';
+import { shopRoutes } from './shopRoutes';
 
 /**
  * Each feature gives `patient` and `staff` (route name to screen), and
@@ -13,9 +15,11 @@ const FEATURE_ROUTES = [
   accountRoutes,
   appointmentRoutes,
   healthRoutes,
+  loyaltyRoutes,
   messagingRoutes,
   pharmacyRoutes,
   prescriptionRoutes,
+  shopRoutes,
 ];
 
 const mergeRoutes = group =>

@@ -1,4 +1,5 @@
 import { syncHealthRecords } from './healthRecords';
+import { syncCodes } from './codes';
 import { syncPrescriptions } from './prescriptions';
 import { syncThreads } from './threads';
 
@@ -7,6 +8,7 @@ import { syncThreads } from './threads';
  * Each returns its stop function.
  */
 export const OFFLINE_SYNCS = [
+  syncCodes,
   syncHealthRecords,
   syncPrescriptions,
   syncThreads,

@@ -15,6 +15,7 @@ mod prescriptions;
 mod profiles;
 mod response;
 mod server_process;
+mod shop;
 pub mod smtp;
 mod socket;
 
@@ -35,6 +36,7 @@ pub use self::prescriptions::PrescriptionFixture;
 pub use self::profiles::build_profile;
 pub use self::response::{TestResponse, assert_excludes_text, collect_field, get_id, split_race};
 pub use self::server_process::{ServerProcess, build_serve_command};
+pub use self::shop::ShopFixture;
 pub use self::socket::TestSocket;
 
 /// Turns a hang into a failure. No passing test waits this long.
