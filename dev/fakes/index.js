@@ -45,6 +45,7 @@ export const createFakeAdapters = (overrides = {}) => {
     notifier: createFakeNotifier(),
     permissions: createFakePermissions(),
     preferenceStorage: createFakeAsyncStorage(),
+    printer: { printToPdf: async html => new TextEncoder().encode(html) },
     pushGateway,
     sharing: createFakeSharing(),
     uploads: {

@@ -13,6 +13,8 @@ const SEED_STEPS = [
   require('./appointments'),
   require('./prescriptions'),
   require('./healthRecords'),
+  require('./doses'),
+  require('./renewals'),
   require('./shop'),
   require('./loyalty'),
   require('./notifications'),

@@ -11,6 +11,7 @@ import { encryptedFiles } from './encryptedFiles';
 import { gallery } from './gallery';
 import { notifier } from './notifier';
 import { permissions } from './permissions';
+import { printer } from './printer';
 import { resizer } from './resizer';
 import { sharing } from './sharing';
 import { encryptedStorage, keychain, preferenceStorage } from './storage';
@@ -44,6 +45,7 @@ export const browserAdapters = {
   notifier,
   permissions,
   preferenceStorage,
+  printer,
   resizer,
   sharing,
   temporaryFiles,

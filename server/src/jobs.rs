@@ -2,7 +2,7 @@
 
 use crate::infra::scheduler::Job;
 use crate::infra::{email, media};
-use crate::{appointments, auth, notifications, reservations, scheduling};
+use crate::{appointments, auth, notifications, prescriptions, reservations, scheduling};
 
 /// Jobs that carry out the side effects which transactions queue.
 pub fn list_workers() -> Vec<Job> {
@@ -20,5 +20,7 @@ pub fn list_scheduled_jobs() -> Vec<Job> {
         Job::on_schedule("*/15 * * * * *", notifications::queue_fallback_emails),
         Job::on_schedule("5 * * * * *", reservations::expire_reservations),
         Job::on_schedule("35 */5 * * * *", reservations::send_pickup_reminders),
+        Job::on_schedule("40 */5 * * * *", prescriptions::send_collection_reminders),
+        Job::on_schedule("45 */5 * * * *", prescriptions::send_renewal_reminders),
     ]
 }

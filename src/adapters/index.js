@@ -21,6 +21,7 @@ import { location } from './location';
 import { createMapAdapter } from './map';
 import { notifier } from './notifier';
 import { permissions } from './permissions';
+import { printer } from './printer';
 import { resizer } from './resizer';
 import { sharing } from './sharing';
 import { createSocketPushGateway } from './socketPushGateway';
@@ -51,6 +52,7 @@ export const nativeAdapters = {
   notifier,
   permissions,
   preferenceStorage: AsyncStorage,
+  printer,
   resizer,
   sharing,
   temporaryFiles,

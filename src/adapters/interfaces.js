@@ -24,6 +24,7 @@
  * @property {Notifier} notifier
  * @property {Permissions} permissions
  * @property {AsyncStringStorage} preferenceStorage Unencrypted, so it holds no health data.
+ * @property {{printToPdf: (html: string) => Promise<Uint8Array>}} printer Lays `html` out on A4 pages.
  * @property {Resizer} resizer
  * @property {Sharing} sharing
  * @property {TemporaryFiles} temporaryFiles
@@ -176,7 +177,11 @@
 /**
  * @typedef {object} Notifier
  * @property {(notification: {id: string, title: string, body: string, channelName: string, data: Record<string, string>}) => Promise<void>} displayNotification
- * @property {() => Promise<void>} cancelAll
+ * @property {(reminders: {timestamp: number, title: string, body: string, data: Record<string, string>}[], channelName: string) => Promise<void>} replaceReminders
+ *   Makes `reminders` the only scheduled notifications.
+ * @property {() => Promise<boolean>} canScheduleExactly False on Android until the user allows alarms.
+ * @property {() => Promise<void>} openAlarmSettings
+ * @property {() => Promise<void>} cancelAll Covers displayed and scheduled notifications.
  * @property {(listener: (data: Record<string, string>) => void) => Unsubscribe} onPress
  *   Also reports the press that launched the app.
  */

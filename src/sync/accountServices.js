@@ -1,6 +1,7 @@
 import { sessionStarted } from '../api/sessionActions';
 import { watchBackgroundTime } from './appLock';
 import { watchConnection } from './connection';
+import { scheduleDoseReminders } from './doseReminders';
 import { displayNotifications } from './notifications';
 import { OFFLINE_SYNCS } from './offline';
 import { createOutboxRunner } from './outbox/runner';
@@ -50,6 +51,7 @@ const openPatientAccount = session => async (dispatch, _getState, extra) => {
     startServices(storage.files, realtime => [
       dispatch(storage.persistChanges()),
       dispatch(watchProfileDeletions(realtime)),
+      dispatch(scheduleDoseReminders()),
       ...OFFLINE_SYNCS.map(startSync => dispatch(startSync())),
     ]),
   );

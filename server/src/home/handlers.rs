@@ -8,7 +8,9 @@ use crate::http::Json;
 use crate::loyalty::{LoyaltyCard, find_favourite_card};
 use crate::messaging::count_unread_messages;
 use crate::pharmacies::{Pharmacy, find_favourite_pharmacy};
-use crate::prescriptions::{PrescriptionSummary, list_active_prescriptions};
+use crate::prescriptions::{
+    PrescriptionSummary, has_prescriptions, list_active_prescriptions, list_due_renewals,
+};
 use crate::profiles::{Profile, list_profiles};
 use crate::reservations::{Reservation, list_ready_reservations};
 use crate::state::AppState;
@@ -19,6 +21,10 @@ pub struct HomeSummary {
     profiles: Vec<Profile>,
     /// Prescriptions in progress, and those rejected in the last 3 days.
     active_prescriptions: Vec<PrescriptionSummary>,
+    /// Closed prescriptions whose renewal is overdue or due within 3 days.
+    due_renewals: Vec<PrescriptionSummary>,
+    /// Whether the account has a prescription of any status.
+    has_prescriptions: bool,
     /// The next 20 booked appointments, soonest first.
     upcoming_appointments: Vec<Appointment>,
     #[schema(required)]
@@ -43,6 +49,8 @@ pub async fn get_home_summary(state: AppState, patient: Patient) -> ApiResult<Js
     Ok(Json(HomeSummary {
         profiles: list_profiles(connection, patient.user_id).await?,
         active_prescriptions: list_active_prescriptions(connection, cipher, patient, now).await?,
+        due_renewals: list_due_renewals(connection, cipher, patient, now).await?,
+        has_prescriptions: has_prescriptions(connection, patient).await?,
         upcoming_appointments: list_next_appointments(connection, patient, now).await?,
         favourite_pharmacy: find_favourite_pharmacy(connection, patient, now).await?,
         unread_message_count: count_unread_messages(connection, patient).await?,

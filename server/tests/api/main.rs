@@ -6,6 +6,7 @@ mod appointments;
 mod auth;
 mod cli;
 mod codes;
+mod dose_logs;
 mod health_records;
 mod home;
 mod http;

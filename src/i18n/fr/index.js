@@ -5,6 +5,7 @@ import appointments from './appointments.json';
 import auth from './auth.json';
 import codes from './codes.json';
 import common from './common.json';
+import doses from './doses.json';
 import health from './health.json';
 import home from './home.json';
 import legal from './legal.json';
@@ -29,6 +30,7 @@ export default {
   auth,
   codes,
   common,
+  doses,
   health,
   home,
   legal,

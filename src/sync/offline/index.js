@@ -1,5 +1,6 @@
 import { syncHealthRecords } from './healthRecords';
 import { syncCodes } from './codes';
+import { syncDoseLogs } from './doseLogs';
 import { syncPrescriptions } from './prescriptions';
 import { syncThreads } from './threads';
 
@@ -9,6 +10,7 @@ import { syncThreads } from './threads';
  */
 export const OFFLINE_SYNCS = [
   syncCodes,
+  syncDoseLogs,
   syncHealthRecords,
   syncPrescriptions,
   syncThreads,

@@ -1,3 +1,4 @@
+import { doseLogHandler } from './doseLogHandler';
 import { messageHandler } from './messageHandler';
 import { healthRecordHandler } from './healthRecordHandler';
 import { profileHandler } from './profileHandler';
@@ -18,6 +19,7 @@ import { scanDeletionHandler, scanHandler } from './scanHandler';
 
 /** @type {Record<string, OutboxHandler>} */
 export const OUTBOX_HANDLERS = {
+  doseLog: doseLogHandler,
   message: messageHandler,
   healthRecord: healthRecordHandler,
   profile: profileHandler,

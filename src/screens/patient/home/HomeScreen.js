@@ -6,6 +6,8 @@ import ScrollScreen from '../../../components/ScrollScreen';
 import useOfflineQuery from '../../../hooks/useOfflineQuery';
 import useSavedAppointments from '../../../hooks/useSavedAppointments';
 import ActivePrescriptions from './ActivePrescriptions';
+import DueDoses from './DueDoses';
+import DueRenewals from './DueRenewals';
 import FavouritePharmacyCard from './FavouritePharmacyCard';
 import HomeHeader from './HomeHeader';
 import HomeTiles from './HomeTiles';
@@ -31,8 +33,13 @@ const HomeScreen = () => {
             <ProfileInvitation />
             <RejectedProfileNotice />
             <UnreadMessagesRow count={summary.unreadMessageCount} />
-            <ActivePrescriptions prescriptions={summary.activePrescriptions} />
+            <ActivePrescriptions
+              prescriptions={summary.activePrescriptions}
+              hasPrescriptions={summary.hasPrescriptions}
+            />
             <ReadyReservations reservations={summary.readyReservations} />
+            <DueDoses />
+            <DueRenewals prescriptions={summary.dueRenewals} />
             <HomeTiles>
               {nextAppointment && (
                 <NextAppointmentTile appointment={nextAppointment} />
