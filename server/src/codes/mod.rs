@@ -10,7 +10,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 pub use self::errors::CodeError;
-pub use self::queries::{CodeKind, CodeTarget, issue_code};
+pub use self::queries::{CodeKind, CodeTarget, delete_code, issue_code};
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

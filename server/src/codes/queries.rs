@@ -11,6 +11,7 @@ use crate::infra::database::check_inserted;
 #[sqlx(rename_all = "snake_case")]
 pub enum CodeKind {
     Pickup,
+    Prescription,
     Member,
     Voucher,
 }
@@ -56,4 +57,9 @@ pub async fn find_target(
     )
     .fetch_optional(connection)
     .await
+}
+
+pub async fn delete_code(connection: &mut MySqlConnection, code: &str) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM counter_codes WHERE code = ?", code).execute(connection).await?;
+    Ok(())
 }

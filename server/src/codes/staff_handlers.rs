@@ -9,7 +9,7 @@ use crate::auth::Pharmacist;
 use crate::error::ApiResult;
 use crate::http::Json;
 use crate::state::AppState;
-use crate::{loyalty, reservations};
+use crate::{loyalty, prescriptions, reservations};
 
 #[derive(Deserialize, ToSchema, Validate)]
 pub struct CodeLookupRequest {
@@ -49,6 +49,9 @@ pub async fn look_up_code(
     match kind {
         CodeKind::Pickup => {
             reservations::check_open(connection, pharmacist, target_id, now).await?
+        }
+        CodeKind::Prescription => {
+            prescriptions::check_uncollected(connection, pharmacist, target_id).await?
         }
         CodeKind::Member => loyalty::check_enabled(connection, pharmacy_id).await?,
         CodeKind::Voucher => {

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::fields::HealthRecordContent;
 use super::models::{HealthCategory, HealthEditResult, HealthRecord, HealthRecordEvent};
-use super::{HealthRecordError, queries};
+use super::{HealthRecordError, dose_queries, queries};
 use crate::error::{ApiError, ApiResult};
 use crate::infra::event_bus::Room;
 use crate::infra::transaction::Transaction;
@@ -60,6 +60,9 @@ pub async fn apply_edit(
         queries::update_record(transaction, &state.cipher, &record).await?;
     } else {
         queries::insert_record(transaction, &state.cipher, owner_id, category, &record).await?;
+    }
+    if category == HealthCategory::Treatments && edit.content == HealthRecordContent::Tombstone {
+        dose_queries::delete_treatment_logs(transaction, record_id).await?;
     }
     if clamped_at.is_none() && updated_at < requested_at {
         insert_clamped_time(transaction, edit, updated_at).await?;

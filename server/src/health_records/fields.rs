@@ -8,6 +8,9 @@ use utoipa::ToSchema;
 
 use super::entry_values::HealthEntryKind;
 use crate::http::text::{trim_optional_text, trim_text};
+use crate::pharmacies::TimeOfDay;
+
+const LAST_DOSE_TIME: TimeOfDay = TimeOfDay(23 * 60 + 59);
 
 #[derive(Clone, PartialEq, Deserialize, Serialize, ToSchema)]
 #[serde(tag = "type", rename_all = "camelCase")]
@@ -34,6 +37,9 @@ pub struct TreatmentFields {
     /// Inclusive, and not before `startDate`.
     #[garde(inner(custom(validate_year), custom(|date, _| self.validate_end_date(date))))]
     end_date: Option<NaiveDate>,
+    #[garde(dive)]
+    #[serde(default)]
+    reminder: Option<DoseReminder>,
 }
 
 impl TreatmentFields {
@@ -43,6 +49,26 @@ impl TreatmentFields {
         }
         Ok(())
     }
+}
+
+/// When the doses of a treatment are due, in the local time of each phone.
+#[derive(Clone, PartialEq, Deserialize, Serialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct DoseReminder {
+    #[garde(
+        length(min = 1, max = 12),
+        inner(custom(validate_dose_time)),
+        custom(validate_ascending)
+    )]
+    #[schema(min_items = 1, max_items = 12)]
+    times: Vec<TimeOfDay>,
+    /// 0 is Sunday.
+    #[garde(length(min = 1, max = 7), inner(range(max = 6)), custom(validate_ascending))]
+    #[schema(value_type = Vec<u16>, min_items = 1, max_items = 7)]
+    weekdays: Vec<u8>,
+    /// The first day with these `times` and `weekdays`.
+    #[garde(custom(validate_year))]
+    effective_date: NaiveDate,
 }
 
 #[derive(Clone, Copy, PartialEq, Deserialize, Serialize, ToSchema)]
@@ -83,7 +109,21 @@ pub struct HealthEntryFields {
     recorded_at: DateTime<Utc>,
 }
 
-fn validate_year(date: &impl Datelike, _: &()) -> garde::Result {
+fn validate_ascending(values: &[impl Ord], _: &()) -> garde::Result {
+    if !values.is_sorted_by(|first, second| first < second) {
+        return Err(garde::Error::new("must be ascending, without duplicates"));
+    }
+    Ok(())
+}
+
+pub fn validate_dose_time(time: &TimeOfDay, _: &()) -> garde::Result {
+    if *time > LAST_DOSE_TIME {
+        return Err(garde::Error::new("must be from 00:00 to 23:59"));
+    }
+    Ok(())
+}
+
+pub fn validate_year(date: &impl Datelike, _: &()) -> garde::Result {
     if !(1900..=2100).contains(&date.year()) {
         return Err(garde::Error::new("must be in the years 1900 to 2100"));
     }

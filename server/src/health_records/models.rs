@@ -76,4 +76,6 @@ pub struct ChangesQuery {
 pub enum HealthRecordEvent {
     #[serde(rename = "health:updated")]
     Updated,
+    #[serde(rename = "dose:logged")]
+    DoseLogged,
 }

@@ -15,6 +15,8 @@ pub enum PrescriptionError {
     InProgress(PrescriptionStatus),
     #[error("A prescription has at most {MAX_PAGES} pages")]
     TooManyPages,
+    #[error("The prescription has already been collected")]
+    AlreadyCollected,
 }
 
 impl PrescriptionError {
@@ -23,6 +25,7 @@ impl PrescriptionError {
         match self {
             Self::StatusConflict(status) => build_body(StatusCode::CONFLICT, "status_conflict")
                 .with_details(json!({ "currentStatus": status })),
+            Self::AlreadyCollected => build_body(StatusCode::CONFLICT, "prescription_collected"),
             Self::PagesIncomplete => build_body(StatusCode::CONFLICT, "pages_incomplete"),
             Self::InProgress(status) => {
                 build_body(StatusCode::CONFLICT, "prescription_in_progress")

@@ -25,6 +25,12 @@ pub fn queue_status_event(transaction: &mut Transaction, row: &PrescriptionRow) 
     transaction.queue_event(list_rooms(row), &event)
 }
 
+/// For a change that staff cannot see.
+pub fn queue_owner_event(transaction: &mut Transaction, row: &PrescriptionRow) -> ApiResult<()> {
+    let event = PrescriptionEvent::Status { prescription_id: row.id, status: row.status };
+    transaction.queue_event([Room::for_user(row.owner_id)], &event)
+}
+
 pub fn queue_deleted_event(transaction: &mut Transaction, row: &PrescriptionRow) -> ApiResult<()> {
     let event = PrescriptionEvent::Deleted { prescription_id: row.id };
     transaction.queue_event(list_rooms(row), &event)

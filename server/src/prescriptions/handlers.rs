@@ -105,7 +105,9 @@ pub async fn delete_prescription(
                 return Err(PrescriptionError::InProgress(row.status).into());
             }
             for page in page_queries::list_pages(transaction, &row).await? {
-                media::queue_file_deletion(transaction, page.media_file_id).await?;
+                if !page_queries::is_file_shared(transaction, &row, page.media_file_id).await? {
+                    media::queue_file_deletion(transaction, page.media_file_id).await?;
+                }
             }
             queries::delete_prescription(transaction, &row).await?;
             notifications::delete_target_notifications(transaction, row.id).await?;

@@ -6,8 +6,14 @@ mod handlers;
 mod models;
 mod page_handlers;
 mod page_queries;
+mod pickup_codes;
+mod preparation_time;
 mod profile_deletion;
+mod progress_handlers;
 mod queries;
+mod reminders;
+mod renewal_handlers;
+mod renewal_queries;
 mod staff_handlers;
 mod staff_models;
 mod staff_queries;
@@ -21,9 +27,11 @@ use utoipa_axum::routes;
 pub use self::errors::PrescriptionError;
 pub use self::events::{ROOM_KIND, authorize_room};
 pub use self::models::PrescriptionSummary;
+pub use self::pickup_codes::check_uncollected;
 pub use self::profile_deletion::delete_profile_prescriptions;
-pub use self::queries::{PrescriptionRow, get_prescription};
-pub use self::views::list_active_prescriptions;
+pub use self::queries::{PrescriptionRow, get_prescription, has_prescriptions};
+pub use self::reminders::{send_collection_reminders, send_renewal_reminders};
+pub use self::views::{list_active_prescriptions, list_due_renewals};
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
@@ -32,6 +40,11 @@ pub fn router() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::get_prescription, handlers::delete_prescription))
         .routes(routes!(handlers::send_prescription))
         .routes(routes!(handlers::cancel_prescription))
+        .routes(routes!(renewal_handlers::repeat_prescription))
+        .routes(routes!(renewal_handlers::set_prescription_renewal))
+        .routes(routes!(preparation_time::get_preparation_time))
+        .routes(routes!(progress_handlers::set_prescription_ready_by))
+        .routes(routes!(progress_handlers::add_prescription_notice))
         .routes(routes!(page_handlers::upload_prescription_page))
         .routes(routes!(page_handlers::get_prescription_page))
         .routes(routes!(page_handlers::get_staff_prescription_page))

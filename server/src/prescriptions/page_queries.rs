@@ -51,3 +51,18 @@ pub async fn insert_page(
     .await?;
     Ok(PrescriptionPage { id, order, media_file_id })
 }
+
+/// A repeat shares its files with its original. The lock orders concurrent deletions of the two.
+pub async fn is_file_shared(
+    connection: &mut MySqlConnection,
+    row: &PrescriptionRow,
+    media_file_id: Uuid,
+) -> sqlx::Result<bool> {
+    let prescription_ids = sqlx::query_scalar!(
+        "SELECT prescription_id FROM prescription_pages WHERE media_file_id = ? FOR UPDATE",
+        media_file_id,
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(prescription_ids.iter().any(|id| *id != row.id))
+}

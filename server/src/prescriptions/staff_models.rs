@@ -4,7 +4,9 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::models::{PrescriptionPage, PrescriptionTimelineEvent};
+use super::models::{
+    PrescriptionNotice, PrescriptionNoticeKind, PrescriptionPage, PrescriptionTimelineEvent,
+};
 use super::status::PrescriptionStatus;
 use crate::http::SortOrder;
 use crate::http::text::{split_commas, trim_optional_text};
@@ -26,6 +28,7 @@ pub struct StaffPrescriptionSummary {
     pub patient: PatientIdentity,
     #[schema(required)]
     pub note: Option<String>,
+    pub is_repeat: bool,
     pub page_count: u8,
     #[schema(required)]
     pub first_page_id: Option<Uuid>,
@@ -50,6 +53,12 @@ pub struct StaffPrescriptionDetail {
     pub pages: Vec<PrescriptionPage>,
     /// Every status reached so far, oldest first, starting with `sent`.
     pub events: Vec<PrescriptionTimelineEvent>,
+    pub notices: Vec<PrescriptionNotice>,
+    /// The time that staff gave, until the prescription is ready.
+    #[schema(required)]
+    pub ready_by: Option<DateTime<Utc>>,
+    /// The patient has sent these pages to this pharmacy before.
+    pub is_repeat: bool,
     #[schema(required)]
     pub handler_name: Option<String>,
     /// The statuses that staff may set next.
@@ -107,4 +116,18 @@ pub struct UpdatePrescriptionStatusRequest {
     #[schema(max_length = 500)]
     #[serde(default, deserialize_with = "trim_optional_text")]
     pub reject_reason: Option<String>,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct SetReadyByRequest {
+    /// Within the next 30 days.
+    #[garde(skip)]
+    pub ready_by: DateTime<Utc>,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct AddNoticeRequest {
+    #[garde(skip)]
+    pub kind: PrescriptionNoticeKind,
 }

@@ -15,6 +15,7 @@ pub struct StaffSummaryRow {
     pub note: Option<Vec<u8>>,
     pub page_count: u8,
     pub first_page_id: Option<Uuid>,
+    pub is_repeat: bool,
     pub sent_at: DateTime<Utc>,
     pub updated_at: DateTime<Utc>,
     pub first_name: String,
@@ -49,7 +50,7 @@ pub async fn list_prescriptions(
             sqlx::query_as!(
                 StaffSummaryRow,
                 "SELECT p.id, p.status AS `status: PrescriptionStatus`, p.note, p.page_count,
-                        p.first_page_id, p.sent_at AS `sent_at!`, p.updated_at,
+                        p.first_page_id, p.is_repeat, p.sent_at AS `sent_at!`, p.updated_at,
                         profiles.first_name, profiles.last_name, profiles.birth_date,
                         users.first_name AS handler_first_name, users.last_name AS handler_last_name
                  FROM prescriptions p
@@ -77,7 +78,7 @@ pub async fn list_prescriptions(
             sqlx::query_as!(
                 StaffSummaryRow,
                 "SELECT p.id, p.status AS `status: PrescriptionStatus`, p.note, p.page_count,
-                        p.first_page_id, p.sent_at AS `sent_at!`, p.updated_at,
+                        p.first_page_id, p.is_repeat, p.sent_at AS `sent_at!`, p.updated_at,
                         profiles.first_name, profiles.last_name, profiles.birth_date,
                         users.first_name AS handler_first_name, users.last_name AS handler_last_name
                  FROM prescriptions p
@@ -136,4 +137,21 @@ pub async fn get_participants(
     )
     .fetch_one(connection)
     .await
+}
+
+/// Writes the ready-by time and the notices. `row` must be locked.
+pub async fn update_progress(
+    connection: &mut MySqlConnection,
+    row: &PrescriptionRow,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE prescriptions SET ready_by = ?, item_on_order_at = ?, question_at = ? WHERE id = ?",
+        row.ready_by,
+        row.item_on_order_at,
+        row.question_at,
+        row.id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }

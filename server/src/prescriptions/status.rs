@@ -35,6 +35,10 @@ impl PrescriptionStatus {
         self != Self::Stored && !self.is_closed()
     }
 
+    pub fn is_awaiting_preparation(self) -> bool {
+        self.is_in_progress() && self != Self::Ready
+    }
+
     /// Cancelling takes the pages back from the pharmacy.
     pub fn shows_pages_to_staff(self) -> bool {
         self != Self::Cancelled

@@ -7,7 +7,7 @@ use super::queries::{self, PrescriptionRow, Scope};
 use super::status::PrescriptionStatus::{
     self, Cancelled, Collected, InPreparation, Ready, Received, Rejected, Sent, Stored,
 };
-use super::{PrescriptionError, events, page_queries};
+use super::{PrescriptionError, events, page_queries, pickup_codes};
 use crate::auth::Pharmacist;
 use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
@@ -35,6 +35,7 @@ pub async fn send_prescription(
 
     row.pharmacy_id = Some(request.pharmacy_id);
     apply_status(transaction, row, Sent, now).await?;
+    pickup_codes::issue_pickup_code(transaction, row, request.pharmacy_id).await?;
     let kind = NotificationKind::PrescriptionNew;
     notifications::notify_pharmacy_staff(transaction, request.pharmacy_id, kind, row.id, now).await
 }

@@ -68,6 +68,10 @@ impl PrescriptionFixture {
         self.patient.send_prescription(id, &self.pharmacy, page_count).await
     }
 
+    pub async fn repeat_prescription(&self, id: &str, copy_id: Uuid) -> TestResponse {
+        self.patient.post(&format!("/prescriptions/{id}/repeat"), json!({ "id": copy_id })).await
+    }
+
     /// Returns the patient's view.
     pub async fn get_detail(&self, id: &str) -> Value {
         let path = format!("/prescriptions/{id}");
