@@ -25,6 +25,7 @@ const NATIVE_ONLY_PACKAGES = [
   'expo-file-system',
   'expo-haptics',
   'expo-localization',
+  'expo-print',
   'expo-screen-capture',
   'expo-sharing',
   'react-native-config',
