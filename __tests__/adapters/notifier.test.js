@@ -1,4 +1,8 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  EventType,
+} from '@notifee/react-native';
 import { notifier } from '../../src/adapters/notifier';
 
 jest.mock('@notifee/react-native', () =>
@@ -65,4 +69,47 @@ it('reports no press after unsubscribing', async () => {
   });
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+const buildReminders = count =>
+  Array.from({ length: count }, (_, index) => ({
+    timestamp: Date.now() + (index + 1) * 3_600_000,
+    body: 'Text',
+  }));
+
+it.each([
+  ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
+  ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE'],
+])('with alarms %s, schedules a %s alarm', async (setting, alarmType) => {
+  notifee.getNotificationSettings.mockResolvedValueOnce({
+    android: { alarm: AndroidNotificationSetting[setting] },
+  });
+  const reminders = buildReminders(1);
+
+  await notifier.replaceReminders(reminders, 'Rappels');
+
+  expect(notifee.createTriggerNotification.mock.lastCall[1]).toMatchObject({
+    timestamp: reminders[0].timestamp,
+    alarmManager: { type: AlarmType[alarmType] },
+  });
+});
+
+it('runs a replacement between the cancellation of older reminders and a later `cancelAll`', async () => {
+  const calls = [];
+  notifee.cancelTriggerNotifications.mockImplementation(async () =>
+    calls.push('cancelTriggers'),
+  );
+  notifee.createTriggerNotification.mockImplementation(async () =>
+    calls.push('create'),
+  );
+  notifee.cancelAllNotifications.mockImplementation(async () =>
+    calls.push('cancelAll'),
+  );
+
+  await Promise.all([
+    notifier.replaceReminders(buildReminders(2), 'Rappels'),
+    notifier.cancelAll(),
+  ]);
+
+  expect(calls).toEqual(['cancelTriggers', 'create', 'create', 'cancelAll']);
 });

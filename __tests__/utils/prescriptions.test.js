@@ -2,6 +2,7 @@ import { buildTimeline } from '../../src/utils/prescriptions';
 
 const getStates = statuses =>
   buildTimeline({
+    notices: [],
     status: statuses.at(-1),
     events: statuses.map(status => ({ status })),
   }).map(step => `${step.status}:${step.state}`);

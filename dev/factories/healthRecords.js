@@ -8,7 +8,13 @@ const createHealthRecord = (patient, resource, fields) =>
     ...fields,
   });
 
+const buildDailyReminder = (times, effectiveDate) => ({
+  times,
+  weekdays: [0, 1, 2, 3, 4, 5, 6],
+  effectiveDate,
+});
+
 const setConsent = (patient, pharmacyId, category, granted = true) =>
   patient.api.put('/consents', { pharmacyId, category, granted });
 
-module.exports = { createHealthRecord, setConsent };
+module.exports = { buildDailyReminder, createHealthRecord, setConsent };

@@ -1,5 +1,6 @@
 const { format, set, subDays } = require('date-fns');
 const {
+  buildDailyReminder,
   createHealthRecord,
   setConsent,
 } = require('../factories/healthRecords');
@@ -13,6 +14,11 @@ const TREATMENTS = [
   ['odile', 'Amlodipine 5 mg', '1 tablet every morning', 88],
   ['odile', 'Vitamin D3', '1 ampoule a month', 210],
 ];
+const DOSE_TIMES = {
+  'Budesonide 200 µg': ['08:00', '20:00'],
+  'Cetirizine syrup': ['20:00'],
+  'Amlodipine 5 mg': ['08:00'],
+};
 const ALLERGIES = [
   ['camille', 'Birch pollen', 'mild', 'Runny nose in spring'],
   ['camille', 'Aspirin', 'severe', 'Asthma attack in 2016'],
@@ -73,6 +79,8 @@ const seedRecords = async ({ patients, familyProfiles }) => {
       dosage,
       startDate,
       endDate,
+      reminder:
+        DOSE_TIMES[name] && buildDailyReminder(DOSE_TIMES[name], startDate),
     });
   }
   for (const [profileKey, substance, severity, notes] of ALLERGIES) {

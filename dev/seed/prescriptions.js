@@ -1,4 +1,10 @@
-const { addMinutes, sub } = require('date-fns');
+const {
+  addMinutes,
+  differenceInMinutes,
+  setHours,
+  sub,
+  subBusinessDays,
+} = require('date-fns');
 const { createPrescription } = require('../factories/prescriptions');
 const { encodeUuid } = require('../services/database');
 
@@ -122,6 +128,23 @@ const listOtherPrescriptions = ({
     firstSpecimenIndex: index,
   }));
 
+/** Enough history for Pharmacie des Terreaux to have a usual preparation time. */
+const listPastPrescriptions = (
+  { patients: { ines, jeanne }, pharmacists: { sarah } },
+  now,
+) =>
+  Array.from({ length: 8 }, (_, index) => ({
+    patient: index % 2 === 0 ? ines : jeanne,
+    status: 'collected',
+    age: {
+      minutes: differenceInMinutes(
+        now,
+        setHours(subBusinessDays(now, 2 + 4 * index), 10),
+      ),
+    },
+    pharmacist: sarah,
+  }));
+
 const backdatePrescription = (database, prescription, createdAt) => {
   const times = { created_at: createdAt, updated_at: createdAt };
   for (const { status } of prescription.events) {
@@ -141,6 +164,7 @@ const seedPrescriptions = async context => {
     [
       ...listFamilyPrescriptions(context),
       ...listOtherPrescriptions(context),
+      ...listPastPrescriptions(context, now),
     ].map(async ({ age, ...options }) =>
       backdatePrescription(
         context.database,

@@ -1,6 +1,15 @@
-import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
 
-const CHANNEL_ID = 'updates';
+const UPDATES_CHANNEL_ID = 'updates';
+const REMINDERS_CHANNEL_ID = 'reminders';
+// Notifee refuses a timestamp that is not in the future.
+const MIN_TRIGGER_DELAY_MS = 2_000;
 
 const pressListeners = new Set();
 
@@ -17,28 +26,62 @@ const handleEvent = async ({ type, detail }) => {
 notifee.onBackgroundEvent(handleEvent);
 notifee.onForegroundEvent(handleEvent);
 
-export const notifier = {
-  displayNotification: async ({ id, title, body, channelName, data }) => {
-    // Creating an existing channel only renames it, so its name follows the app's language.
-    await notifee.createChannel({
-      id: CHANNEL_ID,
-      name: channelName,
-      importance: AndroidImportance.HIGH,
-    });
-    await notifee.displayNotification({
-      id,
-      title,
-      body,
-      data,
-      android: {
-        channelId: CHANNEL_ID,
-        smallIcon: 'ic_notification',
-        pressAction: { id: 'default' },
+/** Resolves a notification's `android` options. An existing channel is renamed, so it follows the app's language. */
+const prepareChannel = async (id, name) => {
+  await notifee.createChannel({ id, name, importance: AndroidImportance.HIGH });
+  return {
+    channelId: id,
+    smallIcon: 'ic_notification',
+    pressAction: { id: 'default' },
+  };
+};
+
+// Notifee reports `ENABLED` on iOS and before Android 12.
+const canScheduleExactly = async () => {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED;
+};
+
+const replaceReminders = async (reminders, channelName) => {
+  const android = await prepareChannel(REMINDERS_CHANNEL_ID, channelName);
+  const type = (await canScheduleExactly())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  await notifee.cancelTriggerNotifications();
+  for (const { timestamp, ...content } of reminders) {
+    await notifee.createTriggerNotification(
+      { ...content, android, ios: { sound: 'default' } },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: Math.max(timestamp, Date.now() + MIN_TRIGGER_DELAY_MS),
+        alarmManager: { type },
       },
-    });
+    );
+  }
+};
+
+let lastOperation = Promise.resolve();
+
+/** A replacement takes many native calls, which must not interleave with the next one or a sign-out. */
+const enqueueOperation = operation => {
+  lastOperation = lastOperation.then(operation, operation);
+  return lastOperation;
+};
+
+export const notifier = {
+  displayNotification: async ({ channelName, ...content }) => {
+    const android = await prepareChannel(UPDATES_CHANNEL_ID, channelName);
+    await notifee.displayNotification({ ...content, android });
   },
 
-  cancelAll: () => notifee.cancelAllNotifications(),
+  replaceReminders: (reminders, channelName) =>
+    enqueueOperation(() => replaceReminders(reminders, channelName)),
+
+  canScheduleExactly,
+
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
+  cancelAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),
 
   onPress: listener => {
     pressListeners.add(listener);

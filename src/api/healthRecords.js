@@ -1,8 +1,17 @@
 import { generatedApi } from './generated/endpoints';
 
-const { endpoints } = generatedApi;
+const DOSE_LOG_TAGS = [{ type: 'HealthRecord', id: 'doseLogs' }];
+
+const healthRecordsApi = generatedApi.enhanceEndpoints({
+  endpoints: { listDoseLogs: { providesTags: DOSE_LOG_TAGS } },
+});
+const { endpoints } = healthRecordsApi;
+
+export const { useListDoseLogsQuery } = healthRecordsApi;
+export const { listDoseLogs, saveDoseLog } = endpoints;
 
 export const healthRecordEventTags = {
+  'dose:logged': () => DOSE_LOG_TAGS,
   'health:updated': () => ['HealthRecord'],
 };
 

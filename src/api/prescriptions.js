@@ -31,7 +31,7 @@ export const prescriptionEventTags = {
 };
 
 // Tags are invalidated after an error too, so that a 409 reveals the current status.
-const invalidatesTags = (_result, _error, args) => getChangeTags(args);
+export const invalidatesTags = (_result, _error, args) => getChangeTags(args);
 
 export const prescriptionsApi = generatedApi
   .enhanceEndpoints({
@@ -47,6 +47,8 @@ export const prescriptionsApi = generatedApi
       sendPrescription: { invalidatesTags },
       cancelPrescription: { invalidatesTags },
       deletePrescription: { invalidatesTags },
+      repeatPrescription: { invalidatesTags },
+      setPrescriptionRenewal: { invalidatesTags },
     },
   })
   .injectEndpoints({
@@ -68,6 +70,9 @@ export const prescriptionsApi = generatedApi
 export const {
   useCancelPrescriptionMutation,
   useDeletePrescriptionMutation,
+  useGetPreparationTimeQuery,
   useGetPrescriptionQuery,
   usePagePrescriptionsInfiniteQuery,
+  useRepeatPrescriptionMutation,
+  useSetPrescriptionRenewalMutation,
 } = prescriptionsApi;

@@ -1,5 +1,5 @@
 import { generatedApi } from './generated/endpoints';
-import { getChangeTags, getDetailTags } from './prescriptions';
+import { getDetailTags, invalidatesTags } from './prescriptions';
 import { createPagedQuery } from './requests';
 
 export const getStaffPageSource = ({ prescriptionId, pageId, size }) => ({
@@ -8,9 +8,11 @@ export const getStaffPageSource = ({ prescriptionId, pageId, size }) => ({
 });
 
 export const {
+  useAddPrescriptionNoticeMutation,
   useCountStaffPrescriptionsQuery,
   useGetStaffPrescriptionQuery,
   usePageStaffPrescriptionsInfiniteQuery,
+  useSetPrescriptionReadyByMutation,
   useUpdatePrescriptionStatusMutation,
 } = generatedApi
   .enhanceEndpoints({
@@ -19,9 +21,9 @@ export const {
       getStaffPrescription: {
         providesTags: (_result, _error, args) => getDetailTags(args),
       },
-      updatePrescriptionStatus: {
-        invalidatesTags: (_result, _error, args) => getChangeTags(args),
-      },
+      addPrescriptionNotice: { invalidatesTags },
+      setPrescriptionReadyBy: { invalidatesTags },
+      updatePrescriptionStatus: { invalidatesTags },
     },
   })
   .injectEndpoints({

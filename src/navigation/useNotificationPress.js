@@ -43,7 +43,10 @@ const useNotificationPress = () => {
     const { id, kind, targetId } = notification;
     const route = NOTIFICATION_ROUTES[kind]?.(targetId) ?? DEFAULT_ROUTE;
     setNotification(null);
-    dispatch(markAsRead(id));
+    // A dose reminder exists only on the phone, and has no `id`.
+    if (id) {
+      dispatch(markAsRead(id));
+    }
     navigationRef.navigate(route.name, route.params, route.options);
   }, [dispatch, isInBackground, isLocked, notification]);
 };

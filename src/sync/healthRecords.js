@@ -5,13 +5,14 @@ import {
 import { enqueueEntry } from './outbox/entries';
 import { discardRejectedHealthEdits } from './outbox/healthRecordHandler';
 
-/** The server's time, but after every version that the phone has, even if its clock was set back. */
-const getEditTime = (state, recordId) => {
-  const { items, clockOffsetMs } = selectHealthReplica(state);
-  const versions = [
-    ...items.filter(({ id }) => id === recordId),
-    ...selectRecordEntries(state, recordId).map(entry => entry.payload.record),
-  ];
+const listVersions = (state, recordId) => [
+  ...selectHealthReplica(state).items.filter(({ id }) => id === recordId),
+  ...selectRecordEntries(state, recordId).map(entry => entry.payload.record),
+];
+
+/** The server's time, but after all `versions`, even if the phone's clock was set back. */
+export const getEditTime = (state, versions) => {
+  const { clockOffsetMs } = selectHealthReplica(state);
   const time = Math.max(
     Date.now() + clockOffsetMs,
     ...versions.map(({ updatedAt }) => Date.parse(updatedAt) + 1),
@@ -22,7 +23,8 @@ const getEditTime = (state, recordId) => {
 const enqueueEdit =
   (record, { isDeletion }) =>
   (dispatch, getState) => {
-    const updatedAt = getEditTime(getState(), record.id);
+    const versions = listVersions(getState(), record.id);
+    const updatedAt = getEditTime(getState(), versions);
     dispatch(
       enqueueEntry('healthRecord', {
         profileId: record.profileId,

@@ -69,18 +69,33 @@ export const buildRecordSections = (type, records, today) => {
   return sections.filter(section => section.data.length > 0);
 };
 
-const describeTreatment = treatment => {
-  const { name, dosage, startDate, endDate } = treatment;
-  const phase = getTreatmentPhase(treatment, getTodayDate());
-  const period = i18n.t(`health:periods.${endDate ? 'range' : phase}`, {
+export const formatTreatmentPeriod = (treatment, today) => {
+  const { startDate, endDate } = treatment;
+  const phase = getTreatmentPhase(treatment, today);
+  return i18n.t(`health:periods.${endDate ? 'range' : phase}`, {
     start: formatCalendarDate(startDate),
     end: endDate && formatCalendarDate(endDate),
   });
+};
+
+const describeTreatment = treatment => {
+  const { name, dosage, reminder } = treatment;
+  const today = getTodayDate();
+  const isEnded = getTreatmentPhase(treatment, today) === 'ended';
+  const lines = [dosage, formatTreatmentPeriod(treatment, today)];
+  if (reminder && !isEnded) {
+    lines.push(
+      i18n.t('doses:reminderTimes', {
+        count: reminder.times.length,
+        times: reminder.times.join(', '),
+      }),
+    );
+  }
   return {
     icon: 'pill',
-    tone: phase === 'ended' ? 'neutral' : 'info',
+    tone: isEnded ? 'neutral' : 'info',
     title: name,
-    subtitle: `${dosage}\n${period}`,
+    subtitle: lines.join('\n'),
   };
 };
 

@@ -17,7 +17,7 @@ const CLOSING_SOON_MS = 30 * millisecondsInMinute;
 
 const translate = (key, values) => i18n.t(`pharmacies:opening.${key}`, values);
 
-/** `change` is 'opens' or 'closes'. */
+/** `change` names a group of texts under `opening`. */
 const describeChange = (change, offsetTime, dayCount) => {
   const time = formatOffsetTime(offsetTime);
   if (dayCount <= 1) {
@@ -74,3 +74,16 @@ export const formatOpeningStatus = status => {
   const { badge, detail } = describeOpeningStatus(status);
   return [badge?.label, detail].filter(Boolean).join(' · ');
 };
+
+/** "Collect today until 19:30", or null when `status` has no next opening or closing. */
+export const formatCollectionHours = ({
+  state,
+  nextChangeAt,
+  nextChangeInDays,
+}) =>
+  nextChangeAt &&
+  describeChange(
+    state === 'open' ? 'collectUntil' : 'collectFrom',
+    nextChangeAt,
+    nextChangeInDays,
+  );

@@ -26,7 +26,24 @@ export const STATUS_APPEARANCE = {
   cancelled: { tone: 'neutral', icon: 'close-circle-outline' },
 };
 
+export const NOTICE_ICONS = {
+  item_on_order: 'truck-outline',
+  question: 'help',
+};
+
 export const isInProgress = status => IN_PROGRESS_STATUSES.includes(status);
+
+export const isAwaitingPreparation = status =>
+  isInProgress(status) && status !== 'ready';
+
+const compareCreationTimes = (first, second) =>
+  Date.parse(first.createdAt) - Date.parse(second.createdAt);
+
+/** Returns the latest notice, unless the status has changed since. */
+export const findOpenNotice = ({ events, notices }) => {
+  const latest = [...events, ...notices].sort(compareCreationTimes).at(-1);
+  return notices.includes(latest) ? latest : null;
+};
 
 const getStepState = (stepStatus, currentStatus) => {
   if (stepStatus === 'rejected' || stepStatus === 'cancelled') {
@@ -37,11 +54,20 @@ const getStepState = (stepStatus, currentStatus) => {
     : 'completed';
 };
 
-/** Returns the steps since sending, followed by the future ones: `{ status, state, createdAt? }`. */
-export const buildTimeline = ({ status, events }) => {
-  const pastSteps = events
+/**
+ * Returns the steps since sending, followed by the future ones: `{ status, state, createdAt? }`.
+ * A notice is a step whose `status` is its kind.
+ */
+export const buildTimeline = ({ status, events, notices }) => {
+  const statusSteps = events
     .filter(event => event.status !== 'stored')
     .map(event => ({ ...event, state: getStepState(event.status, status) }));
+  const noticeSteps = notices.map(({ kind, createdAt }) => ({
+    status: kind,
+    state: 'notice',
+    createdAt,
+  }));
+  const pastSteps = [...statusSteps, ...noticeSteps].sort(compareCreationTimes);
   if (!isInProgress(status)) {
     return pastSteps;
   }

@@ -29,6 +29,13 @@ export const buildTreatment = overrides =>
     ...overrides,
   });
 
+export const buildReminder = (times, overrides) => ({
+  times,
+  weekdays: [0, 1, 2, 3, 4, 5, 6],
+  effectiveDate: '2025-01-01',
+  ...overrides,
+});
+
 export const buildHealthEntry = overrides =>
   buildRecord({
     type: 'healthEntry',

@@ -12,6 +12,8 @@ const buildCommonFields = ({ status = 'sent' } = {}) => ({
   rejectReason: null,
   pages: [{ id: randomUUID(), order: 1 }],
   events: [{ status, createdAt: SENT_AT }],
+  notices: [],
+  readyBy: null,
   sentAt: SENT_AT,
   updatedAt: SENT_AT,
 });
@@ -24,6 +26,10 @@ export const buildPrescription = overrides => {
     pharmacy,
     pharmacyId: pharmacy?.id ?? null,
     title: null,
+    pickupCode: overrides?.status === 'ready' ? '7KP4M3XD' : null,
+    validUntil: null,
+    renewalWeeks: null,
+    renewalDueAt: null,
     createdAt: SENT_AT,
     ...overrides,
   };
@@ -33,6 +39,7 @@ export const buildStaffPrescription = overrides => ({
   ...buildCommonFields(overrides),
   patient: { firstName: 'Odile', lastName: 'Martin', birthDate: '1951-02-14' },
   handlerName: null,
+  isRepeat: false,
   allowedStatuses: ['received'],
   ...overrides,
 });

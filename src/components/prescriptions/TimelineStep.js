@@ -6,6 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { spacing } from '../../styles/metrics';
 import { formatDayAndTime, formatTime } from '../../utils/dates';
+import { NOTICE_ICONS } from '../../utils/prescriptions';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
@@ -32,7 +33,9 @@ const TimelineStep = ({ step: { status, state, createdAt }, isLast }) => {
         >
           {!isFuture && (
             <Icon
-              name={MARKER_ICONS[state]}
+              name={
+                state === 'notice' ? NOTICE_ICONS[status] : MARKER_ICONS[state]
+              }
               size={state === 'current' ? 24 : 16}
               color="surface"
             />
@@ -80,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primary,
     boxShadow: `0 0 0 4px ${colors.primaryTint}`,
   },
+  notice: { backgroundColor: colors.warning },
   rejected: { backgroundColor: colors.danger },
   cancelled: { backgroundColor: colors.textMuted },
   future: { borderWidth: 2, borderColor: colors.border },

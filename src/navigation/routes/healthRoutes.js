@@ -1,3 +1,4 @@
+import TodayScreen from '../../screens/patient/doses/TodayScreen';
 import HealthRecordFormScreen from '../../screens/patient/health/HealthRecordFormScreen';
 import AccessLogScreen from '../../screens/patient/sharing/AccessLogScreen';
 import ConsentHistoryScreen from '../../screens/patient/sharing/ConsentHistoryScreen';
@@ -9,5 +10,9 @@ export const healthRoutes = {
     ConsentHistory: ConsentHistoryScreen,
     HealthRecordForm: HealthRecordFormScreen,
     Sharing: SharingScreen,
+    Today: TodayScreen,
+  },
+  notifications: {
+    dose_reminder: () => ({ name: 'Today' }),
   },
 };

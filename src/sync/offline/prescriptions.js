@@ -21,6 +21,9 @@ import {
 const { getPrescription, listOfflinePrescriptions } =
   prescriptionsApi.endpoints;
 
+// `updatedAt` follows only the status and the pages.
+const VERSION_FIELDS = ['updatedAt', 'readyBy', 'validUntil', 'renewalDueAt'];
+
 const getRecordKey = ({ id }) =>
   getPrescriptionRecordKey({ prescriptionId: id });
 
@@ -40,7 +43,7 @@ const updateDetails = async (summaries, { dispatch, getState, pause }) => {
   for (const summary of summaries) {
     const detail = selectDetail(getState(), summary);
     if (
-      detail?.updatedAt !== summary.updatedAt ||
+      VERSION_FIELDS.some(field => detail?.[field] !== summary[field]) ||
       detail.pages.length !== summary.pageCount
     ) {
       const options = { subscribe: false, forceRefetch: true };

@@ -56,7 +56,7 @@ const HealthRecordFormScreen = ({ route }) => {
           id: recordId,
           profileId,
           type,
-          ...buildFields(values),
+          ...buildFields(values, record),
         }),
       );
       haptics.notifySuccess();

@@ -12,6 +12,7 @@ import UnderlineTabs from '../../../components/UnderlineTabs';
 import useHealthRecordsQuery from '../../../hooks/useHealthRecordsQuery';
 import useProfilesQuery from '../../../hooks/useProfilesQuery';
 import { HEALTH_CATEGORIES } from '../../../utils/healthRecords';
+import HealthShortcuts from './HealthShortcuts';
 import MissingProfileState from './MissingProfileState';
 import RecordList from './RecordList';
 import SyncNotices from './SyncNotices';
@@ -93,6 +94,12 @@ const HealthScreen = ({ navigation }) => {
                   profiles={profiles}
                   value={profile.id}
                   onChange={setProfileId}
+                />
+              )}
+              {profile && recordsQuery.currentData?.length > 0 && (
+                <HealthShortcuts
+                  profile={profile}
+                  records={recordsQuery.currentData}
                 />
               )}
               <OfflineNotice query={recordsQuery} />

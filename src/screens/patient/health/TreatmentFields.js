@@ -10,12 +10,13 @@ import {
   MIN_DATE,
 } from '../../../utils/healthRecords';
 import RecordTextField from './RecordTextField';
+import ReminderFields from './ReminderFields';
 
 const TreatmentFields = ({ form: { control, setFocus } }) => {
   const { t } = useTranslation('health');
-  const [startDate, hasEndDate] = useWatch({
+  const [startDate, hasEndDate, hasReminder] = useWatch({
     control,
-    name: ['startDate', 'hasEndDate'],
+    name: ['startDate', 'hasEndDate', 'hasReminder'],
   });
 
   return (
@@ -68,6 +69,13 @@ const TreatmentFields = ({ form: { control, setFocus } }) => {
           }}
         />
       )}
+      <FormSwitchRow
+        control={control}
+        name="hasReminder"
+        title={t('doses:form.hasReminder')}
+        subtitle={t('doses:form.hasReminderHint')}
+      />
+      {hasReminder && <ReminderFields control={control} />}
     </>
   );
 };

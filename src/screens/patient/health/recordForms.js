@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import { shallowEqual } from 'react-redux';
 
 import {
   formatTime,
@@ -12,6 +13,21 @@ import {
   parseDecimal,
   parseMeasurement,
 } from '../../../utils/measurements';
+import { WEEKDAYS } from '../../../utils/openingHours';
+
+const DEFAULT_DOSE_TIMES = ['08:00'];
+
+/** A changed schedule applies from today, so that past days do not show doses that were never due. */
+const buildReminder = (values, previous) => {
+  const times = values.doses.map(dose => dose.time).sort();
+  const weekdays = [...values.weekdays].sort();
+  const isUnchanged =
+    shallowEqual(times, previous?.times) &&
+    shallowEqual(weekdays, previous?.weekdays);
+  return isUnchanged
+    ? previous
+    : { times, weekdays, effectiveDate: getTodayDate() };
+};
 
 const treatmentForm = {
   buildValues: ({
@@ -19,18 +35,25 @@ const treatmentForm = {
     dosage = '',
     startDate = getTodayDate(),
     endDate = null,
+    reminder = null,
   } = {}) => ({
     name,
     dosage,
     startDate,
     hasEndDate: endDate !== null,
     endDate,
+    hasReminder: reminder !== null,
+    doses: (reminder?.times ?? DEFAULT_DOSE_TIMES).map(time => ({ time })),
+    weekdays: reminder?.weekdays ?? WEEKDAYS,
   }),
-  buildFields: ({ name, dosage, startDate, hasEndDate, endDate }) => ({
-    name: name.trim(),
-    dosage: dosage.trim(),
-    startDate,
-    endDate: hasEndDate ? endDate : null,
+  buildFields: (values, record) => ({
+    name: values.name.trim(),
+    dosage: values.dosage.trim(),
+    startDate: values.startDate,
+    endDate: values.hasEndDate ? values.endDate : null,
+    reminder: values.hasReminder
+      ? buildReminder(values, record?.reminder)
+      : null,
   }),
 };
 
@@ -85,7 +108,7 @@ const healthEntryForm = {
   }),
 };
 
-/** For each record type, `buildValues(record?)` gives the form's values and `buildFields(values)` the record's. */
+/** For each record type, `buildValues(record?)` gives the form's values and `buildFields(values, record?)` the record's. */
 export const RECORD_FORMS = {
   treatment: treatmentForm,
   allergy: allergyForm,

@@ -12,7 +12,18 @@ import { spacing } from '../../../styles/metrics';
 import {
   formatLastChange,
   formatPrescriptionName,
+  formatReadyBy,
 } from '../../../utils/prescriptionTexts';
+import CollectionHint from './CollectionHint';
+
+const renderHint = prescription => {
+  if (prescription.status === 'ready') {
+    return <CollectionHint prescription={prescription} />;
+  }
+  return prescription.readyBy
+    ? formatReadyBy(prescription.readyBy)
+    : formatLastChange(prescription);
+};
 
 const ActivePrescriptionRow = ({ prescription }) => {
   const navigation = useNavigation();
@@ -37,7 +48,7 @@ const ActivePrescriptionRow = ({ prescription }) => {
               {formatPrescriptionName(profile)}
             </AppText>
             <AppText variant="secondary" color="textMuted">
-              {formatLastChange(prescription)}
+              {renderHint(prescription)}
             </AppText>
           </View>
           <StatusBadge status={prescription.status} />

@@ -13,12 +13,18 @@ import GettingStartedCard from './GettingStartedCard';
 
 const MAX_ROW_COUNT = 4;
 
-const ActivePrescriptions = ({ prescriptions }) => {
+const isReady = ({ status }) => status === 'ready';
+
+const ActivePrescriptions = ({ prescriptions, hasPrescriptions }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const rows = mergeDrafts(useSelector(selectDrafts), prescriptions);
+  const allRows = mergeDrafts(useSelector(selectDrafts), prescriptions);
+  const rows = [
+    ...allRows.filter(isReady),
+    ...allRows.filter(row => !isReady(row)),
+  ];
   if (rows.length === 0) {
-    return <GettingStartedCard />;
+    return hasPrescriptions ? null : <GettingStartedCard />;
   }
 
   return (

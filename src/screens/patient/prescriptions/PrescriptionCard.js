@@ -15,7 +15,12 @@ import { spacing } from '../../../styles/metrics';
 import { retryEntry } from '../../../sync/outbox/entries';
 import { getErrorMessage } from '../../../utils/errors';
 import { formatFullName } from '../../../utils/names';
-import { formatLastChange } from '../../../utils/prescriptionTexts';
+import {
+  formatLastChange,
+  formatReadyBy,
+  formatRenewalDue,
+} from '../../../utils/prescriptionTexts';
+import ValidityBadge from './ValidityBadge';
 
 const getThumbnail = ({ id, firstPageId, draft }) => {
   if (draft) {
@@ -39,6 +44,9 @@ const PrescriptionCard = ({ prescription }) => {
     title,
     pharmacyName,
     pageCount,
+    readyBy,
+    validUntil,
+    renewalDueAt,
     draft,
   } = prescription;
   const { t } = useTranslation('prescriptions');
@@ -68,10 +76,13 @@ const PrescriptionCard = ({ prescription }) => {
             draft?.error
               ? getErrorMessage(draft.error)
               : formatLastChange(prescription),
+            readyBy && formatReadyBy(readyBy),
+            renewalDueAt && formatRenewalDue(renewalDueAt),
           ]}
           badge={<StatusBadge status={status} />}
         />
         <StatusProgress status={status} />
+        {validUntil && <ValidityBadge validUntil={validUntil} />}
       </Touchable>
       {status === 'stored' && pageCount > 0 && (
         <Button

@@ -14,17 +14,26 @@ import OfflineNotice from '../../../components/OfflineNotice';
 import PharmacySummary from '../../../components/pharmacies/PharmacySummary';
 import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
 import PrescriptionSkeleton from '../../../components/prescriptions/PrescriptionSkeleton';
+import SendAgainButton from '../../../components/prescriptions/SendAgainButton';
 import StatusTimeline from '../../../components/prescriptions/StatusTimeline';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useOfflineQuery from '../../../hooks/useOfflineQuery';
 import useRealtimeRoom from '../../../hooks/useRealtimeRoom';
-import { buildPageSources, isInProgress } from '../../../utils/prescriptions';
+import {
+  buildPageSources,
+  CLOSED_STATUSES,
+  isAwaitingPreparation,
+  isInProgress,
+} from '../../../utils/prescriptions';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 import CancelButton from './CancelButton';
 import DetailHeader from './DetailHeader';
 import MessageButton from './MessageButton';
 import PagesCard from './PagesCard';
+import PickupPass from './PickupPass';
+import ReadyEstimate from './ReadyEstimate';
+import RenewalCard from './RenewalCard';
 import SendButton from './SendButton';
 import StatusCard from './StatusCard';
 
@@ -39,6 +48,13 @@ const renderFooter = prescription => {
           <CancelButton prescriptionId={prescription.id} />
         )}
         <MessageButton prescription={prescription} />
+        {CLOSED_STATUSES.includes(prescription.status) &&
+          prescription.pharmacy.offersApp && (
+            <SendAgainButton
+              prescription={prescription}
+              pharmacyName={prescription.pharmacy.name}
+            />
+          )}
       </ButtonRow>
     )
   );
@@ -83,7 +99,7 @@ const PrescriptionDetail = ({ prescriptionId }) => {
     >
       <OfflineNotice query={query} />
       <QueryBoundary query={query} skeleton={<PrescriptionSkeleton />}>
-        {({ status, pharmacy, note, rejectReason }) => (
+        {({ status, pharmacy, note, rejectReason, pickupCode }) => (
           <>
             {pharmacy && !pharmacy.offersApp && (
               <Banner
@@ -101,6 +117,10 @@ const PrescriptionDetail = ({ prescriptionId }) => {
               />
             )}
             <StatusCard status={status}>
+              {isAwaitingPreparation(status) && (
+                <ReadyEstimate prescription={prescription} />
+              )}
+              {pickupCode && <PickupPass code={pickupCode} />}
               {status !== 'stored' && (
                 <>
                   <Divider />
@@ -109,11 +129,12 @@ const PrescriptionDetail = ({ prescriptionId }) => {
               )}
             </StatusCard>
             {pharmacy && <PharmacySummary pharmacy={pharmacy} />}
+            <RenewalCard prescription={prescription} />
             <PagesCard
               pages={buildPageSources(prescription, getPageSource)}
               note={note}
             />
-            {isInProgress(status) && <BringOriginalBanner />}
+            {isAwaitingPreparation(status) && <BringOriginalBanner />}
           </>
         )}
       </QueryBoundary>

@@ -11,7 +11,7 @@ const PrescriptionDetailScreen = ({ route }) => {
   return draft ? (
     <DraftDetail draft={draft} />
   ) : (
-    <PrescriptionDetail prescriptionId={prescriptionId} />
+    <PrescriptionDetail key={prescriptionId} prescriptionId={prescriptionId} />
   );
 };
 

@@ -13,6 +13,7 @@ import { showErrorToast } from '../../../utils/toasts';
 const CODE_ROUTES = {
   member: accountId => ['StaffMember', { accountId }],
   pickup: reservationId => ['StaffReservation', { reservationId }],
+  prescription: prescriptionId => ['StaffPrescription', { prescriptionId }],
   voucher: voucherId => ['StaffVoucher', { voucherId }],
 };
 

@@ -7,8 +7,11 @@ import StatusBadge from '../../../components/prescriptions/StatusBadge';
 import StatusProgress from '../../../components/prescriptions/StatusProgress';
 import { spacing } from '../../../styles/metrics';
 import { formatDayAndTime } from '../../../utils/dates';
+import RepeatBadge from './RepeatBadge';
 
-const HandlingCard = ({ prescription: { status, handlerName, updatedAt } }) => {
+const HandlingCard = ({
+  prescription: { status, handlerName, isRepeat, updatedAt },
+}) => {
   const { t } = useTranslation('staffPrescriptions');
   const handler = status === 'sent' ? t('detail.unassigned') : handlerName;
 
@@ -21,6 +24,7 @@ const HandlingCard = ({ prescription: { status, handlerName, updatedAt } }) => {
         </AppText>
       </View>
       <StatusProgress status={status} />
+      {isRepeat && <RepeatBadge />}
     </Card>
   );
 };

@@ -9,6 +9,7 @@ import { formatCalendarDate } from '../../../utils/dates';
 import { formatFullName } from '../../../utils/names';
 import { isInProgress } from '../../../utils/prescriptions';
 import PatientNote from './PatientNote';
+import RepeatBadge from './RepeatBadge';
 import WaitingTimeBadge from './WaitingTimeBadge';
 
 const InboxCard = ({ prescription }) => {
@@ -20,6 +21,7 @@ const InboxCard = ({ prescription }) => {
     pageCount,
     firstPageId,
     handlerName,
+    isRepeat,
   } = prescription;
   const { t } = useTranslation('staffPrescriptions');
   const navigation = useNavigation();
@@ -56,6 +58,7 @@ const InboxCard = ({ prescription }) => {
           )
         }
       />
+      {isRepeat && <RepeatBadge />}
       {note && <PatientNote note={note} numberOfLines={2} />}
     </Card>
   );

@@ -17,10 +17,14 @@ import ScrollScreen from '../../../components/ScrollScreen';
 import useRealtimeRoom from '../../../hooks/useRealtimeRoom';
 import { formatCalendarDate, getAge } from '../../../utils/dates';
 import { formatFullName } from '../../../utils/names';
-import { buildPageSources } from '../../../utils/prescriptions';
+import {
+  buildPageSources,
+  isAwaitingPreparation,
+} from '../../../utils/prescriptions';
 import { getQueryData } from '../../../utils/queries';
 import HandlingCard from './HandlingCard';
 import PatientNote from './PatientNote';
+import ProgressCard from './ProgressCard';
 import SevereAllergyBanners from './SevereAllergyBanners';
 import SharedRecordCard from './SharedRecordCard';
 import StatusActions from './StatusActions';
@@ -105,6 +109,9 @@ const StaffPrescriptionScreen = ({ route }) => {
               </Card>
             )}
             {sharedQuery && <SharedRecordCard query={sharedQuery} />}
+            {isAwaitingPreparation(status) && (
+              <ProgressCard prescription={prescription} />
+            )}
             <Card>
               <StatusTimeline prescription={prescription} />
             </Card>

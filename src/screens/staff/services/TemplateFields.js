@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import FormDateField from '../../../components/form/FormDateField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
+import FormWeekdaysField from '../../../components/form/FormWeekdaysField';
 import TextLink from '../../../components/TextLink';
 import { spacing } from '../../../styles/metrics';
 import { MAX_INTERVALS_PER_DAY } from '../../../utils/openingHours';
 import IntervalRow, { EMPTY_INTERVAL } from '../pharmacy/IntervalRow';
 import FormIntegerField from './FormIntegerField';
 import { CAPACITY_RANGE } from './templateForm';
-import WeekdaysField from './WeekdaysField';
 
 const TemplateFields = ({ control }) => {
   const { t } = useTranslation('agenda');
@@ -27,7 +27,7 @@ const TemplateFields = ({ control }) => {
   return (
     <>
       <Card>
-        <WeekdaysField control={control} />
+        <FormWeekdaysField control={control} />
         {fields.map((field, index) => (
           <IntervalRow
             key={field.id}

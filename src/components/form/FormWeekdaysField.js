@@ -2,19 +2,19 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Chip from '../../../components/Chip';
-import FieldMessage from '../../../components/form/FieldMessage';
-import { spacing } from '../../../styles/metrics';
-import { formatShortWeekday } from '../../../utils/dates';
-import { WEEKDAYS } from '../../../utils/openingHours';
+import AppText from '../AppText';
+import Chip from '../Chip';
+import FieldMessage from './FieldMessage';
+import { spacing } from '../../styles/metrics';
+import { formatShortWeekday } from '../../utils/dates';
+import { WEEKDAYS } from '../../utils/openingHours';
 
-const WeekdaysField = ({ control }) => {
-  const { t } = useTranslation('agenda');
+const FormWeekdaysField = ({ control }) => {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({
     control,
     name: 'weekdays',
-    rules: { required: t('template.daysRequired') },
+    rules: { required: t('validation.weekdayRequired') },
   });
 
   const toggleWeekday = weekday =>
@@ -25,9 +25,9 @@ const WeekdaysField = ({ control }) => {
     );
 
   return (
-    <View role="group" aria-label={t('template.days')}>
+    <View role="group" aria-label={t('fields.weekdays')}>
       <AppText variant="secondaryStrong" color="textMuted">
-        {t('template.days')}
+        {t('fields.weekdays')}
       </AppText>
       <View style={styles.chips}>
         {WEEKDAYS.map(weekday => (
@@ -48,4 +48,4 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
 
-export default WeekdaysField;
+export default FormWeekdaysField;

@@ -1,0 +1,48 @@
+const { randomUUID } = require('node:crypto');
+const { addDays, addMinutes, format } = require('date-fns');
+
+const findPrescription = async (patient, predicate) => {
+  const { items } = await patient.api.get('/prescriptions');
+  return items.find(predicate);
+};
+
+const getFutureDate = dayCount =>
+  format(addDays(new Date(), dayCount), 'yyyy-MM-dd');
+
+const seedRenewals = async ({
+  patients: { camille, henri, malik, marie },
+  pharmacists: { elise, thomas },
+}) => {
+  const setRenewal = async (title, settings) => {
+    const { id } = await findPrescription(
+      camille,
+      item => item.title === title,
+    );
+    await camille.api.put(`/prescriptions/${id}/renewal`, settings);
+  };
+  const findRoute = async (patient, status) => {
+    const { id } = await findPrescription(
+      patient,
+      item => item.status === status,
+    );
+    return `/prescriptions/${id}`;
+  };
+
+  await setRenewal('Blood pressure', {
+    validUntil: getFutureDate(92),
+    renewalWeeks: 12,
+  });
+  await setRenewal('Asthma renewal', { validUntil: getFutureDate(12) });
+  await henri.api.post(`${await findRoute(henri, 'collected')}/repeat`, {
+    id: randomUUID(),
+  });
+  await thomas.api.post(`/staff${await findRoute(marie, 'received')}/notices`, {
+    kind: 'item_on_order',
+  });
+  await elise.api.put(
+    `/staff${await findRoute(malik, 'in_preparation')}/ready-by`,
+    { readyBy: addMinutes(new Date(), 45) },
+  );
+};
+
+module.exports = seedRenewals;
