@@ -8,6 +8,7 @@ import { spacing } from '../../styles/metrics';
 import { logDose } from '../../sync/doseLogs';
 import Badge from '../Badge';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import ProfileAvatar from '../profiles/ProfileAvatar';
@@ -36,63 +37,58 @@ const DoseRow = ({ dose, isCompact = false }) => {
     dispatch(logDose(dose, nextStatus));
   };
 
-  return (
-    <ListRow
-      leading={profile && <ProfileAvatar profile={profile} />}
-      title={treatment.name}
-      subtitle={formatSubtitle(isCompact ? time : treatment.dosage)}
-      trailing={
-        <View aria-live="polite" style={styles.actions}>
-          {status === 'pending' ? (
-            <>
-              <Button
-                size="compact"
-                variant="tinted"
-                icon="check"
-                label={t('take')}
-                accessibilityLabel={formatActionLabel('take')}
-                onPress={() => setStatus('taken')}
-              />
-              {!isCompact && (
-                <Button
-                  size="compact"
-                  variant="text"
-                  label={t('skip')}
-                  accessibilityLabel={formatActionLabel('skip')}
-                  onPress={() => setStatus('skipped')}
-                />
-              )}
-            </>
-          ) : (
-            <>
-              <Badge
-                {...STATUS_APPEARANCE[status]}
-                label={t(`statuses.${status}`)}
-              />
-              <IconButton
-                icon="undo-variant"
-                color="textMuted"
-                label={formatActionLabel('undo')}
-                onPress={() => setStatus('pending')}
-              />
-            </>
-          )}
-        </View>
-      }
-      style={styles.row}
+  const renderAction = (action, nextStatus, buttonProps) => (
+    <Button
+      size="compact"
+      label={t(action)}
+      accessibilityLabel={formatActionLabel(action)}
+      onPress={() => setStatus(nextStatus)}
+      {...buttonProps}
     />
+  );
+  const takeButton = renderAction('take', 'taken', {
+    variant: 'tinted',
+    icon: 'check',
+  });
+
+  const renderTrailing = () => {
+    if (status === 'pending') {
+      return isCompact && takeButton;
+    }
+    return (
+      <View style={styles.outcome}>
+        <Badge {...STATUS_APPEARANCE[status]} label={t(`statuses.${status}`)} />
+        <IconButton
+          icon="undo-variant"
+          color="textMuted"
+          label={formatActionLabel('undo')}
+          onPress={() => setStatus('pending')}
+        />
+      </View>
+    );
+  };
+
+  return (
+    <View aria-live="polite" style={styles.container}>
+      <ListRow
+        leading={profile && <ProfileAvatar profile={profile} />}
+        title={treatment.name}
+        subtitle={formatSubtitle(isCompact ? time : treatment.dosage)}
+        trailing={renderTrailing()}
+      />
+      {status === 'pending' && !isCompact && (
+        <ButtonRow>
+          {renderAction('skip', 'skipped', { variant: 'secondary' })}
+          {takeButton}
+        </ButtonRow>
+      )}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
+  container: { gap: spacing.sm, paddingVertical: spacing.xs },
+  outcome: { flexDirection: 'row', alignItems: 'center' },
 });
 
 export default DoseRow;

@@ -57,7 +57,7 @@ const ReminderFields = ({ control }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   field: { flex: 1 },
-  removeButton: { height: sizes.control },
+  removeButton: { height: sizes.control, marginTop: spacing.sm },
 });
 
 export default ReminderFields;

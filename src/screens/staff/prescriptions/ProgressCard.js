@@ -11,13 +11,13 @@ import {
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
-import { sizes, spacing } from '../../../styles/metrics';
+import { spacing } from '../../../styles/metrics';
 import { formatDuration } from '../../../utils/dates';
 import { NOTICE_ICONS } from '../../../utils/prescriptions';
 import { formatReadyBy } from '../../../utils/prescriptionTexts';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 
-const DELAYS_IN_MINUTES = [15, 30, 60, 180, minutesInDay];
+const DELAYS_IN_MINUTES = [15, 30, 60, 180, minutesInDay, 2 * minutesInDay];
 
 const ProgressCard = ({
   prescription: { id: prescriptionId, readyBy, notices },
@@ -58,7 +58,7 @@ const ProgressCard = ({
               duration: formatDuration(minutes),
             })}
             onPress={() => sendDelay(minutes)}
-            style={styles.button}
+            style={styles.delayButton}
           />
         ))}
       </View>
@@ -71,7 +71,7 @@ const ProgressCard = ({
             label={t(`prescriptions:timeline.${kind}`)}
             disabled={notices.some(notice => notice.kind === kind)}
             onPress={() => sendUpdate(addNotice, { kind })}
-            style={styles.button}
+            style={styles.noticeButton}
           />
         ))}
       </View>
@@ -81,11 +81,8 @@ const ProgressCard = ({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: {
-    flexGrow: 1,
-    minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
-  },
+  delayButton: { flexGrow: 1, minWidth: '30%' },
+  noticeButton: { flexGrow: 1 },
 });
 
 export default ProgressCard;
