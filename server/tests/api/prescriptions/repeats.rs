@@ -68,6 +68,7 @@ async fn copy_keeps_its_pages_after_the_original_is_deleted() {
 async fn deleting_both_at_once_deletes_the_files() {
     let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
     let (id, copy_id) = create_original_and_copy(&fixture).await;
+    fixture.patient.cancel_prescription(&copy_id).await.expect_json();
 
     tokio::join!(delete_prescription(&fixture, &id), delete_prescription(&fixture, &copy_id));
     app.wait_until_empty("media_deletions").await;
