@@ -108,6 +108,10 @@ export const PATIENT_ROUTE_PARAMETERS = {
   Product: passFavouriteItemId('productId', 'products'),
   ProfileForm: passFirstId('profileId', '/profiles'),
   Profiles: noParameters,
+  Renewal: async api => {
+    const { id } = await getFirstItem(api, '/prescriptions?status=collected');
+    return { prescription: await api.get(`/prescriptions/${id}`) };
+  },
   Reschedule: passFirstItem('appointment', '/appointments'),
   Reservation: passFirstId('reservationId', '/reservations'),
   Reservations: noParameters,
@@ -116,6 +120,7 @@ export const PATIENT_ROUTE_PARAMETERS = {
   Sharing: noParameters,
   Shop: passFavourite,
   Thread: passFavourite,
+  Today: noParameters,
   Voucher: async api => ({
     ...(await passFavourite(api)),
     voucherId: (await getLoyaltyCard(api)).vouchers[0].id,
