@@ -202,6 +202,15 @@
  * @typedef {object} Sharing
  * @property {(file: {name: string, mimeType: string, content: string|Uint8Array}) => Promise<void>} shareFile
  *   Opens the share sheet on a temporary file, which is deleted when the sheet closes.
+ * @property {(file: {name: string, mimeType: string}) => ShareableFile} createFile
+ *   Creates an empty temporary file, for content that is too large for memory.
+ */
+
+/**
+ * @typedef {object} ShareableFile
+ * @property {(content: string|Uint8Array) => void} appendContent
+ * @property {() => Promise<void>} openShareSheet
+ * @property {() => void} remove Accepts a file that is already gone.
  */
 
 /**

@@ -51,7 +51,8 @@ pub async fn find_target(
     sqlx::query_as!(
         CodeTarget,
         "SELECT kind AS `kind: CodeKind`, target_id, pharmacy_id, user_id
-         FROM counter_codes WHERE code = ?",
+         FROM counter_codes
+         WHERE code = ? AND user_id NOT IN (SELECT user_id FROM deletion_requests)",
         code,
     )
     .fetch_optional(connection)

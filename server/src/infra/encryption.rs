@@ -55,6 +55,11 @@ impl Cipher {
         key.aead.decrypt(nonce.into(), payload).map_err(|_| build_error())
     }
 
+    /// Returns the bytes with which every ciphertext of the first key starts.
+    pub fn get_current_prefix(&self) -> [u8; 4] {
+        self.keys[0].id.to_be_bytes()
+    }
+
     pub fn decrypt_text(&self, label: &str, record_id: Uuid, ciphertext: &[u8]) -> Result<String> {
         let plaintext = self.decrypt_bytes(label, record_id, ciphertext)?;
         Ok(String::from_utf8(plaintext)?)

@@ -72,6 +72,9 @@ async fn deliver_notification(
     row: NotificationRow,
 ) -> ApiResult<()> {
     let recipient = queries::get_recipient(transaction, user_id, row.kind.get_category()).await?;
+    if recipient.is_frozen {
+        return Ok(());
+    }
     let needs_acknowledgement = !recipient.is_muted && !row.is_read;
     let email_due_at = needs_acknowledgement.then_some(row.created_at + ACKNOWLEDGEMENT_TIMEOUT);
     queries::insert_notification(transaction, user_id, &row, email_due_at).await?;

@@ -45,6 +45,7 @@ async fn queue_user_email(
     let user = sqlx::query!(
         "SELECT language AS `language: Language`, fallback_email_sent_at,
                 is_email_fallback_enabled AND email_verified_at IS NOT NULL
+                    AND id NOT IN (SELECT user_id FROM deletion_requests)
                     AND deactivated_at IS NULL AS `accepts_email!: bool`
          FROM users WHERE id = ? FOR UPDATE",
         user_id,

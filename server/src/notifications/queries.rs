@@ -23,6 +23,7 @@ impl NotificationRow {
 pub struct Recipient {
     pub language: Language,
     pub is_muted: bool,
+    pub is_frozen: bool,
 }
 
 pub async fn get_recipient(
@@ -32,7 +33,8 @@ pub async fn get_recipient(
 ) -> sqlx::Result<Recipient> {
     sqlx::query_as!(
         Recipient,
-        "SELECT language AS `language: Language`, muted.user_id IS NOT NULL AS `is_muted!: bool`
+        "SELECT language AS `language: Language`, muted.user_id IS NOT NULL AS `is_muted!: bool`,
+                users.id IN (SELECT user_id FROM deletion_requests) AS `is_frozen!: bool`
          FROM users
          LEFT JOIN muted_notification_categories muted
                 ON muted.user_id = users.id AND muted.category = ?

@@ -78,7 +78,8 @@ pub async fn get_prescription(
                 status AS `status: PrescriptionStatus`, title, note, reject_reason, created_at,
                 sent_at, received_at, in_preparation_at, ready_at, closed_at, updated_at
          FROM prescriptions
-         WHERE id = ? AND (owner_id = ? OR pharmacy_id = ?)",
+         WHERE id = ? AND (owner_id = ? OR pharmacy_id = ?)
+           AND owner_id NOT IN (SELECT user_id FROM deletion_requests)",
         prescription_id,
         owner_id,
         pharmacy_id,

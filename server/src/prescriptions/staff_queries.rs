@@ -58,6 +58,7 @@ pub async fn list_prescriptions(
                  WHERE p.pharmacy_id = ? AND p.is_closed IN (FALSE, ?)
                    AND (? IS NULL OR FIND_IN_SET(p.status, ?)) AND profiles.search_text LIKE ?
                    AND (p.sent_at > ? OR (p.sent_at = ? AND p.id > ?))
+                   AND p.owner_id NOT IN (SELECT user_id FROM deletion_requests)
                  ORDER BY p.sent_at, p.id
                  LIMIT ?",
                 pharmacist.pharmacy_id,
@@ -86,6 +87,7 @@ pub async fn list_prescriptions(
                  WHERE p.pharmacy_id = ? AND p.is_closed = TRUE
                    AND FIND_IN_SET(p.status, ?) AND profiles.search_text LIKE ?
                    AND (p.sent_at < ? OR (p.sent_at = ? AND p.id < ?))
+                   AND p.owner_id NOT IN (SELECT user_id FROM deletion_requests)
                  ORDER BY p.sent_at DESC, p.id DESC
                  LIMIT ?",
                 pharmacist.pharmacy_id,
@@ -113,7 +115,8 @@ pub async fn count_prescriptions(
                 COUNT(IF(status = 'in_preparation', 1, NULL)) AS in_preparation,
                 COUNT(IF(status = 'ready', 1, NULL)) AS ready
          FROM prescriptions
-         WHERE pharmacy_id = ? AND is_closed = FALSE",
+         WHERE pharmacy_id = ? AND is_closed = FALSE
+           AND owner_id NOT IN (SELECT user_id FROM deletion_requests)",
         pharmacist.pharmacy_id,
     )
     .fetch_one(connection)

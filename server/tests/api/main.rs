@@ -18,6 +18,7 @@ mod notifications;
 mod operations;
 mod pharmacies;
 mod prescriptions;
+mod privacy;
 mod products;
 mod profiles;
 mod realtime;

@@ -14,6 +14,7 @@ import notifications from './notifications.json';
 import offline from './offline.json';
 import pharmacies from './pharmacies.json';
 import prescriptions from './prescriptions.json';
+import privacy from './privacy.json';
 import products from './products.json';
 import profiles from './profiles.json';
 import reservations from './reservations.json';
@@ -38,6 +39,7 @@ export default {
   offline,
   pharmacies,
   prescriptions,
+  privacy,
   products,
   profiles,
   reservations,

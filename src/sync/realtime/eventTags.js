@@ -1,3 +1,4 @@
+import { accountEventTags } from '../../api/account';
 import { messagingEventTags } from '../../api/messaging';
 import { notificationEventTags } from '../../api/notifications';
 import { adviceEventTags } from '../../api/advice';
@@ -13,6 +14,7 @@ import { reservationEventTags } from '../../api/reservations';
 
 /** Maps each socket event type to a function from the event to the cache tags that it outdates. */
 export const EVENT_TAGS = {
+  ...accountEventTags,
   ...adviceEventTags,
   ...appointmentEventTags,
   ...healthRecordEventTags,

@@ -1,7 +1,7 @@
 //! The media directory: `<first two hex digits of the id>/<id>.<size>`.
 
 use std::fs::{self, File};
-use std::io::{self, Write};
+use std::io::{self, Read, Write};
 use std::path::{Path, PathBuf};
 use std::sync::Arc;
 
@@ -92,6 +92,29 @@ impl MediaStore {
             store.cipher.decrypt_bytes(size.as_str(), id, &ciphertext)
         })
         .await?
+    }
+
+    /// Re-encrypts both sizes under the first key, and returns whether either was under another.
+    /// Blocks. Calls must not overlap, since they share one temporary file.
+    pub fn reencrypt_image(&self, id: Uuid) -> anyhow::Result<bool> {
+        let temporary_path = self.get_shard_path(0).join("rotation");
+        let mut is_rewritten = false;
+        for size in [ImageSize::Full, ImageSize::Thumbnail] {
+            let path = self.get_file_path(id, size);
+            let mut prefix = [0; 4];
+            File::open(&path)?.read_exact(&mut prefix)?;
+            if prefix == self.cipher.get_current_prefix() {
+                continue;
+            }
+            let jpeg = self.cipher.decrypt_bytes(size.as_str(), id, &fs::read(&path)?)?;
+            let mut file = File::create(&temporary_path)?;
+            file.write_all(&self.cipher.encrypt_bytes(size.as_str(), id, &jpeg))?;
+            file.sync_all()?;
+            fs::rename(&temporary_path, &path)?;
+            File::open(self.get_shard_path(get_shard(id)))?.sync_all()?;
+            is_rewritten = true;
+        }
+        Ok(is_rewritten)
     }
 
     /// Succeeds also when the files are already gone.

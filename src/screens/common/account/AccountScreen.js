@@ -12,6 +12,7 @@ import DeviceUnlockRow from './DeviceUnlockRow';
 import IdentityCard from './IdentityCard';
 import LinkRow from './LinkRow';
 import PreferencesGroup from './PreferencesGroup';
+import PrivacyGroup from './PrivacyGroup';
 import ShopGroup from './ShopGroup';
 
 const AccountScreen = () => {
@@ -56,27 +57,7 @@ const AccountScreen = () => {
         />
         <DeviceUnlockRow userId={user.id} />
       </RowGroup>
-      <RowGroup title={t('groups.privacy')}>
-        {isPatient && (
-          <LinkRow
-            to="Sharing"
-            icon="shield-account-outline"
-            title={t('sharing:title')}
-          />
-        )}
-        <LinkRow
-          to="LegalDocument"
-          params={{ document: 'privacy' }}
-          icon="shield-lock-outline"
-          title={t('legal:privacy.title')}
-        />
-        <LinkRow
-          to="LegalDocument"
-          params={{ document: 'terms' }}
-          icon="file-document-outline"
-          title={t('legal:terms.title')}
-        />
-      </RowGroup>
+      <PrivacyGroup isPatient={isPatient} />
       <SignOutButton variant="dangerText" icon="logout" />
       <AppText variant="caption" color="textMuted" align="center">
         {t('version', { version: appVersion })}
