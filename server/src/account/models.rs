@@ -39,6 +39,14 @@ pub struct UpdateAccountRequest {
     pub language: Option<Language>,
 }
 
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ExportEstimate {
+    pub image_count: i64,
+    /// The approximate size of the encoded images, which make up nearly all of a large export.
+    pub estimated_bytes: u64,
+}
+
 /// Formats a pharmacist's name as others see it: "Sarah B.".
 pub fn format_staff_name(first_name: Option<String>, last_name: Option<String>) -> Option<String> {
     let initial = last_name?.chars().next()?.to_uppercase();

@@ -27,6 +27,12 @@ pub async fn lock_user(connection: &mut MySqlConnection, user_id: Uuid) -> sqlx:
     Ok(())
 }
 
+/// Returns whether the user has a pending deletion request.
+pub async fn is_frozen(connection: &mut MySqlConnection, user_id: Uuid) -> sqlx::Result<bool> {
+    let query = sqlx::query!("SELECT user_id FROM deletion_requests WHERE user_id = ?", user_id);
+    Ok(query.fetch_optional(connection).await?.is_some())
+}
+
 pub async fn update_language(
     connection: &mut MySqlConnection,
     user_id: Uuid,

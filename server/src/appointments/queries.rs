@@ -90,7 +90,8 @@ pub async fn find_appointment(
         Scope::Pharmacy(pharmacy_id) => (None, Some(pharmacy_id)),
     };
     select_appointments!(
-        "WHERE a.id = ? AND (a.owner_id = ? OR a.pharmacy_id = ?)",
+        "WHERE a.id = ? AND (a.owner_id = ? OR a.pharmacy_id = ?)
+           AND a.owner_id NOT IN (SELECT user_id FROM deletion_requests)",
         appointment_id,
         owner_id,
         pharmacy_id,
@@ -169,6 +170,7 @@ pub async fn list_pharmacy_appointments(
     select_appointments!(
         "WHERE services.pharmacy_id = ? AND starts_at >= ? AND starts_at < ?
            AND (starts_at, a.id) > (?, ?)
+           AND a.owner_id NOT IN (SELECT user_id FROM deletion_requests)
          ORDER BY starts_at, a.id LIMIT ?",
         pharmacy_id,
         period.start.naive_utc(),
@@ -190,7 +192,8 @@ pub async fn list_blocked_appointments(
 ) -> sqlx::Result<Vec<Appointment>> {
     select_appointments!(
         "WHERE services.pharmacy_id = ? AND a.status = 'booked'
-           AND starts_at > ? AND starts_at < ? AND ends_at > ?",
+           AND starts_at > ? AND starts_at < ? AND ends_at > ?
+           AND a.owner_id NOT IN (SELECT user_id FROM deletion_requests)",
         pharmacy_id,
         now,
         period.end.naive_utc(),
@@ -211,7 +214,7 @@ pub async fn list_appointment_starts(
          JOIN slots ON slots.service_id = services.id
          JOIN appointments ON appointments.slot_id = slots.id
          WHERE services.pharmacy_id = ? AND starts_at >= ? AND starts_at < ?
-           AND status <> 'cancelled'",
+           AND status <> 'cancelled' AND owner_id NOT IN (SELECT user_id FROM deletion_requests)",
         pharmacy_id,
         period.start.naive_utc(),
         period.end.naive_utc(),

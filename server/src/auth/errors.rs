@@ -20,6 +20,8 @@ pub enum AuthError {
     WrongPassword,
     #[error("The account is locked after too many failed attempts")]
     AccountLocked { retry_after: TimeDelta },
+    #[error("Account scheduled for deletion")]
+    AccountScheduledForDeletion,
     #[error("The email is not verified")]
     EmailNotVerified,
     #[error("The code is incorrect, expired or already used")]
@@ -40,6 +42,9 @@ impl AuthError {
                 let seconds = retry_after.as_seconds_f64().ceil() as i64;
                 build_body(StatusCode::LOCKED, "account_locked")
                     .with_details(json!({ "retryAfterSeconds": seconds }))
+            }
+            Self::AccountScheduledForDeletion => {
+                build_body(StatusCode::FORBIDDEN, "account_scheduled_for_deletion")
             }
             Self::EmailNotVerified => build_body(StatusCode::FORBIDDEN, "email_not_verified"),
             Self::InvalidCode => build_body(StatusCode::UNPROCESSABLE_ENTITY, "invalid_code"),

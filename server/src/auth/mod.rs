@@ -14,6 +14,7 @@ mod password_hasher;
 mod password_reset_handlers;
 mod queries;
 mod response_time;
+mod retention;
 mod session_handlers;
 mod sessions;
 mod sign_up_handlers;
@@ -31,7 +32,10 @@ pub use self::lockout::{PasswordCheckMutexes, delete_expired_lockouts};
 pub use self::models::{EmailAddress, PasswordRequest};
 pub use self::password_confirmation::confirm_password;
 pub use self::password_hasher::PasswordHasher;
-pub use self::sessions::check_session;
+pub use self::retention::{
+    erase_user, purge_ended_sessions, purge_old_codes, purge_unverified_accounts,
+};
+pub use self::sessions::{check_session, revoke_user_sessions};
 pub use self::signing_key::SigningKey;
 pub use self::staff_invitation::{StaffInvitation, invite_staff};
 use crate::state::AppState;

@@ -1,5 +1,7 @@
 //! The command line. Each subcommand reads only the settings that it uses.
 
+mod account;
+mod keys;
 mod migrate;
 mod openapi;
 mod pharmacies;
@@ -22,6 +24,12 @@ pub enum Cli {
     Serve,
     /// Create the database if it is missing and apply pending migrations
     Migrate,
+    /// Manage patients' accounts
+    #[command(subcommand)]
+    Account(account::Command),
+    /// Manage the encryption keys
+    #[command(subcommand)]
+    Keys(keys::Command),
     /// Work with the OpenAPI document
     #[command(subcommand)]
     Openapi(openapi::Command),
@@ -41,6 +49,8 @@ impl Cli {
         match self {
             Self::Serve => serve::run_command().await,
             Self::Migrate => migrate::run_command().await,
+            Self::Account(command) => account::run_command(command).await,
+            Self::Keys(command) => keys::run_command(command).await,
             Self::Openapi(command) => openapi::run_command(command),
             Self::Pharmacies(command) => pharmacies::run_command(command).await,
             Self::Products(command) => products::run_command(command).await,

@@ -42,7 +42,7 @@ impl Config {
             database_pool_size: read_with_default("ARNICA_DATABASE_POOL_SIZE", "16")?,
             signing_key: read_required("ARNICA_JWT_SECRET")?,
             cipher: read_cipher()?,
-            media_directory: read_required("ARNICA_MEDIA_DIRECTORY")?,
+            media_directory: read_media_directory()?,
             trusted_proxies: transport::read_trusted_proxies()?,
             limits: Limits::from_env()?,
             redis_client: read_optional("ARNICA_REDIS_URL")
@@ -60,6 +60,10 @@ pub fn read_database_options() -> Result<MySqlConnectOptions> {
 
 pub fn read_cipher() -> Result<Cipher> {
     read_required("ARNICA_ENCRYPTION_KEYS")
+}
+
+pub fn read_media_directory() -> Result<PathBuf> {
+    read_required("ARNICA_MEDIA_DIRECTORY")
 }
 
 pub fn read_mailer() -> Result<SmtpMailer> {

@@ -52,10 +52,15 @@ pub async fn get_member_account(
     account_id: Uuid,
 ) -> ApiResult<LoyaltyAccount> {
     check_enabled(connection, pharmacy_id).await?;
-    select_accounts!("WHERE a.id = ? AND a.pharmacy_id = ?", account_id, pharmacy_id)
-        .fetch_optional(connection)
-        .await?
-        .ok_or(ApiError::NotFound)
+    select_accounts!(
+        "WHERE a.id = ? AND a.pharmacy_id = ?
+           AND a.user_id NOT IN (SELECT user_id FROM deletion_requests)",
+        account_id,
+        pharmacy_id
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::NotFound)
 }
 
 pub async fn list_own_accounts(

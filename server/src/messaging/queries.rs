@@ -88,7 +88,8 @@ pub async fn get_thread(
                 profiles.first_name, profiles.last_name
          FROM threads t
          LEFT JOIN profiles ON profiles.owner_id = t.patient_id AND profiles.is_self = TRUE
-         WHERE t.id = ? AND (t.patient_id = ? OR t.pharmacy_id = ?)",
+         WHERE t.id = ? AND (t.patient_id = ? OR t.pharmacy_id = ?)
+           AND t.patient_id NOT IN (SELECT user_id FROM deletion_requests)",
         thread_id,
         patient_id,
         pharmacy_id,
@@ -173,17 +174,20 @@ pub async fn get_record_owner_id(
     let (id, pharmacy_id) = (record.record_id, pharmacist.pharmacy_id);
     let query = match record.record_kind {
         PatientRecordKind::Appointment => sqlx::query_scalar!(
-            "SELECT owner_id FROM appointments WHERE id = ? AND pharmacy_id = ?",
+            "SELECT owner_id FROM appointments WHERE id = ? AND pharmacy_id = ?
+               AND owner_id NOT IN (SELECT user_id FROM deletion_requests)",
             id,
             pharmacy_id
         ),
         PatientRecordKind::Prescription => sqlx::query_scalar!(
-            "SELECT owner_id FROM prescriptions WHERE id = ? AND pharmacy_id = ?",
+            "SELECT owner_id FROM prescriptions WHERE id = ? AND pharmacy_id = ?
+               AND owner_id NOT IN (SELECT user_id FROM deletion_requests)",
             id,
             pharmacy_id
         ),
         PatientRecordKind::Reservation => sqlx::query_scalar!(
-            "SELECT user_id FROM reservations WHERE id = ? AND pharmacy_id = ?",
+            "SELECT user_id FROM reservations WHERE id = ? AND pharmacy_id = ?
+               AND user_id NOT IN (SELECT user_id FROM deletion_requests)",
             id,
             pharmacy_id
         ),

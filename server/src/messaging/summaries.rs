@@ -81,6 +81,7 @@ pub async fn list_pharmacy_threads(
          LEFT JOIN profiles ON profiles.owner_id = t.patient_id AND profiles.is_self = TRUE
          WHERE t.pharmacy_id = ? AND t.needs_reply IN (TRUE, ?)
            AND COALESCE(profiles.search_text, '') LIKE ?
+           AND t.patient_id NOT IN (SELECT user_id FROM deletion_requests)
            AND (t.last_message_at < ? OR (t.last_message_at = ? AND t.id < ?))
          ORDER BY t.last_message_at DESC, t.id DESC
          LIMIT ?",
@@ -116,7 +117,8 @@ pub async fn count_threads_needing_reply(
     pharmacist: Pharmacist,
 ) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
-        "SELECT COUNT(*) FROM threads WHERE pharmacy_id = ? AND needs_reply = TRUE",
+        "SELECT COUNT(*) FROM threads WHERE pharmacy_id = ? AND needs_reply = TRUE
+           AND patient_id NOT IN (SELECT user_id FROM deletion_requests)",
         pharmacist.pharmacy_id
     )
     .fetch_one(connection)

@@ -5,6 +5,7 @@ use axum::routing::get;
 use metrics::gauge;
 use metrics_exporter_prometheus::{PrometheusBuilder, PrometheusHandle};
 
+use crate::account::count_overdue_erasures;
 use crate::error::ApiResult;
 use crate::state::AppState;
 
@@ -33,5 +34,8 @@ async fn update_backlog_gauges(state: &AppState) -> ApiResult<()> {
             .await?;
     let outbox_age = now - oldest_email_time.unwrap_or(now);
     gauge!("arnica_email_outbox_age_seconds").set(outbox_age.as_seconds_f64());
+
+    let overdue_count = count_overdue_erasures(&mut connection, now).await?;
+    gauge!("arnica_overdue_erasures").set(overdue_count as f64);
     Ok(())
 }

@@ -3,12 +3,11 @@ use uuid::Uuid;
 use super::creation::reserve_products;
 use super::models::{CreateReservationRequest, Reservation, ReservationFilter};
 use super::status::ReservationStatus;
-use super::status_transitions::change_status;
+use super::status_transitions::withdraw_reservation;
 use super::{queries, views};
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::{Json, Page, PageQuery, Path, Query};
-use crate::notifications::{NotificationKind, notify_pharmacy_staff};
 use crate::state::AppState;
 
 /// Lists the caller's reservations, latest first.
@@ -88,9 +87,7 @@ pub async fn cancel_reservation(
         .run_transaction(async |transaction| {
             let mut row = queries::lock_row(transaction, patient, reservation_id, now).await?;
             if row.status != ReservationStatus::Cancelled {
-                change_status(transaction, &mut row, ReservationStatus::Cancelled, now).await?;
-                let kind = NotificationKind::ReservationWithdrawn;
-                notify_pharmacy_staff(transaction, row.pharmacy_id, kind, row.id, now).await?;
+                withdraw_reservation(transaction, &mut row, now).await?;
             }
             views::load_reservation(transaction, &state.cipher, row).await.map(Json)
         })

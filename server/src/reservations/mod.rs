@@ -1,5 +1,6 @@
 //! Products that a patient reserves and collects at the pharmacy.
 
+mod account_deletion;
 mod creation;
 mod errors;
 mod expiry;
@@ -15,6 +16,7 @@ mod views;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+pub use self::account_deletion::release_account_reservations;
 pub use self::errors::ReservationError;
 pub use self::expiry::{expire_reservations, send_pickup_reminders};
 pub use self::line_queries::count_reserved_units;

@@ -75,7 +75,9 @@ pub async fn find_row(
     let Scope { user_id, pharmacy_id } = scope.into();
     select_rows!(
         now,
-        "WHERE r.id = ? AND (r.user_id = ? OR r.pharmacy_id = ?)",
+        "WHERE r.id = ?
+           AND (r.user_id = ?
+                OR (r.pharmacy_id = ? AND r.user_id NOT IN (SELECT user_id FROM deletion_requests)))",
         reservation_id,
         user_id,
         pharmacy_id
@@ -119,6 +121,7 @@ pub async fn list_newest_rows(
         now,
         "WHERE (r.user_id = ? OR r.pharmacy_id = ?) AND (? OR FIND_IN_SET(current_status, ?))
            AND (r.created_at < ? OR (r.created_at = ? AND r.id < ?))
+           AND r.user_id NOT IN (SELECT user_id FROM deletion_requests)
          ORDER BY r.created_at DESC, r.id DESC
          LIMIT ?",
         user_id,
@@ -146,6 +149,7 @@ pub async fn list_oldest_open_rows(
         "WHERE r.pharmacy_id = ? AND r.status IN ('requested', 'preparing', 'ready')
            AND FIND_IN_SET(current_status, ?)
            AND (r.created_at > ? OR (r.created_at = ? AND r.id > ?))
+           AND r.user_id NOT IN (SELECT user_id FROM deletion_requests)
          ORDER BY r.created_at, r.id
          LIMIT ?",
         pharmacist.pharmacy_id,
@@ -184,7 +188,8 @@ pub async fn count_open_rows(
                 COUNT(IF(status = 'preparing', 1, NULL)) AS preparing,
                 COUNT(IF(status = 'ready' AND ready_at > ?, 1, NULL)) AS ready
          FROM reservations
-         WHERE pharmacy_id = ? AND status IN ('requested', 'preparing', 'ready')",
+         WHERE pharmacy_id = ? AND status IN ('requested', 'preparing', 'ready')
+           AND user_id NOT IN (SELECT user_id FROM deletion_requests)",
         now - HOLD_DURATION,
         pharmacist.pharmacy_id,
     )

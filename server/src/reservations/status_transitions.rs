@@ -10,6 +10,7 @@ use crate::auth::Pharmacist;
 use crate::error::ApiResult;
 use crate::infra::event_bus::Room;
 use crate::infra::transaction::Transaction;
+use crate::notifications::{NotificationKind, notify_pharmacy_staff};
 use crate::products::{add_stock, queue_catalogue_event};
 
 /// Fails if the reservation is collected, expired or cancelled.
@@ -53,6 +54,17 @@ pub async fn change_status(
     .execute(&mut **transaction)
     .await?;
     apply_status_effects(transaction, row).await
+}
+
+/// Cancels the locked `row` for its customer, and notifies the pharmacy.
+pub async fn withdraw_reservation(
+    transaction: &mut Transaction,
+    row: &mut ReservationRow,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    change_status(transaction, row, ReservationStatus::Cancelled, now).await?;
+    let kind = NotificationKind::ReservationWithdrawn;
+    notify_pharmacy_staff(transaction, row.pharmacy_id, kind, row.id, now).await
 }
 
 /// Must run once, in the transaction that stored `row.status`.

@@ -52,6 +52,7 @@ async fn metrics_are_served_only_on_their_own_port() {
 
     assert!(text.contains(r#"_count{route="unmatched",status="404"} 1"#), "{text}");
     assert!(text.contains("arnica_email_outbox_age_seconds 0"), "{text}");
+    assert!(text.contains("arnica_overdue_erasures 0"), "{text}");
 }
 
 #[tokio::test]

@@ -143,3 +143,12 @@ async fn frame_over_4096_bytes_drops_the_connection() {
 
     assert_eq!(socket.receive_message().await, None);
 }
+
+#[tokio::test]
+async fn socket_that_never_authenticates_is_closed() {
+    let app = TestApp::spawn().await;
+
+    let mut socket = app.client.connect_socket().await;
+
+    assert_eq!(socket.receive_message().await, None);
+}

@@ -34,8 +34,8 @@ pub struct TestApp {
     pub client: TestClient,
     pub clock: Arc<TestClock>,
     pub mailer: Arc<TestMailer>,
-    pub(super) database: TestDatabase,
-    media_directory: TempDir,
+    pub database: TestDatabase,
+    pub media_directory: TempDir,
     _scheduler: Scheduler,
 }
 

@@ -1,5 +1,6 @@
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
+use tokio::io::AsyncWriteExt;
 use tokio::net::TcpStream;
 use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
@@ -35,6 +36,11 @@ impl TestClient {
 impl TestSocket {
     pub async fn send_frame(&mut self, frame: Value) {
         self.stream.send(frame.to_string().into()).await.unwrap();
+    }
+
+    /// Writes to the TCP stream, without framing.
+    pub async fn send_bytes(&mut self, bytes: &[u8]) {
+        self.stream.get_mut().write_all(bytes).await.unwrap();
     }
 
     /// Returns `None` once the connection is lost.

@@ -1,0 +1,14 @@
+mod access_rules;
+mod authorization;
+mod capped_server;
+mod database_dump;
+mod deletion;
+mod erasure;
+mod export;
+mod fixture;
+mod key_rotation;
+mod markers;
+mod operations;
+mod oversized_input;
+mod retention;
+mod schema_coverage;
