@@ -42,3 +42,13 @@ it('removes the file of an interrupted share with the other temporary files', as
 
   expect(getTemporaryFile().exists).toBe(false);
 });
+
+it('builds a file from its chunks, without the content of an earlier one', async () => {
+  sharing.createFile(CALENDAR_FILE).appendContent('earlier');
+
+  const file = sharing.createFile(CALENDAR_FILE);
+  file.appendContent(new Uint8Array([97]));
+  file.appendContent(new Uint8Array([98]));
+
+  expect(await getTemporaryFile().text()).toBe('ab');
+});

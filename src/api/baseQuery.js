@@ -22,7 +22,7 @@ const sendRequest = async (request, api, options = {}) => {
 
   const result = await fetchBaseQuery({
     baseUrl: config.apiUrl,
-    fetchFn: adapters.fetch,
+    fetchFn: options.fetch ?? adapters.fetch,
     timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
     headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
   })(request, api, options);

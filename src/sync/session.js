@@ -1,3 +1,4 @@
+import { requestAccountDeletion } from '../api/account';
 import { authApi } from '../api/auth';
 import { baseApi } from '../api/baseApi';
 import { sessionEnded } from '../api/sessionActions';
@@ -66,6 +67,12 @@ const endSession =
 
 export const signOut = () => async dispatch => {
   await dispatch(authApi.endpoints.signOut.initiate());
+  await dispatch(endSession({ shouldWipeData: true }));
+};
+
+/** Rejects with the API error, and then leaves the session and the phone's data as they are. */
+export const deleteAccount = password => async dispatch => {
+  await dispatch(requestAccountDeletion(password));
   await dispatch(endSession({ shouldWipeData: true }));
 };
 

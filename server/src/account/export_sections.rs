@@ -65,6 +65,12 @@ pub const EXPORT_SECTIONS: &[ExportSection] = &[
         query: "SELECT * FROM health_records WHERE owner_id = ?",
     },
     ExportSection {
+        name: "doseLogs",
+        table: "dose_logs",
+        key_columns: &["dose_date", "treatment_id", "dose_minute"],
+        query: "SELECT * FROM dose_logs WHERE owner_id = ?",
+    },
+    ExportSection {
         name: "consents",
         table: "share_consents",
         key_columns: &["id"],

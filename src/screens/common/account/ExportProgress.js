@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import EmptyState from '../../../components/EmptyState';
+import SpotIllustration from '../../../components/illustrations/SpotIllustration';
+import useAnnouncement from '../../../hooks/useAnnouncement';
+import { radii, spacing } from '../../../styles/metrics';
+import useTheme from '../../../styles/useTheme';
+
+const ExportProgress = ({ percent }) => {
+  const { t } = useTranslation('privacy');
+  const { colors } = useTheme();
+  const title = t('export.progressTitle');
+  useAnnouncement(title);
+
+  return (
+    <EmptyState
+      illustration={<SpotIllustration icon="tray-arrow-down" />}
+      title={title}
+      message={t('export.progressMessage')}
+    >
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.progress}
+      >
+        <View style={[styles.track, { backgroundColor: colors.border }]}>
+          <View
+            style={{ width: `${percent}%`, backgroundColor: colors.primary }}
+          />
+        </View>
+        <AppText variant="bodyStrong" align="center">
+          {t('export.percent', { percent })}
+        </AppText>
+      </View>
+    </EmptyState>
+  );
+};
+
+const styles = StyleSheet.create({
+  progress: { alignSelf: 'stretch', gap: spacing.sm },
+  track: {
+    height: 8,
+    flexDirection: 'row',
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+});
+
+export default ExportProgress;
