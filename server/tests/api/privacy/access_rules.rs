@@ -50,19 +50,18 @@ const RULES: &[(Access, &str)] = &[
     (
         AnyUser,
         "changePassword checkPassword countUnreadNotifications estimateAccountExport
-         exportAccount getAccount getAdvice getNotificationSettings getPharmacy getProduct
-         getProductPhoto getServiceAvailability listNotifications listPharmacyAdvice
-         listPharmacyPins listPharmacyServices listProductCategories listProducts listRewards
-         listServiceSlots listSessions markAllNotificationsRead searchPharmacies signOut
-         updateAccount updateNotificationSettings",
+         exportAccount getAccount getAdvice getNotificationSettings getPharmacy getProductPhoto
+         getServiceAvailability listNotifications listPharmacyAdvice listPharmacyPins
+         listPharmacyServices listRewards listServiceSlots listSessions markAllNotificationsRead
+         searchPharmacies signOut updateAccount updateNotificationSettings",
     ),
     (
         AnyPatient,
-        "clearFavouritePharmacy deleteAccount getHomeSummary joinLoyaltyProgram listAccessLog
-         listAllergies listAppointments listConsentChanges listConsents listDoseLogs
-         listHealthEntries listHealthRecordChanges listLoyaltyCards listPrescriptions
-         listProfiles listReservations listThreads listTreatments openThread saveConsent
-         setFavouritePharmacy",
+        "clearFavouritePharmacy deleteAccount getHomeSummary getPreparationTime getProduct
+         joinLoyaltyProgram listAccessLog listAllergies listAppointments listConsentChanges
+         listConsents listDoseLogs listHealthEntries listHealthRecordChanges listLoyaltyCards
+         listPrescriptions listProductCategories listProducts listProfiles listReservations
+         listThreads listTreatments openThread saveConsent setFavouritePharmacy",
     ),
     (
         AnyStaff,
@@ -70,7 +69,7 @@ const RULES: &[(Access, &str)] = &[
          deleteReward getAgendaWeek getStaffPharmacy listSavedReplies listStaffAdvice
          listStaffAppointments listStaffPrescriptions listStaffProducts listStaffReservations
          listStaffServices listStaffThreads previewBlockedPeriod saveOpeningException saveReward
-         updateStaffPharmacy",
+         unblockPeriod updateStaffPharmacy",
     ),
     (UserRecord, "acknowledgeNotification markNotificationRead revokeSession"),
     (
@@ -86,8 +85,7 @@ const RULES: &[(Access, &str)] = &[
         PharmacyRecord,
         "adjustProductStock blockPeriod deleteAdvice deleteProductPhoto deleteSavedReply
          deleteSlotTemplate getStaffAdvice getStaffProduct previewSlotTemplate saveAdvice
-         saveProduct saveReply saveService saveSlotTemplate setProductArchived unblockPeriod
-         uploadProductPhoto",
+         saveProduct saveReply saveService saveSlotTemplate setProductArchived uploadProductPhoto",
     ),
     (
         PatientRecordForStaff,
