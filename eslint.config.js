@@ -39,6 +39,21 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-vision-camera-barcode-scanner',
 ];
 
+/** APIs that Node and Chromium have, so that no test would notice their absence on a phone. */
+const MISSING_IN_HERMES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({ object: 'Intl', property })),
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'crypto', property: 'subtle' },
+  { property: 'toSorted' },
+];
+
 const getSourcePaths = directories => directories.map(name => `./src/${name}`);
 
 const levelZones = LEVELS.slice(1).map((level, index) => ({
@@ -105,6 +120,7 @@ module.exports = [
         },
       ],
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-globals': [
         'error',
         'window',
