@@ -77,7 +77,9 @@ export const PATIENT_ROUTE_PARAMETERS = {
   ChangePassword: noParameters,
   ConfirmSend: passSubmission,
   ConsentHistory: noParameters,
+  DeleteAccount: noParameters,
   Devices: noParameters,
+  ExportData: noParameters,
   HealthRecordForm: async api => ({
     type: 'treatment',
     profileId: (await getFirstItem(api, '/profiles')).id,
