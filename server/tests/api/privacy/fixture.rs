@@ -65,6 +65,8 @@ impl AccountFixture {
         fixture.populate_health_data().await;
         fixture.populate_services().await;
         fixture.add_refused_requests().await;
+        // `sessionId` is this second device, so that revoking it leaves `patient` signed in.
+        fixture.app.create_session(&fixture.patient.email).await;
         for (name, operation_id) in
             [("sessionId", "listSessions"), ("notificationId", "listNotifications")]
         {
