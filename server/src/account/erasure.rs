@@ -76,8 +76,7 @@ async fn erase_account(
     .await?;
     transaction.wake_workers_on_commit();
 
-    // Threads go first: within one cascade, InnoDB refuses `SET NULL` on a message whose other
-    // parent row is already deleted.
+    // Threads go first, so that the user's cascade does not both update and delete a message.
     sqlx::query!("DELETE FROM threads WHERE patient_id = ?", user_id)
         .execute(&mut **transaction)
         .await?;

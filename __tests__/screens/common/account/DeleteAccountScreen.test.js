@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readStoredSession } from '../../../../src/api/storedSession';
 import { buildErrorResponse, failConnection } from '../../../support/fakeApi';
+import { pressButtonWithoutWaiting } from '../../../support/pendingPress';
 import { acceptSocket } from '../../../support/phone';
 import {
   pressButton,
@@ -18,7 +19,7 @@ const submitDeletion = async deleteAccount => {
   });
   await pressButton('Continue');
   await typeText('Password', 'long password');
-  await pressButton('Delete account');
+  await pressButtonWithoutWaiting('Delete account');
   return phone;
 };
 

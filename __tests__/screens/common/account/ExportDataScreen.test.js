@@ -2,6 +2,7 @@ import { ReadableStream } from 'node:stream/web';
 import { screen } from '@testing-library/react-native';
 import { buildPharmacist } from '../../../support/builders/users';
 import { buildErrorResponse } from '../../../support/fakeApi';
+import { pressButtonWithoutWaiting } from '../../../support/pendingPress';
 import {
   pressButton,
   renderApp,
@@ -21,7 +22,7 @@ const submitPassword = async exportAccount => {
   const createFile = jest.spyOn(phone.adapters.sharing, 'createFile');
   await pressButton('Create my file');
   await typeText('Password', 'long password');
-  await pressButton('Export');
+  await pressButtonWithoutWaiting('Export');
   return {
     sharing: phone.adapters.sharing,
     file: createFile.mock.results[0].value,
