@@ -17,7 +17,7 @@ const { DATABASE_URL } = require('../dev/services/settings');
 const COMMON_ARGUMENTS = [
   '--checks=not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance',
   '--phases=coverage,fuzzing',
-  '--max-examples=10',
+  '--max-examples=15',
   '--max-redirects=0',
   '--generation-database=none',
   '--no-shrink',

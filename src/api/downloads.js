@@ -1,3 +1,4 @@
+/* global Response */
 import { baseQuery } from './baseQuery';
 
 const STALL_TIMEOUT_MS = 30_000;
