@@ -112,7 +112,12 @@ export const PATIENT_ROUTE_PARAMETERS = {
   Profiles: noParameters,
   Renewal: async api => {
     const { id } = await getFirstItem(api, '/prescriptions?status=collected');
-    return { prescription: await api.get(`/prescriptions/${id}`) };
+    return {
+      prescriptionId: id,
+      isSent: true,
+      validUntil: null,
+      renewalWeeks: 4,
+    };
   },
   Reschedule: passFirstItem('appointment', '/appointments'),
   Reservation: passFirstId('reservationId', '/reservations'),
