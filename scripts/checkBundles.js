@@ -5,6 +5,8 @@ const path = require('node:path');
 const { runExpo } = require('../dev/services/expo');
 const { ROOT_DIRECTORY } = require('../dev/services/settings');
 
+// Gradle's default `hermesFlags`. Xcode adds the second because ios/.xcode.env sets SOURCEMAP_FILE.
+const RELEASE_FLAGS = ['-O', '-output-source-map'];
 const MAX_BYTECODE_MEGABYTES = 7;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/bundles');
 const COMPILER_DIRECTORIES = {
@@ -49,7 +51,7 @@ const checkBundle = async platform => {
   assertNoDevModules(platform, sourceMapPath);
   execFileSync(
     COMPILER_PATH,
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [...RELEASE_FLAGS, '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
 
