@@ -3,6 +3,11 @@ import { haptics } from '../../src/adapters/haptics';
 
 jest.mock('expo-haptics');
 
+beforeEach(() => {
+  impactAsync.mockResolvedValue();
+  notificationAsync.mockResolvedValue();
+});
+
 it("plays the system's success pattern", () => {
   haptics.notifySuccess();
 
@@ -14,3 +19,15 @@ it('plays a light impact', () => {
 
   expect(impactAsync).toHaveBeenCalledWith('light');
 });
+
+it.each([
+  ['notifySuccess', notificationAsync],
+  ['notifyImpact', impactAsync],
+])(
+  '%s resolves when the native call fails',
+  async (methodName, nativeFunction) => {
+    nativeFunction.mockRejectedValue(new Error('Haptics are unavailable'));
+
+    await expect(haptics[methodName]()).resolves.toBeUndefined();
+  },
+);

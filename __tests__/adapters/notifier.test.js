@@ -31,6 +31,7 @@ it('displays a notification in a channel named `channelName`', async () => {
     body: 'Text',
     data: notification.data,
     android: { channelId: channel.id },
+    ios: { sound: 'default' },
   });
 });
 
@@ -50,12 +51,16 @@ it.each([
   },
 );
 
-it('reports the press that launched the app', async () => {
+it('reports the press that launched the app to the first listener only', async () => {
   notifee.getInitialNotification.mockResolvedValue({ notification });
+  const laterListener = jest.fn();
 
   const data = await new Promise(resolve => notifier.onPress(resolve));
+  notifier.onPress(laterListener);
+  await new Promise(setImmediate);
 
   expect(data).toEqual(notification.data);
+  expect(laterListener).not.toHaveBeenCalled();
 });
 
 it('reports no press after unsubscribing', async () => {

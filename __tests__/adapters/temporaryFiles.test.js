@@ -32,6 +32,8 @@ it('accepts removing a file twice', async () => {
 it.each([
   ['android', 'cache/1736400000.JPEG'],
   ['android', 'cache/react-native-image-crop-picker/cropped.jpg'],
+  ['android', 'cache/Print/summary.pdf'],
+  ['ios', 'cache/Print/summary.pdf'],
   ['ios', 'cache/resized.jpg'],
   ['ios', 'tmp/picked.heic'],
   ['ios', 'tmp/react-native-image-crop-picker/cropped.jpg'],

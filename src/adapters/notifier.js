@@ -11,6 +11,9 @@ const REMINDERS_CHANNEL_ID = 'reminders';
 // Notifee refuses a timestamp that is not in the future.
 const MIN_TRIGGER_DELAY_MS = 2_000;
 
+// Without `sound`, iOS delivers a notification silently.
+const IOS_OPTIONS = { sound: 'default' };
+
 const pressListeners = new Set();
 
 const reportPress = notification =>
@@ -50,13 +53,24 @@ const replaceReminders = async (reminders, channelName) => {
   await notifee.cancelTriggerNotifications();
   for (const { timestamp, ...content } of reminders) {
     await notifee.createTriggerNotification(
-      { ...content, android, ios: { sound: 'default' } },
+      { ...content, android, ios: IOS_OPTIONS },
       {
         type: TriggerType.TIMESTAMP,
         timestamp: Math.max(timestamp, Date.now() + MIN_TRIGGER_DELAY_MS),
         alarmManager: { type },
       },
     );
+  }
+};
+
+let isLaunchPressReported = false;
+
+/** Android keeps the launch intent, whose press must not reach the listener of a later session. */
+const reportLaunchPress = async () => {
+  const launch = await notifee.getInitialNotification();
+  if (launch && !isLaunchPressReported) {
+    isLaunchPressReported = true;
+    reportPress(launch.notification);
   }
 };
 
@@ -71,7 +85,11 @@ const enqueueOperation = operation => {
 export const notifier = {
   displayNotification: async ({ channelName, ...content }) => {
     const android = await prepareChannel(UPDATES_CHANNEL_ID, channelName);
-    await notifee.displayNotification({ ...content, android });
+    await notifee.displayNotification({
+      ...content,
+      android,
+      ios: IOS_OPTIONS,
+    });
   },
 
   replaceReminders: (reminders, channelName) =>
@@ -85,9 +103,7 @@ export const notifier = {
 
   onPress: listener => {
     pressListeners.add(listener);
-    notifee
-      .getInitialNotification()
-      .then(launch => launch && reportPress(launch.notification));
+    reportLaunchPress();
     return () => {
       pressListeners.delete(listener);
     };

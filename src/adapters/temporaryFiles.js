@@ -3,6 +3,9 @@ import { Platform } from 'react-native';
 import { deleteIfExists, listFiles } from './fileSystem';
 import { getSharingDirectory } from './sharing';
 
+// expo-print writes its PDF files there.
+const PRINTER_DIRECTORY_NAME = 'Print';
+
 const IMAGE_NAME_PATTERN =
   /\.(avif|bmp|dng|gif|heic|heif|jpe?g|png|tiff?|webp)$/i;
 
@@ -25,6 +28,7 @@ export const temporaryFiles = {
   remove: async uri => deleteIfExists(new File(uri)),
   removeAll: async () => {
     deleteIfExists(getSharingDirectory());
+    deleteIfExists(new Directory(Paths.cache, PRINTER_DIRECTORY_NAME));
     getTemporaryDirectories()
       .flatMap(listFiles)
       .filter(file => IMAGE_NAME_PATTERN.test(file.name))
