@@ -6,7 +6,7 @@ beforeEach(() => jest.useFakeTimers({ now: MONDAY_EVENING }));
 
 it.each([
   ['Hours not provided', 'unknown', null, null],
-  ['Open · Open 24 hours', 'open', null, null],
+  ['Open · 24 hours a day', 'open', null, null],
   ['Open · Closes at 03:00', 'open', '2027-01-12T03:00:00+01:00', 1],
   ['Closing soon · Closes at 00:15', 'open', '2027-01-12T00:15:00+01:00', 1],
   ['Open · Closes Friday at 20:00', 'open', '2027-01-15T20:00:00+01:00', 4],

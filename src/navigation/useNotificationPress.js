@@ -1,6 +1,7 @@
+import { StackActions } from '@react-navigation/native';
 import { addListener } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import useAdapters from '../hooks/useAdapters';
 import {
@@ -13,6 +14,19 @@ import { NOTIFICATION_ROUTES } from './routes';
 
 /** A kind without a screen of its own opens the list. */
 const DEFAULT_ROUTE = { name: 'Notifications' };
+
+/** `navigate` would reuse the current screen, and so carry its typed text over to another record. */
+const openRoute = ({ name, params, options }) => {
+  const currentRoute = navigationRef.getCurrentRoute();
+  if (
+    currentRoute?.name === name &&
+    !shallowEqual(currentRoute.params, params)
+  ) {
+    navigationRef.dispatch(StackActions.push(name, params));
+  } else {
+    navigationRef.navigate(name, params, options);
+  }
+};
 
 /** Opens the screen that a pressed notification is about, once the app is unlocked. */
 const useNotificationPress = () => {
@@ -47,7 +61,7 @@ const useNotificationPress = () => {
     if (id) {
       dispatch(markAsRead(id));
     }
-    navigationRef.navigate(route.name, route.params, route.options);
+    openRoute(route);
   }, [dispatch, isInBackground, isLocked, notification]);
 };
 

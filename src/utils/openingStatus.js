@@ -52,7 +52,7 @@ export const describeOpeningStatus = ({
 
   const openBadge = { tone: 'success', label: translate('open') };
   if (!nextChangeAt) {
-    return { badge: openBadge, detail: translate('allDay') };
+    return { badge: openBadge, detail: translate('neverCloses') };
   }
   const remainingMs = Date.parse(nextChangeAt) - Date.now();
   return {

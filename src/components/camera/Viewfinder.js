@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import useIsScreenVisible from '../../hooks/useIsScreenVisible';
 import AppText from '../AppText';
 import FramingGuide from '../FramingGuide';
 import IconButton from '../IconButton';
@@ -23,7 +23,7 @@ const Viewfinder = ({
   const { t } = useTranslation('scan');
   const styles = useStyles();
   const { camera, haptics } = useAdapters();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const cameraRef = useRef(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
@@ -41,7 +41,7 @@ const Viewfinder = ({
         {hasPermission && (
           <camera.CameraView
             ref={cameraRef}
-            isActive={isFocused}
+            isActive={isVisible}
             isTorchOn={isTorchOn}
             onUnavailable={onUnavailable}
             style={StyleSheet.absoluteFill}

@@ -32,6 +32,7 @@ const ProfileFields = ({ form, isSelf }) => {
         label={t('fields.firstName')}
         autoComplete={isSelf ? 'given-name' : 'off'}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('lastName')}
       />
       <FormTextField

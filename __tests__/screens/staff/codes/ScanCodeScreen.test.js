@@ -67,3 +67,14 @@ it('offers typing and the settings when the camera is denied', async () => {
   expect(screen.getByText('Open settings')).toBeOnTheScreen();
   expect(screen.getByLabelText('Type the code')).toBeOnTheScreen();
 });
+
+it('scans nothing behind the lock screen', async () => {
+  const { adapters, api } = await openScanner();
+  await runAndSettle(() => adapters.appState.setState('background'));
+  jest.setSystemTime(Date.now() + 15 * 60_000);
+  await runAndSettle(() => adapters.appState.setState('active'));
+
+  await runAndSettle(() => adapters.codeScanner.emitScan(PAYLOAD));
+
+  expect(api.getRequests('lookUpCode')).toEqual([]);
+});

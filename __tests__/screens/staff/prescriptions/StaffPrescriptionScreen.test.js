@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { buildStaffPrescription } from '../../../support/builders/prescriptions';
 import { buildPharmacist } from '../../../support/builders/users';
 import { buildErrorResponse } from '../../../support/fakeApi';
-import { pressButton, renderApp, typeText } from '../../../support/renderApp';
+import {
+  pressButton,
+  renderApp,
+  runAndSettle,
+  typeText,
+} from '../../../support/renderApp';
 
 const RECEIVED_FIELDS = {
   status: 'received',
@@ -59,4 +64,24 @@ it('shows the colleague who changed the status first', async () => {
   await pressButton('Mark as received');
 
   expect(screen.getByText(/Thomas N\./)).toBeOnTheScreen();
+});
+
+it('does not carry a typed reason over to the prescription of a notification', async () => {
+  const { adapters, api } = await renderDetail(RECEIVED_FIELDS);
+  const pressNotification = targetId =>
+    runAndSettle(() =>
+      adapters.notifier.pressNotification({
+        kind: 'prescription_new',
+        targetId,
+      }),
+    );
+  const [{ params }] = api.getRequests('getStaffPrescription');
+  await pressNotification('other-prescription');
+  await pressButton('Reject');
+  await typeText('Reason', 'Unreadable');
+
+  await pressNotification(params.prescriptionId);
+  await pressButton('Reject');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
 });

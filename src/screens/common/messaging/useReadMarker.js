@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { useMarkThreadReadMutation } from '../../../api/messaging';
-import { selectIsContentVisible } from '../../../redux/slices/lockSlice';
+import useIsScreenVisible from '../../../hooks/useIsScreenVisible';
 import { visibleThreadChanged } from '../../../redux/slices/visibleThreadSlice';
 
 /**
@@ -12,8 +11,7 @@ import { visibleThreadChanged } from '../../../redux/slices/visibleThreadSlice';
  */
 const useReadMarker = ({ threadId, readCount, shownCount, fetchTime }) => {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
-  const isVisible = useSelector(selectIsContentVisible) && isFocused;
+  const isVisible = useIsScreenVisible();
   const [markThreadRead] = useMarkThreadReadMutation();
 
   useEffect(() => {

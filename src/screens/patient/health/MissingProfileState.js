@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import EmptyState from '../../../components/EmptyState';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
@@ -10,7 +11,7 @@ const MissingProfileState = () => {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         illustration={<SpotIllustration icon="account-heart-outline" />}
         title={t('title')}
@@ -22,8 +23,12 @@ const MissingProfileState = () => {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
-    </>
+    </ScrollView>
   );
 };
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
 
 export default MissingProfileState;

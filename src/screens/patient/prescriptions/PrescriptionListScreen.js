@@ -8,6 +8,7 @@ import OfflineNotice from '../../../components/OfflineNotice';
 import PagedList from '../../../components/PagedList';
 import ProfileChips from '../../../components/profiles/ProfileChips';
 import Screen from '../../../components/Screen';
+import ScrollScreen from '../../../components/ScrollScreen';
 import TabHeader from '../../../components/TabHeader';
 import UnderlineTabs from '../../../components/UnderlineTabs';
 import useProfilesQuery from '../../../hooks/useProfilesQuery';
@@ -34,14 +35,17 @@ const PrescriptionListScreen = ({ navigation, route }) => {
 
   if (isAccountEmpty) {
     return (
-      <Screen header={<TabHeader title={t('list.title')} />}>
+      <ScrollScreen
+        header={<TabHeader title={t('list.title')} />}
+        onRefresh={query.refetch}
+      >
         <EmptyState
           illustration={<ScanIllustration />}
           title={t('list.empty.title')}
           message={t('list.empty.message')}
           action={scanAction}
         />
-      </Screen>
+      </ScrollScreen>
     );
   }
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import FramingGuide from '../../../components/FramingGuide';
 import useAdapters from '../../../hooks/useAdapters';
+import useIsScreenVisible from '../../../hooks/useIsScreenVisible';
 import usePermission from '../../../hooks/usePermission';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { radii } from '../../../styles/metrics';
@@ -15,7 +15,7 @@ const ScannerPanel = ({ onScan }) => {
   const { t } = useTranslation('codes');
   const styles = useStyles();
   const { codeScanner, permissions } = useAdapters();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const permission = usePermission('camera');
   const [isUnavailable, setIsUnavailable] = useState(false);
 
@@ -48,7 +48,7 @@ const ScannerPanel = ({ onScan }) => {
       <View style={styles.preview}>
         {permission && (
           <codeScanner.CodeScannerView
-            isActive={isFocused}
+            isActive={isVisible}
             onScan={onScan}
             onUnavailable={() => setIsUnavailable(true)}
             style={StyleSheet.absoluteFill}

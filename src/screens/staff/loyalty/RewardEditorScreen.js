@@ -76,6 +76,7 @@ const RewardEditorScreen = ({ navigation, route }) => {
           label={t('editor.title')}
           maxLength={MAX_TITLE_LENGTH}
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('cost')}
           rules={{
             validate: title =>

@@ -66,6 +66,7 @@ const ProductEditorScreen = ({ navigation, route }) => {
           label={t('editor.name')}
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('price')}
           rules={{
             validate: name =>
