@@ -7,15 +7,24 @@ import ScrollScreen from './ScrollScreen';
 import DiscardGuard from './sheets/DiscardGuard';
 import useFormSubmit from '../hooks/useFormSubmit';
 
-/** The error that `onSubmit` throws shows above Save, since the top of a long form is out of view. */
-const EditorLayout = ({ form, header, onSubmit, children }) => {
+/**
+ * The error that `onSubmit` throws shows above Save, since the top of a long form is out of view.
+ * `isClosing` comes from `useFormClosing`, and other props go to ScrollScreen.
+ */
+const EditorLayout = ({
+  form,
+  isClosing = false,
+  onSubmit,
+  children,
+  ...screenProps
+}) => {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const { submitForm, submitError } = useFormSubmit(form, onSubmit);
 
   return (
     <ScrollScreen
-      header={header}
+      {...screenProps}
       footer={
         <>
           <ErrorBanner error={submitError} />
@@ -24,7 +33,7 @@ const EditorLayout = ({ form, header, onSubmit, children }) => {
       }
     >
       {children}
-      <DiscardGuard isDirty={isDirty} />
+      <DiscardGuard isDirty={isDirty && !isClosing} />
     </ScrollScreen>
   );
 };

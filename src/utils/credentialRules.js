@@ -1,14 +1,12 @@
 // react-hook-form rules for the credentials that the server checks again.
 import i18n from '../i18n';
+import { countCharacters } from './text';
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
-
-// The server counts code points, whereas `text.length` counts an emoji twice.
-const countCharacters = text => Array.from(text).length;
 
 const validateMaxLength = (text, count) =>
   countCharacters(text) <= count || i18n.t('validation.maxLength', { count });

@@ -12,6 +12,7 @@ import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import i18n from '../i18n';
+import { capitalizeText } from './text';
 
 const LOCALES = { en: enGB, fr };
 
@@ -94,10 +95,8 @@ export const formatShortWeekday = weekday =>
     width: 'abbreviated',
   });
 
-const formatAsTitle = (calendarDate, pattern) => {
-  const text = formatInLocale(parseISO(calendarDate), pattern);
-  return text[0].toUpperCase() + text.slice(1);
-};
+const formatAsTitle = (calendarDate, pattern) =>
+  capitalizeText(formatInLocale(parseISO(calendarDate), pattern));
 
 /** "January 2027" for "2027-01-12". */
 export const formatMonth = calendarDate =>
@@ -129,3 +128,13 @@ export const formatOffsetTime = offsetTime => offsetTime.slice(11, 16);
 
 /** "2027-01-11" for "2027-01-11T08:30:00+01:00". */
 export const getOffsetDate = offsetTime => offsetTime.slice(0, 10);
+
+/** `{day: "Tue 12 Jan", time: "10:30"}`, the values of a text about an offset time. */
+export const formatDayAndTimeParts = offsetTime => ({
+  day: formatWeekdayAndDate(getOffsetDate(offsetTime)),
+  time: formatOffsetTime(offsetTime),
+});
+
+/** "Tue 12 Jan, 10:30". */
+export const formatOffsetDayAndTime = offsetTime =>
+  i18n.t('dates.dayAndTime', formatDayAndTimeParts(offsetTime));

@@ -1,15 +1,14 @@
 import i18n from '../i18n';
 import { formatWeekday, formatWeekdayAndDate } from './dates';
+import { capitalizeText } from './text';
 
 /** In display order. Weekday 0 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 export const MAX_INTERVALS_PER_DAY = 6;
 
 /** "Monday" or "Lundi", for the start of a line. */
-export const formatWeekdayTitle = weekday => {
-  const name = formatWeekday(weekday);
-  return name[0].toUpperCase() + name.slice(1);
-};
+export const formatWeekdayTitle = weekday =>
+  capitalizeText(formatWeekday(weekday));
 
 export const getDayIntervals = (openingHours, weekday) =>
   openingHours

@@ -1,5 +1,5 @@
 import i18n from '../i18n';
-import { formatOffsetTime, formatWeekdayAndDate, getOffsetDate } from './dates';
+import { formatOffsetDayAndTime } from './dates';
 
 export const OPEN_STATUSES = ['requested', 'preparing', 'ready'];
 export const CLOSED_STATUSES = ['collected', 'expired', 'cancelled'];
@@ -17,11 +17,7 @@ export const isOpen = reservation => OPEN_STATUSES.includes(reservation.status);
 
 /** "Thu 14 Jan, 09:30", at the pharmacy. Null for a reservation that was never ready. */
 export const formatCollectBy = ({ collectBy }) =>
-  collectBy &&
-  i18n.t('dates.dayAndTime', {
-    day: formatWeekdayAndDate(getOffsetDate(collectBy)),
-    time: formatOffsetTime(collectBy),
-  });
+  collectBy && formatOffsetDayAndTime(collectBy);
 
 export const formatLine = ({ qty, name }) => `${qty} × ${name}`;
 

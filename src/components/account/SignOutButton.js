@@ -1,40 +1,25 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectOutboxEntries } from '../../redux/slices/outboxSlice';
 import { signOut } from '../../sync/session';
-import Button from '../Button';
-import ConfirmSheet from '../sheets/ConfirmSheet';
+import ConfirmButton from '../ConfirmButton';
 
 /** Signs out after a confirmation that warns about unsent work. */
 const SignOutButton = buttonProps => {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('account', { keyPrefix: 'signOut' });
   const dispatch = useDispatch();
   const unsentCount = useSelector(selectOutboxEntries).length;
-  const [isConfirming, setIsConfirming] = useState(false);
+  const message =
+    unsentCount > 0 ? t('unsentWork', { count: unsentCount }) : t('message');
 
   return (
-    <>
-      <Button
-        label={t('signOut.action')}
-        onPress={() => setIsConfirming(true)}
-        {...buttonProps}
-      />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        isDestructive
-        title={t('signOut.title')}
-        message={
-          unsentCount > 0
-            ? t('signOut.unsentWork', { count: unsentCount })
-            : t('signOut.message')
-        }
-        confirmLabel={t('signOut.action')}
-        onConfirm={() => dispatch(signOut())}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmButton
+      label={t('action')}
+      confirmation={{ title: t('title'), message, confirmLabel: t('action') }}
+      onConfirm={() => dispatch(signOut())}
+      {...buttonProps}
+    />
   );
 };
 

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  formatDayAndTimeParts,
-  formatServiceDuration,
-  SERVICE_ICONS,
-} from '../../utils/appointments';
+import { formatServiceDuration, SERVICE_ICONS } from '../../utils/appointments';
+import { formatDayAndTimeParts } from '../../utils/dates';
 import ListRow from '../ListRow';
 
 /** A service with its next free slot. */

@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/metrics';
 import { formatDayAndTime } from '../../utils/dates';
 import { formatPrice } from '../../utils/money';
+import { capitalizeText } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 
 const formatDelta = delta => (delta < 0 ? `−${-delta}` : `+${delta}`);
-
-const capitalizeText = text => text[0].toUpperCase() + text.slice(1);
 
 const LoyaltyEventRow = ({ event, onVoid }) => {
   const { t } = useTranslation('loyalty');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRepeatPrescriptionMutation } from '../../api/prescriptions';
 import useAdapters from '../../hooks/useAdapters';
+import useRequestId from '../../hooks/useRequestId';
 import { formatCalendarDate, getTodayDate } from '../../utils/dates';
 import { showSuccessToast } from '../../utils/toasts';
 import Banner from '../Banner';
@@ -14,13 +15,13 @@ import ConfirmSheet from '../sheets/ConfirmSheet';
 const SendAgainButton = ({ prescription, pharmacyName, ...buttonProps }) => {
   const { id: prescriptionId, validUntil } = prescription;
   const { t } = useTranslation('prescriptions');
-  const { haptics, ids } = useAdapters();
+  const { haptics } = useAdapters();
   const navigation = useNavigation();
   const [repeatPrescription, { error, reset }] =
     useRepeatPrescriptionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   // Kept across attempts, so that a retry after a lost response makes no second copy.
-  const [copyId, setCopyId] = useState(() => ids.createUuid());
+  const [copyId, renewCopyId] = useRequestId();
 
   const closeSheet = () => {
     setIsConfirming(false);
@@ -36,7 +37,7 @@ const SendAgainButton = ({ prescription, pharmacyName, ...buttonProps }) => {
       return;
     }
     closeSheet();
-    setCopyId(ids.createUuid());
+    renewCopyId();
     haptics.notifySuccess();
     showSuccessToast(t('repeat.success'));
     navigation.navigate('PrescriptionDetail', { prescriptionId: copy.id });

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import useAdapters from '../../hooks/useAdapters';
+import useRequestId from '../../hooks/useRequestId';
 import { saveProfile } from '../../sync/profiles';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -14,8 +13,7 @@ import ProfileFields from './ProfileFields';
 const NewProfileSheet = ({ isVisible, isSelf = false, onClose, onSaved }) => {
   const { t } = useTranslation('profiles');
   const dispatch = useDispatch();
-  const { ids } = useAdapters();
-  const [profileId, setProfileId] = useState(() => ids.createUuid());
+  const [profileId, renewProfileId] = useRequestId();
   const form = useForm({
     defaultValues: {
       firstName: '',
@@ -30,7 +28,7 @@ const NewProfileSheet = ({ isVisible, isSelf = false, onClose, onSaved }) => {
     onSaved?.(profileId);
     onClose();
     form.reset();
-    setProfileId(ids.createUuid());
+    renewProfileId();
   });
 
   return (

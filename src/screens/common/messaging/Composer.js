@@ -17,6 +17,7 @@ import {
   getConversationKey,
   MAX_MESSAGE_LENGTH,
 } from '../../../utils/messages';
+import { countCharacters } from '../../../utils/text';
 import { showErrorToast } from '../../../utils/toasts';
 import AttachButton from './AttachButton';
 import ComposerAttachments from './ComposerAttachments';
@@ -32,7 +33,7 @@ const Composer = ({ conversation, children }) => {
   const key = getConversationKey(conversation);
   const draft = useSelector(state => selectMessageDraft(state, key));
   const setDraft = text => dispatch(messageDraftChanged({ key, text }));
-  const isTooLong = Array.from(draft.trim()).length > MAX_MESSAGE_LENGTH;
+  const isTooLong = countCharacters(draft.trim()) > MAX_MESSAGE_LENGTH;
 
   const [sendMessage] = usePendingAction(async () => {
     try {

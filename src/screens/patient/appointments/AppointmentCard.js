@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import AppointmentBadge from '../../../components/appointments/AppointmentBadge';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
-import { spacing } from '../../../styles/metrics';
-import {
-  formatOffsetDayAndTime,
-  SERVICE_ICONS,
-} from '../../../utils/appointments';
+import SplitRow from '../../../components/SplitRow';
+import { SERVICE_ICONS } from '../../../utils/appointments';
+import { formatOffsetDayAndTime } from '../../../utils/dates';
 
 const AppointmentCard = ({ appointment }) => {
   const { id, pharmacy, profile, service, startsAt, status } = appointment;
@@ -21,10 +18,10 @@ const AppointmentCard = ({ appointment }) => {
         navigation.navigate('AppointmentDetail', { appointmentId: id })
       }
     >
-      <View style={styles.header}>
+      <SplitRow>
         <AppText variant="heading">{formatOffsetDayAndTime(startsAt)}</AppText>
         <AppointmentBadge status={status} />
-      </View>
+      </SplitRow>
       <ListRow
         icon={SERVICE_ICONS[service.category]}
         tone={status === 'booked' ? 'info' : 'neutral'}
@@ -34,15 +31,5 @@ const AppointmentCard = ({ appointment }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});
 
 export default AppointmentCard;

@@ -8,6 +8,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useAdapters from '../../../hooks/useAdapters';
 import useProfilesQuery from '../../../hooks/useProfilesQuery';
+import useRecordId from '../../../hooks/useRecordId';
 import { formatServiceDuration } from '../../../utils/appointments';
 import { showSuccessToast } from '../../../utils/toasts';
 import ConfirmSlotButton from './ConfirmSlotButton';
@@ -22,8 +23,8 @@ import useSlotSelection from './useSlotSelection';
 const BookingScreen = ({ navigation, route }) => {
   const { pharmacyId, pharmacyName } = route.params;
   const { t } = useTranslation('appointments');
-  const { haptics, ids } = useAdapters();
-  const [appointmentId] = useState(() => ids.createUuid());
+  const { haptics } = useAdapters();
+  const appointmentId = useRecordId();
   const [bookAppointment] = useBookAppointmentMutation();
 
   const [serviceId, setServiceId] = useState(route.params.serviceId);

@@ -6,7 +6,7 @@ import CancelAppointmentButton from '../../../components/appointments/CancelAppo
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import useIsExpired from '../../../hooks/useIsExpired';
-import { formatDayAndTimeParts } from '../../../utils/appointments';
+import { formatDayAndTimeParts } from '../../../utils/dates';
 import { callPhoneNumber } from '../../../utils/phoneCalls';
 import DeadlineNote from './DeadlineNote';
 

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import { selectIsOnline } from '../../../redux/slices/connectionSlice';
-import { formatDayAndTimeParts } from '../../../utils/appointments';
+import { formatDayAndTimeParts } from '../../../utils/dates';
 import { getErrorCode } from '../../../utils/errors';
 import { showErrorToast } from '../../../utils/toasts';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import useIsExpired from '../../../hooks/useIsExpired';
-import { formatDayAndTimeParts } from '../../../utils/appointments';
+import { formatDayAndTimeParts } from '../../../utils/dates';
 
 const DeadlineNote = ({ cancelUntil }) => {
   const { t } = useTranslation('appointments');

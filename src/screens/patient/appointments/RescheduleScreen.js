@@ -4,7 +4,7 @@ import { useRescheduleAppointmentMutation } from '../../../api/appointments';
 import Banner from '../../../components/Banner';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
-import { formatDayAndTimeParts } from '../../../utils/appointments';
+import { formatDayAndTimeParts } from '../../../utils/dates';
 import { formatFullName } from '../../../utils/names';
 import { showSuccessToast } from '../../../utils/toasts';
 import ConfirmSlotButton from './ConfirmSlotButton';

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import Button from '../../../components/Button';
 import DeleteButton from '../../../components/DeleteButton';
+import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
-import ScrollScreen from '../../../components/ScrollScreen';
-import DiscardGuard from '../../../components/sheets/DiscardGuard';
 import useAdapters from '../../../hooks/useAdapters';
 import useFormClosing from '../../../hooks/useFormClosing';
+import useRecordId from '../../../hooks/useRecordId';
 import { selectHealthRecords } from '../../../redux/selectors/healthRecords';
 import { selectProfile } from '../../../redux/selectors/profiles';
 import { spacing } from '../../../styles/metrics';
@@ -34,10 +33,10 @@ const FIELDS_BY_TYPE = {
 const HealthRecordFormScreen = ({ route }) => {
   const { type, profileId } = route.params;
   const { t } = useTranslation('health');
-  const { haptics, ids } = useAdapters();
+  const { haptics } = useAdapters();
   const dispatch = useDispatch();
   const profile = useSelector(state => selectProfile(state, profileId));
-  const [recordId] = useState(() => route.params.recordId ?? ids.createUuid());
+  const recordId = useRecordId(route.params.recordId);
   // A snapshot, so that neither a sync nor saving changes the open form.
   const [record] = useState(
     useSelector(selectHealthRecords)?.find(({ id }) => id === recordId),
@@ -48,7 +47,7 @@ const HealthRecordFormScreen = ({ route }) => {
   const [isClosing, closeScreen] = useFormClosing();
   const Fields = FIELDS_BY_TYPE[type];
 
-  const submitRecord = form.handleSubmit(values => {
+  const submitRecord = values => {
     // An unchanged form would still win over another phone's edit.
     if (isDirty || record?.syncStatus === 'rejected') {
       dispatch(
@@ -62,7 +61,7 @@ const HealthRecordFormScreen = ({ route }) => {
       haptics.notifySuccess();
     }
     closeScreen();
-  });
+  };
 
   const deleteRecord = async () => {
     dispatch(deleteHealthRecord(record));
@@ -70,7 +69,8 @@ const HealthRecordFormScreen = ({ route }) => {
   };
 
   return (
-    <ScrollScreen
+    <EditorLayout
+      form={form}
       background="surface"
       header={
         <ScreenHeader
@@ -88,14 +88,12 @@ const HealthRecordFormScreen = ({ route }) => {
           }
         />
       }
-      footer={
-        <Button label={t('common:actions.save')} onPress={submitRecord} />
-      }
+      isClosing={isClosing}
+      onSubmit={submitRecord}
       contentStyle={styles.content}
     >
       <Fields form={form} />
-      <DiscardGuard isDirty={isDirty && !isClosing} />
-    </ScrollScreen>
+    </EditorLayout>
   );
 };
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatOffsetDayAndTime } from '../../../utils/appointments';
+import { formatOffsetDayAndTime } from '../../../utils/dates';
 import HomeTile from './HomeTile';
 
 const NextAppointmentTile = ({ appointment }) => {

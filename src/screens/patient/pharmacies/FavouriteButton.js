@@ -15,17 +15,14 @@ const FavouriteButton = ({ pharmacy }) => {
   const [setFavourite] = useSetFavouritePharmacyMutation();
   const [clearFavourite] = useClearFavouritePharmacyMutation();
 
-  const [toggleFavourite, isPending] = usePendingAction(async () => {
-    const { error } = await (isFavourite
+  const [toggleFavourite, isPending] = usePendingAction(() => {
+    const request = isFavourite
       ? clearFavourite()
-      : setFavourite({ body: { pharmacyId: pharmacy.id } }));
-    if (error) {
-      showErrorToast(error);
-    } else {
-      showSuccessToast(
-        t(isFavourite ? 'favourite.removed' : 'favourite.added'),
-      );
-    }
+      : setFavourite({ body: { pharmacyId: pharmacy.id } });
+    const message = t(isFavourite ? 'favourite.removed' : 'favourite.added');
+    return request
+      .unwrap()
+      .then(() => showSuccessToast(message), showErrorToast);
   });
 
   return (

@@ -26,7 +26,7 @@ import {
   isAwaitingPreparation,
   isInProgress,
 } from '../../../utils/prescriptions';
-import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
+import { showSuccessToast } from '../../../utils/toasts';
 import CancelButton from './CancelButton';
 import DetailHeader from './DetailHeader';
 import MessageButton from './MessageButton';
@@ -72,11 +72,7 @@ const PrescriptionDetail = ({ prescriptionId }) => {
   const prescription = query.currentData;
 
   const submitDeletion = async () => {
-    const { error } = await deletePrescription({ prescriptionId });
-    if (error) {
-      showErrorToast(error);
-      return;
-    }
+    await deletePrescription({ prescriptionId }).unwrap();
     navigation.goBack();
     showSuccessToast(t('delete.success'));
   };

@@ -3,17 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSetPrescriptionRenewalMutation } from '../../../api/prescriptions';
-import Button from '../../../components/Button';
 import Divider from '../../../components/Divider';
-import ErrorBanner from '../../../components/ErrorBanner';
+import EditorLayout from '../../../components/EditorLayout';
 import FormChoiceField from '../../../components/form/FormChoiceField';
 import FormDateField from '../../../components/form/FormDateField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import ScreenHeader from '../../../components/ScreenHeader';
-import ScrollScreen from '../../../components/ScrollScreen';
-import DiscardGuard from '../../../components/sheets/DiscardGuard';
 import useFormClosing from '../../../hooks/useFormClosing';
-import useFormSubmit from '../../../hooks/useFormSubmit';
 import { spacing } from '../../../styles/metrics';
 import { MAX_DATE, MIN_DATE } from '../../../utils/healthRecords';
 
@@ -33,35 +29,25 @@ const RenewalScreen = ({ route }) => {
       renewalWeeks: renewalWeeks ?? DEFAULT_WEEK_COUNT,
     },
   });
-  const { control, formState } = form;
+  const { control } = form;
   const { hasValidUntil, hasReminder } = useWatch({ control });
 
-  const { submitForm, isSubmitting, submitError } = useFormSubmit(
-    form,
-    async values => {
-      const body = {
-        validUntil: values.hasValidUntil ? values.validUntil : null,
-        renewalWeeks: values.hasReminder ? values.renewalWeeks : null,
-      };
-      await setRenewal({ prescriptionId, body }).unwrap();
-      closeScreen();
-    },
-  );
+  const submitRenewal = async values => {
+    const body = {
+      validUntil: values.hasValidUntil ? values.validUntil : null,
+      renewalWeeks: values.hasReminder ? values.renewalWeeks : null,
+    };
+    await setRenewal({ prescriptionId, body }).unwrap();
+    closeScreen();
+  };
 
   return (
-    <ScrollScreen
+    <EditorLayout
+      form={form}
       background="surface"
       header={<ScreenHeader title={t('renewal.title')} />}
-      footer={
-        <>
-          <ErrorBanner error={submitError} />
-          <Button
-            label={t('common:actions.save')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      isClosing={isClosing}
+      onSubmit={submitRenewal}
       contentStyle={styles.content}
     >
       <FormSwitchRow
@@ -100,8 +86,7 @@ const RenewalScreen = ({ route }) => {
           }))}
         />
       )}
-      <DiscardGuard isDirty={formState.isDirty && !isClosing} />
-    </ScrollScreen>
+    </EditorLayout>
   );
 };
 

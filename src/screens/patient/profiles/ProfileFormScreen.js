@@ -5,13 +5,11 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
+import EditorLayout from '../../../components/EditorLayout';
 import ProfileFields from '../../../components/profiles/ProfileFields';
 import ScreenHeader from '../../../components/ScreenHeader';
-import ScrollScreen from '../../../components/ScrollScreen';
-import DiscardGuard from '../../../components/sheets/DiscardGuard';
-import useAdapters from '../../../hooks/useAdapters';
 import useFormClosing from '../../../hooks/useFormClosing';
+import useRecordId from '../../../hooks/useRecordId';
 import { selectProfile } from '../../../redux/selectors/profiles';
 import { spacing } from '../../../styles/metrics';
 import { saveProfile } from '../../../sync/profiles';
@@ -29,11 +27,8 @@ const EMPTY_FIELDS = {
 /** Edits the profile `route.params.profileId`, or adds a dependant without that parameter. */
 const ProfileFormScreen = ({ route }) => {
   const { t } = useTranslation('profiles');
-  const { ids } = useAdapters();
   const dispatch = useDispatch();
-  const [profileId] = useState(
-    () => route.params?.profileId ?? ids.createUuid(),
-  );
+  const profileId = useRecordId(route.params?.profileId);
   // A snapshot, so that saving or deleting does not change the screen while it closes.
   const [profile] = useState(
     useSelector(state => selectProfile(state, profileId)),
@@ -42,22 +37,22 @@ const ProfileFormScreen = ({ route }) => {
   const form = useForm({ defaultValues: profile ?? EMPTY_FIELDS });
   const [isClosing, closeScreen] = useFormClosing();
 
-  const submitProfile = form.handleSubmit(fields => {
+  const submitProfile = fields => {
     dispatch(saveProfile(profileId, fields));
     closeScreen();
-  });
+  };
 
   return (
-    <ScrollScreen
+    <EditorLayout
+      form={form}
       background="surface"
       header={
         <ScreenHeader
           title={profile ? formatFullName(profile) : t('new.dependantTitle')}
         />
       }
-      footer={
-        <Button label={t('common:actions.save')} onPress={submitProfile} />
-      }
+      isClosing={isClosing}
+      onSubmit={submitProfile}
       contentStyle={styles.content}
     >
       <RejectedEditBanner profileId={profileId} onDiscarded={closeScreen} />
@@ -68,8 +63,7 @@ const ProfileFormScreen = ({ route }) => {
       {profile && !isSelf && (
         <DeleteProfileButton profile={profile} onDeleted={closeScreen} />
       )}
-      <DiscardGuard isDirty={form.formState.isDirty && !isClosing} />
-    </ScrollScreen>
+    </EditorLayout>
   );
 };
 

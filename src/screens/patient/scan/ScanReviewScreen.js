@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -12,6 +12,7 @@ import ScrollScreen from '../../../components/ScrollScreen';
 import SectionHeader from '../../../components/SectionHeader';
 import DiscardGuard from '../../../components/sheets/DiscardGuard';
 import useAdapters from '../../../hooks/useAdapters';
+import useRecordId from '../../../hooks/useRecordId';
 import { selectProfiles } from '../../../redux/selectors/profiles';
 import { selectScanPages } from '../../../redux/slices/scanSlice';
 import { saveDraft } from '../../../sync/drafts';
@@ -28,10 +29,10 @@ import ProfileSelector from './ProfileSelector';
 const ScanReviewScreen = ({ navigation }) => {
   const { t } = useTranslation('scan');
   const dispatch = useDispatch();
-  const { haptics, ids } = useAdapters();
+  const { haptics } = useAdapters();
   const pages = useSelector(selectScanPages);
   const profiles = useSelector(selectProfiles);
-  const [prescriptionId] = useState(() => ids.createUuid());
+  const prescriptionId = useRecordId();
   // With several profiles none is preselected, so that a scan never goes under the wrong name by default.
   const { control, handleSubmit } = useForm({
     defaultValues: {

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useCreateReservationMutation } from '../../../api/reservations';
 import useAdapters from '../../../hooks/useAdapters';
+import useRecordId from '../../../hooks/useRecordId';
 import { selectOpenReservation } from '../../../redux/selectors/reservations';
 import { cartSubmitted, selectCart } from '../../../redux/slices/cartsSlice';
 
 /** Submits the cart, and opens its reservation once it exists, even if the response was lost. */
 const useCartSubmission = pharmacyId => {
-  const { haptics, ids } = useAdapters();
+  const { haptics } = useAdapters();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const cart = useSelector(state => selectCart(state, pharmacyId));
-  const [reservationId] = useState(
-    () => cart.reservationId ?? ids.createUuid(),
-  );
+  const reservationId = useRecordId(cart.reservationId);
   const [createReservation, { error, isSuccess }] =
     useCreateReservationMutation();
   const reservation = useSelector(state =>

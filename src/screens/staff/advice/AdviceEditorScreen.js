@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +12,8 @@ import ErrorBanner from '../../../components/ErrorBanner';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import DiscardGuard from '../../../components/sheets/DiscardGuard';
-import useAdapters from '../../../hooks/useAdapters';
 import useFormSubmit from '../../../hooks/useFormSubmit';
+import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
 import AdviceFields from './AdviceFields';
 import { buildFormValues, buildRequestBody } from './adviceForm';
@@ -23,8 +22,7 @@ import PreviewButton from './PreviewButton';
 const AdviceEditorScreen = ({ navigation, route }) => {
   const { advice } = route.params;
   const { t } = useTranslation('advice');
-  const { ids } = useAdapters();
-  const [adviceId] = useState(() => advice?.id ?? ids.createUuid());
+  const adviceId = useRecordId(advice?.id);
   const [saveAdvice] = useSaveAdviceMutation();
   const [deleteAdvice] = useDeleteAdviceMutation();
   const form = useForm({ defaultValues: buildFormValues(advice) });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,15 +9,14 @@ import Banner from '../../../components/Banner';
 import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import useAdapters from '../../../hooks/useAdapters';
+import useRecordId from '../../../hooks/useRecordId';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 import PeriodFields from './PeriodFields';
 
 const BlockPeriodScreen = ({ navigation, route }) => {
   const { date } = route.params;
   const { t } = useTranslation('agenda');
-  const { ids } = useAdapters();
-  const [periodId] = useState(() => ids.createUuid());
+  const periodId = useRecordId();
   const [previewPeriod, preview] = usePreviewBlockedPeriodMutation();
   const [blockPeriod] = useBlockPeriodMutation();
   const form = useForm({

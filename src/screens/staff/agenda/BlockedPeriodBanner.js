@@ -2,11 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useUnblockPeriodMutation } from '../../../api/appointments';
 import Banner from '../../../components/Banner';
-import {
-  formatOffsetDayAndTime,
-  formatTimeRange,
-} from '../../../utils/appointments';
-import { getOffsetDate } from '../../../utils/dates';
+import { formatTimeRange } from '../../../utils/appointments';
+import { formatOffsetDayAndTime, getOffsetDate } from '../../../utils/dates';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 
 const formatPeriod = ({ startsAt, endsAt }) =>

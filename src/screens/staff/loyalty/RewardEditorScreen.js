@@ -8,10 +8,10 @@ import {
 import Card from '../../../components/Card';
 import DeleteButton from '../../../components/DeleteButton';
 import EditorLayout from '../../../components/EditorLayout';
+import FormIntegerField from '../../../components/form/FormIntegerField';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRequestId from '../../../hooks/useRequestId';
-import { buildIntegerRules } from '../../../utils/integerRules';
 import { showSuccessToast } from '../../../utils/toasts';
 
 const MAX_TITLE_LENGTH = 120;
@@ -83,13 +83,12 @@ const RewardEditorScreen = ({ navigation, route }) => {
               title.trim() !== '' || t('common:validation.required'),
           }}
         />
-        <FormTextField
+        <FormIntegerField
           control={form.control}
           name="cost"
           label={t('editor.cost')}
           hint={t('staffRewards.note')}
-          keyboardType="number-pad"
-          rules={buildIntegerRules(1, MAX_COST_POINTS)}
+          range={{ min: 1, max: MAX_COST_POINTS }}
         />
       </Card>
     </EditorLayout>

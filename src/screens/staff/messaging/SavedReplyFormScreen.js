@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,38 +5,34 @@ import {
   useDeleteSavedReplyMutation,
   useSaveReplyMutation,
 } from '../../../api/messaging';
-import Button from '../../../components/Button';
 import DeleteButton from '../../../components/DeleteButton';
-import ErrorBanner from '../../../components/ErrorBanner';
+import EditorLayout from '../../../components/EditorLayout';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
-import ScrollScreen from '../../../components/ScrollScreen';
-import DiscardGuard from '../../../components/sheets/DiscardGuard';
-import useAdapters from '../../../hooks/useAdapters';
-import useFormSubmit from '../../../hooks/useFormSubmit';
+import useRecordId from '../../../hooks/useRecordId';
 import { MAX_SAVED_REPLY_LENGTH } from '../../../utils/messages';
 
 /** Edits the route parameter `reply`, or adds a reply without it. */
 const SavedReplyFormScreen = ({ navigation, route }) => {
   const { reply } = route.params;
   const { t } = useTranslation('messaging');
-  const { ids } = useAdapters();
-  const [replyId] = useState(() => reply?.id ?? ids.createUuid());
+  const replyId = useRecordId(reply?.id);
   const [saveReply] = useSaveReplyMutation();
   const [deleteSavedReply] = useDeleteSavedReplyMutation();
   const form = useForm({ defaultValues: { text: reply?.text ?? '' } });
 
-  const { submitForm, submitError } = useFormSubmit(form, async body => {
+  const submitReply = async body => {
     await saveReply({ replyId, body }).unwrap();
     navigation.popTo('SavedReplies');
-  });
+  };
   const deleteReply = async () => {
     await deleteSavedReply({ replyId }).unwrap();
     navigation.popTo('SavedReplies');
   };
 
   return (
-    <ScrollScreen
+    <EditorLayout
+      form={form}
       background="surface"
       header={
         <ScreenHeader
@@ -54,9 +49,8 @@ const SavedReplyFormScreen = ({ navigation, route }) => {
           }
         />
       }
-      footer={<Button label={t('common:actions.save')} onPress={submitForm} />}
+      onSubmit={submitReply}
     >
-      <ErrorBanner error={submitError} />
       <FormTextField
         control={form.control}
         name="text"
@@ -69,8 +63,7 @@ const SavedReplyFormScreen = ({ navigation, route }) => {
             text.trim() !== '' || t('common:validation.required'),
         }}
       />
-      <DiscardGuard isDirty={form.formState.isDirty} />
-    </ScrollScreen>
+    </EditorLayout>
   );
 };
 

@@ -22,15 +22,10 @@ const StaffThreadScreen = ({ route }) => {
   const thread = getQueryData(useGetThreadQuery({ threadId }));
   const [resolveThread] = useResolveThreadMutation();
 
-  const submitResolution = async () => {
-    const { error } = await resolveThread({
-      threadId,
-      body: { sequenceNumber: thread.messageCount },
-    });
-    if (error) {
-      showErrorToast(error);
-    }
-  };
+  const submitResolution = () =>
+    resolveThread({ threadId, body: { sequenceNumber: thread.messageCount } })
+      .unwrap()
+      .catch(showErrorToast);
 
   return (
     <Screen

@@ -2,11 +2,13 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import IntervalRow, {
+  EMPTY_INTERVAL,
+} from '../../../components/form/IntervalRow';
 import SwitchRow from '../../../components/form/SwitchRow';
 import TextLink from '../../../components/TextLink';
 import { spacing } from '../../../styles/metrics';
 import { MAX_INTERVALS_PER_DAY } from '../../../utils/openingHours';
-import IntervalRow, { EMPTY_INTERVAL } from './IntervalRow';
 
 const DEFAULT_INTERVAL = { opens: '09:00', closes: '19:00' };
 

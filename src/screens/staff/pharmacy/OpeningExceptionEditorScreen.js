@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,15 +8,14 @@ import {
 import DeleteButton from '../../../components/DeleteButton';
 import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
-import useAdapters from '../../../hooks/useAdapters';
+import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
 import ExceptionFields from './ExceptionFields';
 
 const OpeningExceptionEditorScreen = ({ navigation, route }) => {
   const { exception } = route.params;
   const { t } = useTranslation('pharmacies');
-  const { ids } = useAdapters();
-  const [exceptionId] = useState(() => exception?.id ?? ids.createUuid());
+  const exceptionId = useRecordId(exception?.id);
   const [saveException] = useSaveOpeningExceptionMutation();
   const [deleteException] = useDeleteOpeningExceptionMutation();
   const form = useForm({

@@ -19,17 +19,10 @@ const StatusActions = ({
   const canReject = allowedStatuses.includes('rejected');
   const nextStatus = allowedStatuses.find(status => status !== 'rejected');
 
-  const advanceStatus = async () => {
-    const { error } = await updateStatus({
-      prescriptionId,
-      body: { status: nextStatus },
-    });
-    if (error) {
-      showErrorToast(error);
-    } else {
-      haptics.notifySuccess();
-    }
-  };
+  const advanceStatus = () =>
+    updateStatus({ prescriptionId, body: { status: nextStatus } })
+      .unwrap()
+      .then(() => haptics.notifySuccess(), showErrorToast);
 
   return (
     <>

@@ -7,11 +7,11 @@ import Card from '../../../components/Card';
 import EditorLayout from '../../../components/EditorLayout';
 import FormAmountField from '../../../components/form/FormAmountField';
 import FormChoiceField from '../../../components/form/FormChoiceField';
+import FormIntegerField from '../../../components/form/FormIntegerField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRequestId from '../../../hooks/useRequestId';
-import { buildIntegerRules } from '../../../utils/integerRules';
 import { formatAmount, parseAmount } from '../../../utils/money';
 import { MAX_STOCK, PRODUCT_CATEGORIES } from '../../../utils/products';
 import { showSuccessToast } from '../../../utils/toasts';
@@ -79,12 +79,11 @@ const ProductEditorScreen = ({ navigation, route }) => {
           label={t('editor.price')}
         />
         {!product && (
-          <FormTextField
+          <FormIntegerField
             control={control}
             name="initialStock"
             label={t('editor.initialStock')}
-            keyboardType="number-pad"
-            rules={buildIntegerRules(0, MAX_STOCK)}
+            range={{ min: 0, max: MAX_STOCK }}
           />
         )}
         <FormTextField

@@ -6,12 +6,11 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/ErrorBanner';
 import FormChoiceField from '../../../components/form/FormChoiceField';
-import FormTextField from '../../../components/form/FormTextField';
+import FormIntegerField from '../../../components/form/FormIntegerField';
 import BottomSheet from '../../../components/sheets/BottomSheet';
 import useFormSubmit from '../../../hooks/useFormSubmit';
 import useRequestId from '../../../hooks/useRequestId';
 import { getErrorCode } from '../../../utils/errors';
-import { buildIntegerRules } from '../../../utils/integerRules';
 import { MAX_STOCK } from '../../../utils/products';
 import { showSuccessToast } from '../../../utils/toasts';
 
@@ -58,12 +57,11 @@ const StockSheet = ({ isVisible, product, onClose }) => {
           { value: -1, icon: 'minus', label: t('stock.remove') },
         ]}
       />
-      <FormTextField
+      <FormIntegerField
         control={form.control}
         name="unitCount"
         label={t('stock.unitCount')}
-        keyboardType="number-pad"
-        rules={buildIntegerRules(1, MAX_STOCK)}
+        range={{ min: 1, max: MAX_STOCK }}
       />
       <ErrorBanner error={submitError} />
       <Button label={t('common:actions.save')} onPress={submitForm} />

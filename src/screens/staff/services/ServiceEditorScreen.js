@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,13 +5,13 @@ import { useSaveServiceMutation } from '../../../api/services';
 import Card from '../../../components/Card';
 import EditorLayout from '../../../components/EditorLayout';
 import FormChoiceField from '../../../components/form/FormChoiceField';
+import FormIntegerField from '../../../components/form/FormIntegerField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
-import useAdapters from '../../../hooks/useAdapters';
+import useRecordId from '../../../hooks/useRecordId';
 import { SERVICE_ICONS } from '../../../utils/appointments';
 import { showSuccessToast } from '../../../utils/toasts';
-import FormIntegerField from './FormIntegerField';
 
 const MAX_NAME_LENGTH = 100;
 const MAX_NOTES_LENGTH = 1000;
@@ -21,8 +20,7 @@ const DURATION_RANGE = { min: 5, max: 240 };
 const ServiceEditorScreen = ({ navigation, route }) => {
   const { service } = route.params;
   const { t } = useTranslation('agenda');
-  const { ids } = useAdapters();
-  const [serviceId] = useState(() => service?.id ?? ids.createUuid());
+  const serviceId = useRecordId(service?.id);
   const [saveService] = useSaveServiceMutation();
   const form = useForm({
     defaultValues: {

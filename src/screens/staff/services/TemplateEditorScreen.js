@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import DeleteButton from '../../../components/DeleteButton';
 import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SectionHeader from '../../../components/SectionHeader';
-import useAdapters from '../../../hooks/useAdapters';
+import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
 import TemplateFields from './TemplateFields';
 import { buildFormValues, buildRequestBody } from './templateForm';
@@ -19,8 +18,7 @@ import TemplatePreview from './TemplatePreview';
 const TemplateEditorScreen = ({ navigation, route }) => {
   const { service, template } = route.params;
   const { t } = useTranslation('agenda');
-  const { ids } = useAdapters();
-  const [templateId] = useState(() => template?.id ?? ids.createUuid());
+  const templateId = useRecordId(template?.id);
   const [saveTemplate] = useSaveSlotTemplateMutation();
   const [deleteTemplate] = useDeleteSlotTemplateMutation();
   const form = useForm({ defaultValues: buildFormValues(template) });

@@ -4,13 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import Card from '../../../components/Card';
 import FormDateField from '../../../components/form/FormDateField';
+import FormIntegerField from '../../../components/form/FormIntegerField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import FormWeekdaysField from '../../../components/form/FormWeekdaysField';
+import IntervalRow, {
+  EMPTY_INTERVAL,
+} from '../../../components/form/IntervalRow';
 import TextLink from '../../../components/TextLink';
 import { spacing } from '../../../styles/metrics';
 import { MAX_INTERVALS_PER_DAY } from '../../../utils/openingHours';
-import IntervalRow, { EMPTY_INTERVAL } from '../pharmacy/IntervalRow';
-import FormIntegerField from './FormIntegerField';
 import { CAPACITY_RANGE } from './templateForm';
 
 const TemplateFields = ({ control }) => {

@@ -3,9 +3,6 @@ import { parseTimeOfDay } from '../../../utils/timeOfDay';
 
 export const CAPACITY_RANGE = { min: 1, max: 50 };
 
-export const isIntegerInRange = (text, { min, max }) =>
-  /^\d+$/.test(text.trim()) && Number(text) >= min && Number(text) <= max;
-
 export const buildFormValues = template => ({
   weekdays: template?.weekdays ?? [1, 2, 3, 4, 5],
   intervals: template?.intervals ?? [{ opens: '09:00', closes: '12:00' }],

@@ -2,9 +2,9 @@ import { get } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import FormTimeField from '../../../components/form/FormTimeField';
-import IconButton from '../../../components/IconButton';
-import { spacing } from '../../../styles/metrics';
+import FormTimeField from './FormTimeField';
+import IconButton from '../IconButton';
+import { spacing } from '../../styles/metrics';
 
 export const EMPTY_INTERVAL = { opens: '', closes: '' };
 
