@@ -6,12 +6,12 @@ import EmptyState from '../../../components/EmptyState';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import ListSkeleton from '../../../components/ListSkeleton';
 import OfflineNotice from '../../../components/OfflineNotice';
+import ProfileInvitation from '../../../components/profiles/ProfileInvitation';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useProfilesQuery from '../../../hooks/useProfilesQuery';
 import { MAX_PROFILE_COUNT } from '../../../utils/profiles';
-import ProfileInvitation from '../home/ProfileInvitation';
 import ProfileCard from './ProfileCard';
 
 const ProfilesScreen = ({ navigation }) => {
