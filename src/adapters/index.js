@@ -1,7 +1,6 @@
 // nanoid reads `crypto.getRandomValues`, which Hermes lacks.
 import 'react-native-get-random-values';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { appState } from './appState';
 import { appSwitcher } from './appSwitcher';
@@ -14,6 +13,7 @@ import { device } from './device';
 import { deviceAuthentication } from './deviceAuthentication';
 import { encryptedFiles } from './encryptedFiles';
 import { encryptedStorage } from './encryptedStorage';
+import { fetch } from './fetch';
 import { gallery } from './gallery';
 import { haptics } from './haptics';
 import { keychain } from './keychain';

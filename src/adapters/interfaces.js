@@ -14,7 +14,7 @@
  * @property {DeviceAuthentication} deviceAuthentication
  * @property {EncryptedFiles} encryptedFiles
  * @property {EncryptedStorage} encryptedStorage
- * @property {typeof fetch} fetch
+ * @property {(request: Request) => Promise<Response>} fetch The body of a JPEG response is read with `arrayBuffer` only.
  * @property {Gallery} gallery
  * @property {{notifySuccess: () => void, notifyImpact: () => void}} haptics
  * @property {{createUuid: () => string}} ids

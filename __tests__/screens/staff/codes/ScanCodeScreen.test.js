@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { resumeAfterMinutes } from '../../../support/background';
 import { buildPharmacist } from '../../../support/builders/users';
 import { buildErrorResponse } from '../../../support/fakeApi';
 import {
@@ -70,9 +71,7 @@ it('offers typing and the settings when the camera is denied', async () => {
 
 it('scans nothing behind the lock screen', async () => {
   const { adapters, api } = await openScanner();
-  await runAndSettle(() => adapters.appState.setState('background'));
-  jest.setSystemTime(Date.now() + 15 * 60_000);
-  await runAndSettle(() => adapters.appState.setState('active'));
+  await runAndSettle(() => resumeAfterMinutes({ adapters }, 15));
 
   await runAndSettle(() => adapters.codeScanner.emitScan(PAYLOAD));
 

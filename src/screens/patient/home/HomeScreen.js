@@ -1,6 +1,7 @@
 import { useGetHomeSummaryQuery, HOME_RECORD_KEY } from '../../../api/home';
 import ListSkeleton from '../../../components/ListSkeleton';
 import OfflineNotice from '../../../components/OfflineNotice';
+import ProfileInvitation from '../../../components/profiles/ProfileInvitation';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useOfflineQuery from '../../../hooks/useOfflineQuery';
@@ -13,7 +14,6 @@ import HomeHeader from './HomeHeader';
 import HomeTiles from './HomeTiles';
 import NextAppointmentTile from './NextAppointmentTile';
 import LoyaltyTile from './LoyaltyTile';
-import ProfileInvitation from './ProfileInvitation';
 import ReadyReservations from './ReadyReservations';
 import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
