@@ -6,7 +6,7 @@ import useAdapters from './useAdapters';
 /** True from the instant `expiresAt` on, with a re-render at that moment. Without `expiresAt`, false. */
 const useIsExpired = expiresAt => {
   const { appState } = useAdapters();
-  const [checkCount, checkAgain] = useReducer(count => count + 1, 0);
+  const [checkCount, recheckExpiry] = useReducer(count => count + 1, 0);
   const expiryTime = expiresAt ? Date.parse(expiresAt) : Infinity;
   const isExpired = Date.now() >= expiryTime;
 
@@ -16,10 +16,10 @@ const useIsExpired = expiresAt => {
     }
     // Timers stop in the background and ignore changes of the clock.
     const timeoutId = setTimeout(
-      checkAgain,
+      recheckExpiry,
       Math.min(expiryTime - Date.now(), millisecondsInMinute),
     );
-    const unsubscribe = appState.subscribe(checkAgain);
+    const unsubscribe = appState.subscribe(recheckExpiry);
     return () => {
       clearTimeout(timeoutId);
       unsubscribe();

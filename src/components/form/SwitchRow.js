@@ -8,7 +8,7 @@ import { durations, radii } from '../../styles/metrics';
 import ListRow from '../ListRow';
 
 const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 /** The whole row is the switch: one touch target and one stop for a screen reader. */
 const SwitchRow = ({
@@ -23,7 +23,7 @@ const SwitchRow = ({
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateX: withTiming(value ? THUMB_TRAVEL : 0, {
+        translateX: withTiming(value ? THUMB_OFFSET : 0, {
           duration: durations.short,
         }),
       },
@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
-    marginRight: THUMB_TRAVEL,
+    marginRight: THUMB_OFFSET,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },

@@ -39,7 +39,7 @@ const AppointmentDetailScreen = ({ navigation, route }) => {
   const hasEnded = useIsExpired(appointment?.endsAt);
   const isUpcoming = appointment?.status === 'booked' && !hasEnded;
 
-  const bookAgain = () =>
+  const openBooking = () =>
     navigation.navigate('Booking', {
       pharmacyId: appointment.pharmacy.id,
       pharmacyName: appointment.pharmacy.name,
@@ -65,7 +65,7 @@ const AppointmentDetailScreen = ({ navigation, route }) => {
           <AddToCalendarButton appointmentId={appointmentId} />
         ) : (
           appointment && (
-            <Button label={t('detail.bookAgain')} onPress={bookAgain} />
+            <Button label={t('detail.bookAgain')} onPress={openBooking} />
           )
         )
       }

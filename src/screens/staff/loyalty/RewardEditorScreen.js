@@ -11,7 +11,7 @@ import EditorLayout from '../../../components/EditorLayout';
 import FormIntegerField from '../../../components/form/FormIntegerField';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
-import useRequestId from '../../../hooks/useRequestId';
+import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
 
 const MAX_TITLE_LENGTH = 120;
@@ -20,7 +20,7 @@ const MAX_COST_POINTS = 100_000;
 const RewardEditorScreen = ({ navigation, route }) => {
   const { reward } = route.params;
   const { t } = useTranslation('loyalty');
-  const [newRewardId] = useRequestId();
+  const rewardId = useRecordId(reward?.id);
   const [saveReward] = useSaveRewardMutation();
   const [deleteReward] = useDeleteRewardMutation();
   const form = useForm({
@@ -29,7 +29,6 @@ const RewardEditorScreen = ({ navigation, route }) => {
       cost: String(reward?.costPoints ?? ''),
     },
   });
-  const rewardId = reward?.id ?? newRewardId;
 
   const closeEditor = message => {
     navigation.popTo('StaffRewards');

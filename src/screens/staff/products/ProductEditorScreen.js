@@ -11,7 +11,7 @@ import FormIntegerField from '../../../components/form/FormIntegerField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
-import useRequestId from '../../../hooks/useRequestId';
+import useRecordId from '../../../hooks/useRecordId';
 import { formatAmount, parseAmount } from '../../../utils/money';
 import { MAX_STOCK, PRODUCT_CATEGORIES } from '../../../utils/products';
 import { showSuccessToast } from '../../../utils/toasts';
@@ -31,14 +31,13 @@ const buildFormValues = product => ({
 const ProductEditorScreen = ({ navigation, route }) => {
   const { product } = route.params;
   const { t } = useTranslation('products');
-  const [newProductId] = useRequestId();
+  const productId = useRecordId(product?.id);
   const [saveProduct] = useSaveProductMutation();
   const pharmacy = useGetStaffPharmacyQuery().currentData;
   const form = useForm({ defaultValues: buildFormValues(product) });
   const { control } = form;
 
   const submitProduct = async ({ price, initialStock, ...fields }) => {
-    const productId = product?.id ?? newProductId;
     await saveProduct({
       productId,
       body: {

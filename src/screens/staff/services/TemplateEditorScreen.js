@@ -24,7 +24,7 @@ const TemplateEditorScreen = ({ navigation, route }) => {
   const form = useForm({ defaultValues: buildFormValues(template) });
   const pathIds = { serviceId: service.id, templateId };
 
-  const closeAfter = async request => {
+  const completeRequest = async request => {
     await request.unwrap();
     navigation.popTo('ServiceList');
     showSuccessToast(t('template.saved'));
@@ -43,14 +43,16 @@ const TemplateEditorScreen = ({ navigation, route }) => {
                 label={t('template.delete')}
                 title={t('template.deleteTitle')}
                 message={t('template.deleteMessage')}
-                onDelete={() => closeAfter(deleteTemplate(pathIds))}
+                onDelete={() => completeRequest(deleteTemplate(pathIds))}
               />
             )
           }
         />
       }
       onSubmit={values =>
-        closeAfter(saveTemplate({ ...pathIds, body: buildRequestBody(values) }))
+        completeRequest(
+          saveTemplate({ ...pathIds, body: buildRequestBody(values) }),
+        )
       }
     >
       <TemplateFields control={form.control} />
