@@ -42,12 +42,14 @@ jest.mock('react-native-permissions', () =>
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
 
+// Loaded outside the test, whose timeout the transformation of the whole app can exceed on a cold cache.
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../index');
+const [, getRootComponent] = registerComponent.mock.calls.find(
+  ([name]) => name === 'main',
+);
+
 it("registers an app that opens on Welcome, in the phone's language", async () => {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../index');
-  const [[, getRootComponent]] = registerComponent.mock.calls.filter(
-    ([name]) => name === 'main',
-  );
   const RootComponent = getRootComponent();
 
   render(<RootComponent />);

@@ -10,7 +10,7 @@ const createImageResponse = response => ({
   headers: response.headers,
   // On Android, only a clone's `arrayBuffer` rejects when the connection drops; the original's never settles.
   arrayBuffer: () => response.clone().arrayBuffer(),
-  clone: () => new Response(),
+  clone: () => new globalThis.Response(),
 });
 
 export const fetch = async request => {
