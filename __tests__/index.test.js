@@ -45,7 +45,8 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
 // Loaded outside the test, whose timeout the transformation of the whole app can exceed on a cold cache.
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../index');
-const [, getRootComponent] = registerComponent.mock.calls.find(
+// In development, Expo first registers an error screen under the same name.
+const [, getRootComponent] = registerComponent.mock.calls.findLast(
   ([name]) => name === 'main',
 );
 

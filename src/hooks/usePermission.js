@@ -8,10 +8,14 @@ const usePermission = name => {
   const [status, setStatus] = useState(null);
 
   useEffect(() => {
-    permissions.request(name).then(setStatus);
+    // A failed native call counts as a denial, so that no screen waits for ever.
+    const updateStatus = statusPromise =>
+      statusPromise.then(setStatus, () => setStatus('denied'));
+
+    updateStatus(permissions.request(name));
     return appState.subscribe(state => {
       if (state === 'active') {
-        permissions.check(name).then(setStatus);
+        updateStatus(permissions.check(name));
       }
     });
   }, [appState, name, permissions]);

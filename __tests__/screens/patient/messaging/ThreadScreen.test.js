@@ -132,6 +132,24 @@ it('keeps the draft after leaving the thread', async () => {
   expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('Is it');
 });
 
+it('keeps text that is typed while a photo is being queued', async () => {
+  const { adapters } = await renderThread();
+  let resolveRead;
+  adapters.temporaryFiles.readBytes = () =>
+    new Promise(resolve => {
+      resolveRead = resolve;
+    });
+  await runAndSettle(() =>
+    navigationRef.setParams({ image: { uri: 'file:///photo.jpg' } }),
+  );
+  await sendText('This box');
+  await typeText('Write a message', 'This boxThanks');
+
+  await runAndSettle(() => resolveRead(Uint8Array.of(1)));
+
+  expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('Thanks');
+});
+
 it('shows a notification only for other threads', async () => {
   const phone = await renderThread();
 

@@ -8,6 +8,7 @@ import IconButton from '../../../components/IconButton';
 import usePendingAction from '../../../hooks/usePendingAction';
 import {
   messageDraftChanged,
+  messageDraftSent,
   selectMessageDraft,
 } from '../../../redux/slices/messageDraftsSlice';
 import createThemedStyles from '../../../styles/createThemedStyles';
@@ -48,7 +49,7 @@ const Composer = ({ conversation, children }) => {
       showErrorToast(t('composer.photoFailed'));
       return;
     }
-    setDraft('');
+    dispatch(messageDraftSent({ key, text: draft }));
     navigation.setParams({ image: undefined, reference: undefined });
   });
 
