@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../../src/navigation/navigationRef';
 import {
@@ -142,7 +142,11 @@ it('keeps text that is typed while a photo is being queued', async () => {
   await runAndSettle(() =>
     navigationRef.setParams({ image: { uri: 'file:///photo.jpg' } }),
   );
-  await sendText('This box');
+  await typeText('Write a message', 'This box');
+  // `pressButton` would await the pending send.
+  await runAndSettle(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  });
   await typeText('Write a message', 'This boxThanks');
 
   await runAndSettle(() => resolveRead(Uint8Array.of(1)));
