@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../../src/navigation/navigationRef';
 import {
@@ -130,6 +130,28 @@ it('keeps the draft after leaving the thread', async () => {
   await runAndSettle(() => navigationRef.navigate('Thread', params));
 
   expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('Is it');
+});
+
+it('keeps text that is typed while a photo is being queued', async () => {
+  const { adapters } = await renderThread();
+  let resolveRead;
+  adapters.temporaryFiles.readBytes = () =>
+    new Promise(resolve => {
+      resolveRead = resolve;
+    });
+  await runAndSettle(() =>
+    navigationRef.setParams({ image: { uri: 'file:///photo.jpg' } }),
+  );
+  await typeText('Write a message', 'This box');
+  // `pressButton` would await the pending send.
+  await runAndSettle(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  });
+  await typeText('Write a message', 'This boxThanks');
+
+  await runAndSettle(() => resolveRead(Uint8Array.of(1)));
+
+  expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('Thanks');
 });
 
 it('shows a notification only for other threads', async () => {

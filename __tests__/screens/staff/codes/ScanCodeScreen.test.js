@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { resumeAfterMinutes } from '../../../support/background';
 import { buildPharmacist } from '../../../support/builders/users';
 import { buildErrorResponse } from '../../../support/fakeApi';
 import {
@@ -66,4 +67,26 @@ it('offers typing and the settings when the camera is denied', async () => {
 
   expect(screen.getByText('Open settings')).toBeOnTheScreen();
   expect(screen.getByLabelText('Type the code')).toBeOnTheScreen();
+});
+
+it('scans nothing behind the lock screen', async () => {
+  const { adapters, api } = await openScanner();
+  await runAndSettle(() => resumeAfterMinutes({ adapters }, 15));
+
+  await runAndSettle(() => adapters.codeScanner.emitScan(PAYLOAD));
+
+  expect(api.getRequests('lookUpCode')).toEqual([]);
+});
+
+it('offers the settings when the permission request fails', async () => {
+  const request = async name => {
+    if (name === 'camera') {
+      throw new Error('No activity is attached');
+    }
+    return 'granted';
+  };
+
+  await openScanner({ adapters: { permissions: { request } } });
+
+  expect(screen.getByRole('button', { name: /settings/i })).toBeOnTheScreen();
 });

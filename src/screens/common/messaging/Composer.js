@@ -8,6 +8,7 @@ import IconButton from '../../../components/IconButton';
 import usePendingAction from '../../../hooks/usePendingAction';
 import {
   messageDraftChanged,
+  messageDraftSent,
   selectMessageDraft,
 } from '../../../redux/slices/messageDraftsSlice';
 import createThemedStyles from '../../../styles/createThemedStyles';
@@ -17,6 +18,7 @@ import {
   getConversationKey,
   MAX_MESSAGE_LENGTH,
 } from '../../../utils/messages';
+import { countCharacters } from '../../../utils/text';
 import { showErrorToast } from '../../../utils/toasts';
 import AttachButton from './AttachButton';
 import ComposerAttachments from './ComposerAttachments';
@@ -32,7 +34,7 @@ const Composer = ({ conversation, children }) => {
   const key = getConversationKey(conversation);
   const draft = useSelector(state => selectMessageDraft(state, key));
   const setDraft = text => dispatch(messageDraftChanged({ key, text }));
-  const isTooLong = Array.from(draft.trim()).length > MAX_MESSAGE_LENGTH;
+  const isTooLong = countCharacters(draft.trim()) > MAX_MESSAGE_LENGTH;
 
   const [sendMessage] = usePendingAction(async () => {
     try {
@@ -47,7 +49,7 @@ const Composer = ({ conversation, children }) => {
       showErrorToast(t('composer.photoFailed'));
       return;
     }
-    setDraft('');
+    dispatch(messageDraftSent({ key, text: draft }));
     navigation.setParams({ image: undefined, reference: undefined });
   });
 

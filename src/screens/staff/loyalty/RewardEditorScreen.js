@@ -8,10 +8,10 @@ import {
 import Card from '../../../components/Card';
 import DeleteButton from '../../../components/DeleteButton';
 import EditorLayout from '../../../components/EditorLayout';
+import FormIntegerField from '../../../components/form/FormIntegerField';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
-import useRequestId from '../../../hooks/useRequestId';
-import { buildIntegerRules } from '../../../utils/integerRules';
+import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
 
 const MAX_TITLE_LENGTH = 120;
@@ -20,7 +20,7 @@ const MAX_COST_POINTS = 100_000;
 const RewardEditorScreen = ({ navigation, route }) => {
   const { reward } = route.params;
   const { t } = useTranslation('loyalty');
-  const [newRewardId] = useRequestId();
+  const rewardId = useRecordId(reward?.id);
   const [saveReward] = useSaveRewardMutation();
   const [deleteReward] = useDeleteRewardMutation();
   const form = useForm({
@@ -29,7 +29,6 @@ const RewardEditorScreen = ({ navigation, route }) => {
       cost: String(reward?.costPoints ?? ''),
     },
   });
-  const rewardId = reward?.id ?? newRewardId;
 
   const closeEditor = message => {
     navigation.popTo('StaffRewards');
@@ -76,19 +75,19 @@ const RewardEditorScreen = ({ navigation, route }) => {
           label={t('editor.title')}
           maxLength={MAX_TITLE_LENGTH}
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('cost')}
           rules={{
             validate: title =>
               title.trim() !== '' || t('common:validation.required'),
           }}
         />
-        <FormTextField
+        <FormIntegerField
           control={form.control}
           name="cost"
           label={t('editor.cost')}
           hint={t('staffRewards.note')}
-          keyboardType="number-pad"
-          rules={buildIntegerRules(1, MAX_COST_POINTS)}
+          range={{ min: 1, max: MAX_COST_POINTS }}
         />
       </Card>
     </EditorLayout>

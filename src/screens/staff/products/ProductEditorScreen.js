@@ -7,11 +7,11 @@ import Card from '../../../components/Card';
 import EditorLayout from '../../../components/EditorLayout';
 import FormAmountField from '../../../components/form/FormAmountField';
 import FormChoiceField from '../../../components/form/FormChoiceField';
+import FormIntegerField from '../../../components/form/FormIntegerField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
-import useRequestId from '../../../hooks/useRequestId';
-import { buildIntegerRules } from '../../../utils/integerRules';
+import useRecordId from '../../../hooks/useRecordId';
 import { formatAmount, parseAmount } from '../../../utils/money';
 import { MAX_STOCK, PRODUCT_CATEGORIES } from '../../../utils/products';
 import { showSuccessToast } from '../../../utils/toasts';
@@ -31,14 +31,13 @@ const buildFormValues = product => ({
 const ProductEditorScreen = ({ navigation, route }) => {
   const { product } = route.params;
   const { t } = useTranslation('products');
-  const [newProductId] = useRequestId();
+  const productId = useRecordId(product?.id);
   const [saveProduct] = useSaveProductMutation();
   const pharmacy = useGetStaffPharmacyQuery().currentData;
   const form = useForm({ defaultValues: buildFormValues(product) });
   const { control } = form;
 
   const submitProduct = async ({ price, initialStock, ...fields }) => {
-    const productId = product?.id ?? newProductId;
     await saveProduct({
       productId,
       body: {
@@ -66,6 +65,7 @@ const ProductEditorScreen = ({ navigation, route }) => {
           label={t('editor.name')}
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('price')}
           rules={{
             validate: name =>
@@ -78,12 +78,11 @@ const ProductEditorScreen = ({ navigation, route }) => {
           label={t('editor.price')}
         />
         {!product && (
-          <FormTextField
+          <FormIntegerField
             control={control}
             name="initialStock"
             label={t('editor.initialStock')}
-            keyboardType="number-pad"
-            rules={buildIntegerRules(0, MAX_STOCK)}
+            range={{ min: 0, max: MAX_STOCK }}
           />
         )}
         <FormTextField

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import DeleteButton from '../../../components/DeleteButton';
 import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SectionHeader from '../../../components/SectionHeader';
-import useAdapters from '../../../hooks/useAdapters';
+import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
 import TemplateFields from './TemplateFields';
 import { buildFormValues, buildRequestBody } from './templateForm';
@@ -19,14 +18,13 @@ import TemplatePreview from './TemplatePreview';
 const TemplateEditorScreen = ({ navigation, route }) => {
   const { service, template } = route.params;
   const { t } = useTranslation('agenda');
-  const { ids } = useAdapters();
-  const [templateId] = useState(() => template?.id ?? ids.createUuid());
+  const templateId = useRecordId(template?.id);
   const [saveTemplate] = useSaveSlotTemplateMutation();
   const [deleteTemplate] = useDeleteSlotTemplateMutation();
   const form = useForm({ defaultValues: buildFormValues(template) });
   const pathIds = { serviceId: service.id, templateId };
 
-  const closeAfter = async request => {
+  const completeRequest = async request => {
     await request.unwrap();
     navigation.popTo('ServiceList');
     showSuccessToast(t('template.saved'));
@@ -45,14 +43,16 @@ const TemplateEditorScreen = ({ navigation, route }) => {
                 label={t('template.delete')}
                 title={t('template.deleteTitle')}
                 message={t('template.deleteMessage')}
-                onDelete={() => closeAfter(deleteTemplate(pathIds))}
+                onDelete={() => completeRequest(deleteTemplate(pathIds))}
               />
             )
           }
         />
       }
       onSubmit={values =>
-        closeAfter(saveTemplate({ ...pathIds, body: buildRequestBody(values) }))
+        completeRequest(
+          saveTemplate({ ...pathIds, body: buildRequestBody(values) }),
+        )
       }
     >
       <TemplateFields control={form.control} />

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import Card from '../../../components/Card';
-import ListRow from '../../../components/ListRow';
-import NewProfileSheet from '../../../components/profiles/NewProfileSheet';
-import { selectSelfProfile } from '../../../redux/selectors/profiles';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import NewProfileSheet from './NewProfileSheet';
+import { selectSelfProfile } from '../../redux/selectors/profiles';
 
 const ProfileInvitation = () => {
   const { t } = useTranslation('home');
