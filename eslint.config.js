@@ -128,7 +128,7 @@ module.exports = [
     },
   },
   {
-    files: ['*.config.js', '{__tests__,dev,e2e,scripts}/**/*.js'],
+    files: ['*.config.js', '{__tests__,bench,dev,e2e,scripts}/**/*.js'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -1,5 +1,6 @@
 module.exports = {
   entry: [
+    'bench/faults/index.js',
     'dev/{browser,phone,metro.config}.js',
     'e2e/**/*.{spec,screenshots}.js',
   ],
