@@ -10,8 +10,5 @@ module.exports = {
     'expo-updates',
     // React Native pins the compiler that matches its Hermes runtime.
     'hermes-compiler',
-    // Installed ahead of their features. Knip prints a hint once an entry here is unnecessary.
-    'react-native-qrcode-svg',
-    'react-native-vision-camera-barcode-scanner',
   ],
 };

@@ -182,6 +182,11 @@ pub async fn get_record_owner_id(
             id,
             pharmacy_id
         ),
+        PatientRecordKind::Reservation => sqlx::query_scalar!(
+            "SELECT user_id FROM reservations WHERE id = ? AND pharmacy_id = ?",
+            id,
+            pharmacy_id
+        ),
     };
     query.fetch_optional(connection).await?.ok_or(ApiError::NotFound)
 }
