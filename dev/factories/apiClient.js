@@ -3,24 +3,31 @@ const encodeBody = body =>
     ? body
     : new Blob([JSON.stringify(body)], { type: 'application/json' });
 
-/** Each method resolves the response's JSON, or null if it is empty, and rejects on an error status. */
+/** Each method rejects on an error status. All but `fetchResponse` resolve the JSON, or null if it is empty. */
 const createApiClient = ({ apiUrl }, accessToken) => {
-  const sendRequest = async (method, route, body) => {
+  const fetchResponse = async (method, route, body) => {
     const response = await fetch(apiUrl + route, {
       method,
       headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
       body: encodeBody(body),
     });
-    const text = await response.text();
-    if (!response.ok) {
+    const { ok, status } = response;
+    if (!ok) {
       throw new Error(
-        `${method} ${route} returned ${response.status}: ${text}`,
+        `${method} ${route} returned ${status}: ${await response.text()}`,
+        { cause: { status } },
       );
     }
+    return response;
+  };
+
+  const sendRequest = async (method, route, body) => {
+    const text = await (await fetchResponse(method, route, body)).text();
     return text ? JSON.parse(text) : null;
   };
 
   return {
+    fetchResponse,
     get: route => sendRequest('GET', route),
     post: (route, body) => sendRequest('POST', route, body),
     put: (route, body) => sendRequest('PUT', route, body),

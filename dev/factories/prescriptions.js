@@ -34,20 +34,20 @@ const getStatusPath = status => {
   }
 };
 
-const buildPageForm = async (order, specimenIndex) => {
+const openSpecimen = index =>
+  fs.openAsBlob(getSpecimenPath(index), { type: 'image/jpeg' });
+
+const buildPageForm = (order, image) => {
   const form = new FormData();
   form.append('order', order);
-  form.append(
-    'file',
-    await fs.openAsBlob(getSpecimenPath(specimenIndex), { type: 'image/jpeg' }),
-    'page.jpg',
-  );
+  form.append('file', image, 'page.jpg');
   return form;
 };
 
 /**
  * Creates a prescription, moves it to `status`, and resolves its detail.
  * Sending needs `pharmacy` or `pharmacist`; a status that staff set needs `pharmacist`.
+ * Each page is the JPEG blob `image`, or by default a specimen.
  */
 const createPrescription = async ({
   patient,
@@ -57,6 +57,7 @@ const createPrescription = async ({
   status = 'stored',
   pageCount = 1,
   firstSpecimenIndex = 0,
+  image,
   title,
   note,
   rejectReason = 'The prescription has expired.',
@@ -94,7 +95,10 @@ const createPrescription = async ({
   for (let index = 0; index < pageCount; index += 1) {
     await patient.api.post(
       `${route}/pages`,
-      await buildPageForm(index + 1, firstSpecimenIndex + index),
+      buildPageForm(
+        index + 1,
+        image ?? (await openSpecimen(firstSpecimenIndex + index)),
+      ),
     );
   }
   for (const nextStatus of getStatusPath(status)) {

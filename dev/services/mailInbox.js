@@ -1,19 +1,23 @@
-const { findFreePort, LOOPBACK_ADDRESS, waitForService } = require('./network');
+const { LOOPBACK_ADDRESS, waitForService } = require('./network');
 const { startProcess } = require('./processes');
 const { waitUntil } = require('./waitUntil');
 
 const CODE_PATTERN = /\b\d{6}\b/;
 
-const startMailInbox = async webPort => {
-  const smtpPort = await findFreePort();
+/** With `mailDirectory`, the emails survive a restart. */
+const startMailInbox = async (webPort, smtpPort, mailDirectory) => {
   const inboxUrl = `http://${LOOPBACK_ADDRESS}:${webPort}`;
-  const inboxProcess = startProcess(process.execPath, [
-    require.resolve('maildev/bin/maildev'),
-    `--ip=${LOOPBACK_ADDRESS}`,
-    `--smtp=${smtpPort}`,
-    `--web=${webPort}`,
-    '--silent',
-  ]);
+  const inboxProcess = startProcess(
+    process.execPath,
+    [
+      require.resolve('maildev/bin/maildev'),
+      `--ip=${LOOPBACK_ADDRESS}`,
+      `--smtp=${smtpPort}`,
+      `--web=${webPort}`,
+      '--silent',
+    ],
+    { env: { MAILDEV_MAIL_DIRECTORY: mailDirectory } },
+  );
   await waitForService(inboxProcess, `${inboxUrl}/healthz`);
   return {
     inboxProcess,

@@ -38,8 +38,9 @@ const startProcess = (command, commandArguments, { env, ...options } = {}) => {
 
   return {
     completion,
-    stop: () => {
-      child.kill();
+    pid: child.pid,
+    stop: signal => {
+      child.kill(signal);
       return completion;
     },
   };

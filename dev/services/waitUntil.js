@@ -1,11 +1,15 @@
 const { setTimeout: sleep } = require('node:timers/promises');
 
 const POLL_INTERVAL_MS = 50;
-const TIMEOUT_MS = 30_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 
 /** Resolves the first truthy result of `getValue`. */
-const waitUntil = async (getValue, description) => {
-  const deadline = Date.now() + TIMEOUT_MS;
+const waitUntil = async (
+  getValue,
+  description,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+) => {
+  const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const value = await getValue();
     if (value) {
@@ -13,9 +17,7 @@ const waitUntil = async (getValue, description) => {
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  throw new Error(
-    `Timed out after ${TIMEOUT_MS} ms waiting for ${description}`,
-  );
+  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${description}`);
 };
 
 module.exports = { waitUntil };
