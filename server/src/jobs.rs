@@ -13,7 +13,7 @@ pub fn list_workers() -> Vec<Job> {
 pub fn list_scheduled_jobs() -> Vec<Job> {
     vec![
         Job::on_schedule("20 * * * * *", appointments::send_due_reminders),
-        Job::on_schedule("0 7 * * * *", scheduling::generate_slots),
+        Job::on_schedule("0 7 1 * * *", scheduling::generate_slots),
         Job::on_schedule("0 */5 * * * *", auth::delete_expired_lockouts),
         Job::on_schedule("0 17 3 * * *", media::sweep_orphan_files),
         Job::on_schedule("0 37 3 * * *", crate::sharing::delete_expired_accesses),
