@@ -61,15 +61,15 @@ pub fn read_metrics_address() -> Result<Option<SocketAddr>> {
     Ok(Some(address))
 }
 
-/// SQLx's default mode verifies nothing, so another host gets `VerifyIdentity` unless `url` has a mode.
+/// Chooses the TLS mode, unless `url` has one. SQLx's default would verify nothing on another host,
+/// and spend CPU on encrypting loopback traffic.
 pub(super) fn build_database_options(url: &Url) -> Result<MySqlConnectOptions> {
     let options = MySqlConnectOptions::from_url(url)?;
-    let has_mode = has_parameter(url, "ssl-mode") || has_parameter(url, "sslmode");
-    Ok(if is_local(url) || has_mode {
-        options
-    } else {
-        options.ssl_mode(MySqlSslMode::VerifyIdentity)
-    })
+    if has_parameter(url, "ssl-mode") || has_parameter(url, "sslmode") {
+        return Ok(options);
+    }
+    let mode = if is_local(url) { MySqlSslMode::Disabled } else { MySqlSslMode::VerifyIdentity };
+    Ok(options.ssl_mode(mode))
 }
 
 /// Requires STARTTLS from another host, unless `url` chooses its own `tls` mode.
@@ -104,9 +104,9 @@ mod tests {
     }
 
     #[test]
-    fn local_mysql_needs_no_certificate() {
+    fn local_mysql_uses_no_tls_by_default() {
         for url in ["mysql://localhost/a", "mysql://127.0.0.1/a", "mysql://[::1]/a"] {
-            assert!(matches!(get_ssl_mode(url), MySqlSslMode::Preferred), "{url}");
+            assert!(matches!(get_ssl_mode(url), MySqlSslMode::Disabled), "{url}");
         }
     }
 

@@ -17,6 +17,8 @@ use super::transaction::{Transaction, is_deadlock};
 use crate::error::{ApiError, ApiResult};
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
+/// A connection that was idle this long is pinged first, since MySQL may have restarted meanwhile.
+const IDLE_PING_THRESHOLD: Duration = Duration::from_secs(1);
 const MAX_TRANSACTION_ATTEMPTS: u32 = 4;
 
 #[derive(Clone)]
@@ -42,6 +44,11 @@ impl Database {
             .max_connections(pool_size.get())
             .acquire_timeout(ACQUIRE_TIMEOUT)
             .test_before_acquire(false)
+            .before_acquire(|connection, metadata| {
+                Box::pin(async move {
+                    Ok(metadata.idle_for < IDLE_PING_THRESHOLD || connection.ping().await.is_ok())
+                })
+            })
             .after_connect(|connection, _| {
                 Box::pin(async move {
                     connection

@@ -33,9 +33,11 @@ pub enum OpenCandidates {
 
 impl OpenCandidates {
     pub async fn load(connection: &mut MySqlConnection, now: DateTime<Utc>) -> ApiResult<Self> {
-        let timezones = sqlx::query_scalar!("SELECT DISTINCT timezone FROM pharmacy_open_windows")
-            .fetch_all(&mut *connection)
-            .await?;
+        let timezones = sqlx::query_scalar!(
+            "SELECT DISTINCT timezone AS `name: String` FROM pharmacy_open_windows"
+        )
+        .fetch_all(&mut *connection)
+        .await?;
         let local_times = timezones
             .iter()
             .map(|name| Ok(now.with_timezone(&name.parse::<Tz>()?)))

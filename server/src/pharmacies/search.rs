@@ -1,6 +1,7 @@
 //! The directory's list and pins. Their SQL depends on the filters, so it is built at run time.
 
 use chrono::{DateTime, Utc};
+use futures_util::TryStreamExt;
 use serde::{Deserialize, Serialize};
 use sqlx::{MySql, MySqlConnection, QueryBuilder};
 use uuid::Uuid;
@@ -10,7 +11,7 @@ use super::models::{Pharmacy, PharmacyFilter, PharmacyPins};
 use super::open_windows::OpenCandidates;
 use super::opening_hours::OpeningState;
 use super::queries::PharmacyRow;
-use super::search_index::{get_prefix, is_selective, split_words};
+use super::search_index::{get_prefix, is_indexed, is_selective, split_words};
 use crate::error::ApiResult;
 use crate::scheduling::ServiceCategory;
 
@@ -107,18 +108,24 @@ impl Search {
             pins.lngs.push(lng as f32);
             pins.offers_app.push(offers_app);
         };
+        let mut query = QueryBuilder::new("SELECT p.id, p.lat, p.lng, p.offers_app");
+        self.push_filters(&mut query);
         if self.open_candidates.is_some() {
-            let mut query = QueryBuilder::new("SELECT p.*");
-            self.push_filters(&mut query);
-            for row in query.build_query_as::<PharmacyRow>().fetch_all(connection).await? {
+            // Only a dated exception can close a candidate, so the other rows need no schedule.
+            query.push(" AND p.opening_exceptions = '[]'");
+            let mut exception_query = QueryBuilder::new("SELECT p.*");
+            self.push_filters(&mut exception_query);
+            exception_query.push(" AND p.opening_exceptions <> '[]'");
+            let mut rows = exception_query.build_query_as::<PharmacyRow>().fetch(&mut *connection);
+            while let Some(row) = rows.try_next().await? {
                 if self.matches_state(row.parse_schedule()?.get_status(self.now).state) {
                     add_pin((row.id, row.lat, row.lng, row.offers_app));
                 }
             }
-        } else {
-            let mut query = QueryBuilder::new("SELECT p.id, p.lat, p.lng, p.offers_app");
-            self.push_filters(&mut query);
-            query.build_query_as().fetch_all(connection).await?.into_iter().for_each(add_pin);
+        }
+        let mut rows = query.build_query_as().fetch(connection);
+        while let Some(row) = rows.try_next().await? {
+            add_pin(row);
         }
         Ok(pins)
     }
@@ -130,7 +137,8 @@ impl Search {
     /// Returns the word to look up in the prefix table. In distance order every match of that word
     /// is sorted, so a common word is left to the position index.
     fn choose_indexed_word(&self) -> Option<&String> {
-        let word = self.words.iter().max_by_key(|word| (is_selective(word), word.len()));
+        let indexed_words = self.words.iter().filter(|word| is_indexed(word));
+        let word = indexed_words.max_by_key(|word| (is_selective(word), word.len()));
         word.filter(|word| self.origin.is_none() || is_selective(word))
     }
 

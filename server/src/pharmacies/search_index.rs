@@ -13,8 +13,9 @@ const MAX_PREFIX_LENGTH: usize = 6;
 const MAX_SORTED_NAME_LENGTH: usize = 80;
 const ROWS_PER_STATEMENT: usize = 1000;
 const SYNONYMS: [[&str; 2]; 2] = [["st", "saint"], ["ste", "sainte"]];
+const UNIVERSAL_WORD: &str = "pharmacie";
 /// Words that a large share of the network has, so that their prefixes narrow a search little.
-const COMMON_WORDS: [&str; 4] = ["pharmacie", "saint", "des", "les"];
+const COMMON_WORDS: [&str; 4] = [UNIVERSAL_WORD, "saint", "des", "les"];
 
 /// Returns lower-case ASCII words, which contain no `LIKE` wildcard.
 pub fn split_words(text: &str) -> Vec<String> {
@@ -47,6 +48,11 @@ pub fn build_sort_key(name: &str, id: Uuid) -> String {
 /// Returns the longest indexed prefix of a word from `split_words`.
 pub fn get_prefix(word: &str) -> &str {
     &word[..word.len().min(MAX_PREFIX_LENGTH)]
+}
+
+/// One letter or `UNIVERSAL_WORD` matches so many rows that a scan by name fills a page as quickly.
+pub fn is_indexed(word: &str) -> bool {
+    word.len() >= 2 && !UNIVERSAL_WORD.starts_with(get_prefix(word))
 }
 
 pub fn is_selective(word: &str) -> bool {
@@ -90,8 +96,9 @@ fn list_entries<'row>(
     let mut entries = BTreeSet::new();
     for row in rows {
         for prefix in row.search_text.split_whitespace().map(get_prefix) {
-            let lengths = 1..=prefix.len();
-            entries.extend(lengths.map(|length| (&prefix[..length], &*row.sort_key, row.id)));
+            let prefixes = (1..=prefix.len()).map(|length| &prefix[..length]);
+            let indexed_prefixes = prefixes.filter(|prefix| is_indexed(prefix));
+            entries.extend(indexed_prefixes.map(|prefix| (prefix, &*row.sort_key, row.id)));
         }
     }
     entries

@@ -27,11 +27,11 @@ pub async fn list_pharmacy_services(
     let now = state.clock.now();
     let connection = &mut state.database.acquire().await?;
     let schedule = pharmacies::get_schedule(connection, pharmacy_id).await?;
+    let starts = slot_queries::list_next_free_starts(connection, pharmacy_id, now).await?;
     let mut items = Vec::new();
     for service in queries::list_services(connection, pharmacy_id).await? {
         if service.active {
-            let start = slot_queries::find_next_free_start(connection, service.id, now).await?;
-            let next_free_at = start.map(|start| schedule.to_offset_time(start));
+            let next_free_at = starts.get(&service.id).map(|start| schedule.to_offset_time(*start));
             items.push(BookableService { service, next_free_at });
         }
     }

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use chrono::{DateTime, Utc};
 use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
@@ -105,19 +107,23 @@ pub async fn list_offered_slots(
     .await
 }
 
-pub async fn find_next_free_start(
+/// Returns the start of the next free slot, by id, of each of the pharmacy's services that has one.
+pub async fn list_next_free_starts(
     connection: &mut MySqlConnection,
-    service_id: Uuid,
+    pharmacy_id: Uuid,
     now: DateTime<Utc>,
-) -> sqlx::Result<Option<DateTime<Utc>>> {
-    sqlx::query_scalar!(
-        "SELECT starts_at FROM slots WHERE service_id = ? AND starts_at > ? AND booked < capacity
-         ORDER BY starts_at LIMIT 1",
-        service_id,
+) -> sqlx::Result<HashMap<Uuid, DateTime<Utc>>> {
+    let rows = sqlx::query!(
+        "SELECT id, (SELECT starts_at FROM slots
+                     WHERE service_id = services.id AND starts_at > ? AND booked < capacity
+                     ORDER BY starts_at LIMIT 1) AS `starts_at?: DateTime<Utc>`
+         FROM services WHERE pharmacy_id = ?",
         now + BOOKING_NOTICE,
+        pharmacy_id,
     )
-    .fetch_optional(connection)
-    .await
+    .fetch_all(connection)
+    .await?;
+    Ok(rows.into_iter().filter_map(|row| Some((row.id, row.starts_at?))).collect())
 }
 
 pub async fn insert_slots(
