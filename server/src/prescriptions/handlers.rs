@@ -104,7 +104,7 @@ pub async fn delete_prescription(
             if row.status.is_in_progress() {
                 return Err(PrescriptionError::InProgress(row.status).into());
             }
-            for page in page_queries::list_pages(transaction, &row).await? {
+            for page in &row.pages {
                 if !page_queries::is_file_shared(transaction, &row, page.media_file_id).await? {
                     media::queue_file_deletion(transaction, page.media_file_id).await?;
                 }

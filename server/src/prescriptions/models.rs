@@ -84,7 +84,7 @@ pub struct PrescriptionDetail {
     pub updated_at: DateTime<Utc>,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Copy, Serialize, ToSchema)]
 pub struct PrescriptionPage {
     pub id: Uuid,
     pub order: u8,

@@ -1,5 +1,4 @@
 use axum::body::Bytes;
-use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::models::{MAX_PAGES, PageUploadFields, PageUploadForm, PrescriptionPage, UploadedPage};
@@ -30,10 +29,9 @@ pub async fn upload_prescription_page(
     let order = upload.fields.order;
     let mut connection = state.database.acquire().await?;
     let row = queries::get_prescription(&mut connection, patient, prescription_id).await?;
-    let existing_page = check_upload(&mut connection, &row, order).await?;
     drop(connection);
 
-    let page = match existing_page {
+    let page = match check_upload(&row, order)? {
         Some(page) => page,
         None => add_page(&state, patient, prescription_id, order, upload.file).await?,
     };
@@ -56,7 +54,7 @@ pub async fn get_prescription_page(
 ) -> ApiResult<Jpeg> {
     let mut connection = state.database.acquire().await?;
     let row = queries::get_prescription(&mut connection, patient, prescription_id).await?;
-    let file_id = get_page_file_id(&mut connection, &row, page_id).await?;
+    let file_id = get_page_file_id(&row, page_id)?;
     drop(connection);
     let image = state.media_store.read_image(file_id, query.size).await?;
     Ok(Jpeg(image))
@@ -86,7 +84,7 @@ pub async fn get_staff_prescription_page(
             if !row.status.shows_pages_to_staff() {
                 return Err(ApiError::NotFound);
             }
-            let file_id = get_page_file_id(transaction, &row, page_id).await?;
+            let file_id = get_page_file_id(&row, page_id)?;
             sharing::record_access(transaction, pharmacist, &row, AccessSubject::Pages, now)
                 .await?;
             Ok(file_id)
@@ -97,16 +95,11 @@ pub async fn get_staff_prescription_page(
 }
 
 /// Returns the page that already has `order`, or `None` if one may be added there.
-async fn check_upload(
-    connection: &mut MySqlConnection,
-    row: &PrescriptionRow,
-    order: u8,
-) -> ApiResult<Option<PrescriptionPage>> {
+fn check_upload(row: &PrescriptionRow, order: u8) -> ApiResult<Option<PrescriptionPage>> {
     if order > MAX_PAGES {
         return Err(PrescriptionError::TooManyPages.into());
     }
-    let pages = page_queries::list_pages(connection, row).await?;
-    let existing_page = pages.into_iter().find(|page| page.order == order);
+    let existing_page = row.pages.iter().copied().find(|page| page.order == order);
     if existing_page.is_none() && row.status != PrescriptionStatus::Stored {
         return Err(PrescriptionError::StatusConflict(row.status).into());
     }
@@ -126,25 +119,20 @@ async fn add_page(
         .database
         .run_transaction(async |transaction| {
             // The prescription may have changed while the image was being processed.
-            let row = queries::lock_prescription(transaction, patient, prescription_id).await?;
-            if let Some(page) = check_upload(transaction, &row, order).await? {
+            let mut row = queries::lock_prescription(transaction, patient, prescription_id).await?;
+            if let Some(page) = check_upload(&row, order)? {
                 return Ok(page);
             }
             let owner =
                 MediaOwner { user_id: Some(row.owner_id), profile_id: Some(row.profile_id) };
             media::register_file(transaction, &file, owner, now).await?;
             events::queue_status_event(transaction, &row)?;
-            Ok(page_queries::insert_page(transaction, &row, order, file.id, now).await?)
+            Ok(page_queries::insert_page(transaction, &mut row, order, file.id, now).await?)
         })
         .await
 }
 
-async fn get_page_file_id(
-    connection: &mut MySqlConnection,
-    row: &PrescriptionRow,
-    page_id: Uuid,
-) -> ApiResult<Uuid> {
-    let pages = page_queries::list_pages(connection, row).await?;
-    let page = pages.iter().find(|page| page.id == page_id);
+fn get_page_file_id(row: &PrescriptionRow, page_id: Uuid) -> ApiResult<Uuid> {
+    let page = row.pages.iter().find(|page| page.id == page_id);
     Ok(page.ok_or(ApiError::NotFound)?.media_file_id)
 }

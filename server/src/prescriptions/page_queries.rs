@@ -7,23 +7,10 @@ use uuid::Uuid;
 use super::models::PrescriptionPage;
 use super::queries::PrescriptionRow;
 
-pub async fn list_pages(
-    connection: &mut MySqlConnection,
-    row: &PrescriptionRow,
-) -> sqlx::Result<Vec<PrescriptionPage>> {
-    sqlx::query_as!(
-        PrescriptionPage,
-        "SELECT id, page_order AS `order`, media_file_id FROM prescription_pages
-         WHERE prescription_id = ? ORDER BY page_order",
-        row.id,
-    )
-    .fetch_all(connection)
-    .await
-}
-
+/// Also adds the page to `row`.
 pub async fn insert_page(
     connection: &mut MySqlConnection,
-    row: &PrescriptionRow,
+    row: &mut PrescriptionRow,
     order: u8,
     media_file_id: Uuid,
     now: DateTime<Utc>,
@@ -49,7 +36,10 @@ pub async fn insert_page(
     )
     .execute(connection)
     .await?;
-    Ok(PrescriptionPage { id, order, media_file_id })
+    let page = PrescriptionPage { id, order, media_file_id };
+    row.pages.push(page);
+    row.pages.sort_by_key(|page| page.order);
+    Ok(page)
 }
 
 /// A repeat shares its files with its original. The lock orders concurrent deletions of the two.

@@ -2,7 +2,9 @@ use chrono::{DateTime, NaiveDate, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::models::{CreatePrescriptionRequest, NOTE_LABEL, PrescriptionFilter, TITLE_LABEL};
+use super::models::{
+    CreatePrescriptionRequest, NOTE_LABEL, PrescriptionFilter, PrescriptionPage, TITLE_LABEL,
+};
 use super::status::{PrescriptionStatus, format_status_set};
 use crate::auth::{Patient, Pharmacist};
 use crate::codes;
@@ -64,6 +66,8 @@ pub struct PrescriptionRow {
     pub ready_at: Option<DateTime<Utc>>,
     pub closed_at: Option<DateTime<Utc>>,
     pub updated_at: DateTime<Utc>,
+    /// Sorted by `order`.
+    pub pages: Vec<PrescriptionPage>,
 }
 
 pub struct SummaryRow {
@@ -91,22 +95,59 @@ pub async fn get_prescription(
     prescription_id: Uuid,
 ) -> ApiResult<PrescriptionRow> {
     let (owner_id, pharmacy_id) = scope.into().into_ids();
-    sqlx::query_as!(
-        PrescriptionRow,
-        "SELECT id, owner_id, profile_id, pharmacy_id, handler_id,
+    let rows = sqlx::query!(
+        "SELECT p.id, owner_id, profile_id, pharmacy_id, handler_id,
                 status AS `status: PrescriptionStatus`, title, note, reject_reason, created_at,
                 ready_by, item_on_order_at, question_at, pickup_code, is_repeat, valid_until,
                 renewal_weeks, renewal_due_at,
-                sent_at, received_at, in_preparation_at, ready_at, closed_at, updated_at
-         FROM prescriptions
-         WHERE id = ? AND (owner_id = ? OR pharmacy_id = ?)",
+                sent_at, received_at, in_preparation_at, ready_at, closed_at, updated_at,
+                pages.id AS `page_id?`, page_order AS `order?`, media_file_id AS `media_file_id?`
+         FROM prescriptions p
+         LEFT JOIN prescription_pages pages ON pages.prescription_id = p.id
+         WHERE p.id = ? AND (owner_id = ? OR pharmacy_id = ?)",
         prescription_id,
         owner_id,
         pharmacy_id,
     )
-    .fetch_optional(connection)
-    .await?
-    .ok_or(ApiError::NotFound)
+    .fetch_all(connection)
+    .await?;
+
+    let mut pages = Vec::from_iter(rows.iter().filter_map(|row| {
+        Some(PrescriptionPage {
+            id: row.page_id?,
+            order: row.order?,
+            media_file_id: row.media_file_id?,
+        })
+    }));
+    pages.sort_by_key(|page| page.order);
+    let row = rows.into_iter().next().ok_or(ApiError::NotFound)?;
+    Ok(PrescriptionRow {
+        id: row.id,
+        owner_id: row.owner_id,
+        profile_id: row.profile_id,
+        pharmacy_id: row.pharmacy_id,
+        handler_id: row.handler_id,
+        status: row.status,
+        title: row.title,
+        note: row.note,
+        reject_reason: row.reject_reason,
+        ready_by: row.ready_by,
+        item_on_order_at: row.item_on_order_at,
+        question_at: row.question_at,
+        pickup_code: row.pickup_code,
+        is_repeat: row.is_repeat,
+        valid_until: row.valid_until,
+        renewal_weeks: row.renewal_weeks,
+        renewal_due_at: row.renewal_due_at,
+        created_at: row.created_at,
+        sent_at: row.sent_at,
+        received_at: row.received_at,
+        in_preparation_at: row.in_preparation_at,
+        ready_at: row.ready_at,
+        closed_at: row.closed_at,
+        updated_at: row.updated_at,
+        pages,
+    })
 }
 
 /// Like `get_prescription`, and locks the row, for a change that depends on more than its status.
@@ -136,18 +177,19 @@ pub async fn list_prescriptions(
     row_limit: u32,
 ) -> sqlx::Result<Vec<SummaryRow>> {
     let status_set = format_status_set(&filter.status);
+    // With `FORCE INDEX`, MySQL skips estimating the rows of each candidate index.
     sqlx::query_as!(
         SummaryRow,
         "SELECT p.id, p.profile_id, p.pharmacy_id, pharmacies.name AS `pharmacy_name?`,
                 p.status AS `status: PrescriptionStatus`, p.title, p.page_count, p.first_page_id,
                 p.ready_by, p.valid_until, p.renewal_due_at,
                 p.created_at, p.sent_at, p.updated_at
-         FROM prescriptions p
+         FROM prescriptions p FORCE INDEX (prescriptions_owner_created)
          LEFT JOIN pharmacies ON pharmacies.id = p.pharmacy_id
          WHERE p.owner_id = ?
            AND (? IS NULL OR p.profile_id = ?)
            AND (? IS NULL OR FIND_IN_SET(p.status, ?))
-           AND (p.created_at < ? OR (p.created_at = ? AND p.id < ?))
+           AND p.created_at <= ? AND (p.created_at < ? OR p.id < ?)
          ORDER BY p.created_at DESC, p.id DESC
          LIMIT ?",
         patient.user_id,

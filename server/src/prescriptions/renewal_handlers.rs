@@ -89,11 +89,10 @@ async fn send_copy(
     let Some(pharmacy_id) = original.pharmacy_id.filter(|_| original.status.is_closed()) else {
         return Err(PrescriptionError::StatusConflict(original.status).into());
     };
-    let pages = page_queries::list_pages(transaction, original).await?;
-    for page in &pages {
+    for page in &original.pages {
         page_queries::insert_page(transaction, copy, page.order, page.media_file_id, now).await?;
     }
-    let request = SendPrescriptionRequest { pharmacy_id, page_count: pages.len() as u8 };
+    let request = SendPrescriptionRequest { pharmacy_id, page_count: original.pages.len() as u8 };
     status_transitions::send_prescription(transaction, copy, &request, now).await?;
     renewal_queries::mark_as_repeat(transaction, copy).await?;
 

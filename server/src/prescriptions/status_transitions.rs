@@ -7,7 +7,7 @@ use super::queries::{self, PrescriptionRow, Scope};
 use super::status::PrescriptionStatus::{
     self, Cancelled, Collected, InPreparation, Ready, Received, Rejected, Sent, Stored,
 };
-use super::{PrescriptionError, events, page_queries, pickup_codes};
+use super::{PrescriptionError, events, pickup_codes};
 use crate::auth::Pharmacist;
 use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
@@ -28,8 +28,7 @@ pub async fn send_prescription(
         return Err(PrescriptionError::StatusConflict(row.status).into());
     }
     pharmacies::check_offers_app(transaction, request.pharmacy_id).await?;
-    let pages = page_queries::list_pages(transaction, row).await?;
-    if !pages.iter().map(|page| page.order).eq(1..=request.page_count) {
+    if !row.pages.iter().map(|page| page.order).eq(1..=request.page_count) {
         return Err(PrescriptionError::PagesIncomplete.into());
     }
 

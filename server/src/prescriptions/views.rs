@@ -9,10 +9,10 @@ use super::models::{
     PrescriptionSummary, PrescriptionTimelineEvent, REJECT_REASON_LABEL, TITLE_LABEL,
 };
 use super::queries::{self, PrescriptionRow, SummaryRow};
+use super::renewal_queries;
 use super::staff_models::{PatientIdentity, StaffPrescriptionDetail, StaffPrescriptionSummary};
 use super::staff_queries::{self, StaffSummaryRow};
 use super::status::PrescriptionStatus;
-use super::{page_queries, renewal_queries};
 use crate::account::format_staff_name;
 use crate::auth::Patient;
 use crate::error::ApiResult;
@@ -89,7 +89,7 @@ pub async fn load_detail(
         pharmacy_id: row.pharmacy_id,
         pharmacy,
         status: row.status,
-        pages: page_queries::list_pages(connection, &row).await?,
+        pages: row.pages.clone(),
         events: build_timeline(&row),
         notices: list_notices(&row),
         pickup_code: row.pickup_code.filter(|_| row.status == PrescriptionStatus::Ready),
@@ -142,11 +142,7 @@ pub async fn load_staff_detail(
     row: PrescriptionRow,
 ) -> ApiResult<StaffPrescriptionDetail> {
     let participants = staff_queries::get_participants(connection, &row).await?;
-    let pages = if row.status.shows_pages_to_staff() {
-        page_queries::list_pages(connection, &row).await?
-    } else {
-        Vec::new()
-    };
+    let pages = if row.status.shows_pages_to_staff() { row.pages.clone() } else { Vec::new() };
     let mut events = build_timeline(&row);
     events.retain(|event| event.status != PrescriptionStatus::Stored);
     Ok(StaffPrescriptionDetail {
