@@ -15,6 +15,7 @@ import notifications from './notifications.json';
 import offline from './offline.json';
 import pharmacies from './pharmacies.json';
 import prescriptions from './prescriptions.json';
+import privacy from './privacy.json';
 import products from './products.json';
 import profiles from './profiles.json';
 import reservations from './reservations.json';
@@ -40,6 +41,7 @@ export default {
   offline,
   pharmacies,
   prescriptions,
+  privacy,
   products,
   profiles,
   reservations,
