@@ -47,7 +47,7 @@ impl From<Pharmacist> for Scope {
 
 /// In `$clauses`, `r` is the reservation and `current_status` its status at `$now`.
 macro_rules! select_rows {
-    ($now:expr, $clauses:literal, $($argument:expr),+ $(,)?) => {
+    ($now:expr, $($clauses:literal)+, $($argument:expr),+ $(,)?) => {
         sqlx::query_as!(
             ReservationRow,
             "SELECT r.id, r.user_id, r.pharmacy_id, pharmacies.name AS pharmacy_name, timezone,
@@ -59,7 +59,7 @@ macro_rules! select_rows {
                    FROM reservations) r
              JOIN pharmacies ON pharmacies.id = r.pharmacy_id
              LEFT JOIN profiles ON profiles.owner_id = r.user_id AND profiles.is_self = TRUE "
-                + $clauses,
+                $(+ $clauses)+,
             $now - HOLD_DURATION,
             $($argument),+
         )
@@ -117,23 +117,32 @@ pub async fn list_newest_rows(
 ) -> ApiResult<Vec<ReservationRow>> {
     let Scope { user_id, pharmacy_id } = scope.into();
     let cursor = page.decode_time_cursor(SortOrder::NewestFirst)?;
-    let query = select_rows!(
-        now,
-        "WHERE (r.user_id = ? OR r.pharmacy_id = ?) AND (? OR FIND_IN_SET(current_status, ?))
-           AND (r.created_at < ? OR (r.created_at = ? AND r.id < ?))
-           AND r.user_id NOT IN (SELECT user_id FROM deletion_requests)
-         ORDER BY r.created_at DESC, r.id DESC
-         LIMIT ?",
-        user_id,
-        pharmacy_id,
-        filter.status.is_empty(),
-        filter.format_status_set(),
-        cursor.time,
-        cursor.time,
-        cursor.id,
-        page.get_row_limit(),
-    );
-    Ok(query.fetch_all(connection).await?)
+    // With both scopes in one statement, MySQL would sort all their rows instead of using an index.
+    macro_rules! select_page {
+        ($scope_clause:literal, $scope_id:expr) => {
+            select_rows!(
+                now,
+                $scope_clause
+                " AND (? OR FIND_IN_SET(current_status, ?))
+                  AND (r.created_at < ? OR (r.created_at = ? AND r.id < ?))
+                  AND r.user_id NOT IN (SELECT user_id FROM deletion_requests)
+                 ORDER BY r.created_at DESC, r.id DESC
+                 LIMIT ?",
+                $scope_id,
+                filter.status.is_empty(),
+                filter.format_status_set(),
+                cursor.time,
+                cursor.time,
+                cursor.id,
+                page.get_row_limit(),
+            )
+            .fetch_all(connection)
+        };
+    }
+    Ok(match user_id {
+        Some(user_id) => select_page!("WHERE r.user_id = ?", user_id).await?,
+        None => select_page!("WHERE r.pharmacy_id = ?", pharmacy_id).await?,
+    })
 }
 
 pub async fn list_oldest_open_rows(
@@ -169,7 +178,8 @@ pub async fn list_open_rows(
 ) -> sqlx::Result<Vec<ReservationRow>> {
     select_rows!(
         now,
-        "WHERE r.user_id = ? AND current_status IN ('requested', 'preparing', 'ready')
+        "WHERE r.user_id = ? AND r.status IN ('requested', 'preparing', 'ready')
+           AND current_status <> 'expired'
          ORDER BY ready_at",
         patient.user_id,
     )
