@@ -6,6 +6,7 @@ use super::{deletion, export, queries};
 use crate::auth::{Caller, PasswordRequest, Patient, confirm_password};
 use crate::error::ApiResult;
 use crate::http::Json;
+use crate::operations::log_deletion_request;
 use crate::state::AppState;
 
 /// Returns the caller's account.
@@ -46,6 +47,7 @@ pub async fn delete_account(
             deletion::freeze_account(transaction, &state.cipher, patient, now).await
         })
         .await?;
+    log_deletion_request(patient.user_id);
     Ok(NoContent)
 }
 

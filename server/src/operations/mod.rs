@@ -1,5 +1,6 @@
-//! Health probes and the OpenAPI document.
+//! Health probes, metrics, the deletion log and the OpenAPI document.
 
+mod deletion_log;
 mod handlers;
 pub mod metrics;
 
@@ -7,6 +8,7 @@ use axum::routing::get;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+pub use self::deletion_log::log_deletion_request;
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

@@ -41,6 +41,16 @@ async fn search_needs_every_word_in_full() {
 }
 
 #[tokio::test]
+async fn search_matches_words_that_the_prefix_table_omits() {
+    let rows = ["1,Pharmacie Ainay", "2,Bellecour"];
+    let (_app, patient) = spawn_with_pharmacies("external_id,name", &rows).await;
+
+    for search in ["a", "ph", "pharmacie", "pharmacie a", "pharmacie ai"] {
+        assert_eq!(list_names(&patient, &format!("search={search}")).await, ["Pharmacie Ainay"]);
+    }
+}
+
+#[tokio::test]
 async fn search_for_a_like_wildcard_finds_nothing() {
     let (_app, patient) = spawn_with_pharmacies("external_id,name", &["1,Bellecour"]).await;
 

@@ -28,6 +28,7 @@ async fn main_flows_put_no_private_value_in_the_log() {
 
     let log = fs::read_to_string(log_file).unwrap();
     assert!(log.contains("/threads/{threadId}/messages"));
+    assert!(log.contains("account deletion requested"));
     let TestUser { refresh_token, .. } = &fixture.patient;
     let secrets = [PASSWORD, refresh_token, fixture.patient.access_token.as_ref().unwrap()];
     for value in fixture.list_private_values().into_iter().chain(secrets) {
