@@ -13,7 +13,7 @@ pub fn list_workers() -> Vec<Job> {
 pub fn list_scheduled_jobs() -> Vec<Job> {
     vec![
         Job::on_schedule("20 * * * * *", appointments::send_due_reminders),
-        Job::on_schedule("0 7 * * * *", scheduling::generate_slots),
+        Job::on_schedule("0 7 1 * * *", scheduling::generate_slots),
         Job::on_schedule("0 */5 * * * *", auth::delete_expired_lockouts),
         Job::on_schedule("0 27 * * * *", crate::account::erase_due_accounts),
         Job::on_schedule("0 47 3 * * *", crate::account::purge_old_notifications),
