@@ -11,8 +11,9 @@ import QueryFallback from './QueryFallback';
 const PagedListFooter = ({ query }) => {
   const { t } = useTranslation();
 
-  if (query.error && !query.isFetching) {
-    const isPageMissing = query.isFetchNextPageError;
+  const isPageMissing = query.isFetchNextPageError;
+  // With `savedAt`, the list's OfflineNotice already reports a failed refresh.
+  if (query.error && !query.isFetching && (isPageMissing || !query.savedAt)) {
     return (
       <Banner
         tone="neutral"
