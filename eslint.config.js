@@ -158,6 +158,11 @@ module.exports = [
     rules: { 'import/default': 'off', 'import/no-unresolved': 'off' },
   },
   {
+    // The generator quotes parameters whose name is a TypeScript keyword, such as `from`.
+    files: ['src/api/generated/*.js'],
+    rules: { 'dot-notation': 'off' },
+  },
+  {
     files: ['jest.setup.js'],
     languageOptions: { globals: globals.jest },
   },

@@ -41,6 +41,12 @@ const HASH_COLUMNS: &[&str] = &[
     "revoked_refresh_tokens.token_hash",
     "sessions.refresh_token_hash",
 ];
+/// Public directory text that is stored as bytes to be compared faster.
+const INDEX_COLUMNS: &[&str] = &[
+    "pharmacy_open_windows.timezone",
+    "pharmacy_search_prefixes.prefix",
+    "pharmacy_search_prefixes.sort_key",
+];
 
 /// Returns the tables in which the erasure test must first find, then not find, its patient.
 pub fn list_personal_tables() -> Vec<&'static str> {
@@ -78,14 +84,15 @@ async fn non_personal_tables_refer_to_no_user_or_profile() {
 }
 
 #[tokio::test]
-async fn every_binary_column_is_rotated_or_listed_as_a_hash() {
+async fn every_binary_column_is_rotated_or_listed_as_unencrypted() {
     let app = TestApp::spawn().await;
     let sql = "SELECT CONCAT(table_name, '.', column_name) FROM information_schema.columns
                WHERE table_schema = DATABASE()
                  AND (data_type = 'varbinary' OR data_type LIKE '%blob')";
 
     let encrypted_columns = ENCRYPTED_COLUMNS.iter().map(EncryptedColumn::get_label);
-    let listed_columns = encrypted_columns.chain(HASH_COLUMNS.iter().map(ToString::to_string));
+    let other_columns = HASH_COLUMNS.iter().chain(INDEX_COLUMNS).map(ToString::to_string);
+    let listed_columns = encrypted_columns.chain(other_columns);
 
     assert_same_names(app.list_strings(sql).await, listed_columns.collect());
 }
