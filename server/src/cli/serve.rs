@@ -3,11 +3,13 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use anyhow::Context;
+use axum::middleware::from_fn;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 
 use crate::config::{self, Config};
+use crate::http::detach_request;
 use crate::http::listener::HttpServer;
 use crate::http::server::build_service;
 use crate::infra::clock::SystemClock;
@@ -74,7 +76,8 @@ async fn start_metrics_server(address: SocketAddr, state: AppState) -> anyhow::R
     let recorder = metrics::install_recorder()?;
     tracing::info!("metrics on http://{}", listener.local_addr()?);
 
-    let router = metrics::build_metrics_router(state, recorder.clone());
+    let router =
+        metrics::build_metrics_router(state, recorder.clone()).layer(from_fn(detach_request));
     tokio::spawn(axum::serve(listener, router).into_future());
     spawn_upkeep(move || recorder.run_upkeep());
     Ok(())

@@ -26,13 +26,39 @@ pub async fn log_request(request: Request, next: Next) -> Response {
     ([("x-request-id", request_id)], response).into_response()
 }
 
-/// Runs a mutating request in its own task. hyper cancels a handler when its client disconnects,
-/// which could fall between a commit and the publication of its events.
-pub async fn detach_mutation(request: Request, next: Next) -> Response {
-    if request.method().is_safe() {
-        return next.run(request).await;
-    }
-    tokio::spawn(next.run(request).in_current_span())
+/// Runs a request in its own task, because hyper cancels a handler when its client disconnects.
+/// That could fall between a commit and the publication of its events, or leave an unread MySQL
+/// response that the connection's next request would take for its own.
+pub async fn detach_request(request: Request, next: Next) -> Response {
+    tokio::spawn(next.run(request))
         .await
         .unwrap_or_else(|error| ApiError::Internal(error.into()).into_response())
+}
+
+#[cfg(test)]
+mod tests {
+    use axum::Router;
+    use axum::body::Body;
+    use axum::middleware::from_fn;
+    use axum::routing::get;
+    use futures_util::FutureExt;
+    use hyper::service::Service;
+    use hyper_util::service::TowerToHyperService;
+    use tokio::sync::mpsc;
+
+    use super::*;
+
+    #[tokio::test]
+    async fn read_request_finishes_after_its_cancellation() {
+        let (sender, mut receiver) = mpsc::unbounded_channel();
+        let handler = async move || {
+            tokio::task::yield_now().await;
+            sender.send(()).unwrap();
+        };
+        let router: Router = Router::new().route("/", get(handler)).layer(from_fn(detach_request));
+
+        TowerToHyperService::new(router).call(Request::new(Body::empty())).now_or_never();
+
+        assert_eq!(receiver.recv().await, Some(()));
+    }
 }

@@ -14,5 +14,6 @@ pub mod text;
 pub use self::error_body::{ErrorBody, FieldErrors};
 pub use self::extractors::{Json, Path, Query, deserialize_valid};
 pub use self::images::{ImageQuery, ImageUpload, Jpeg, store_upload};
+pub use self::middleware::detach_request;
 pub use self::pagination::{Page, PageQuery, SortOrder, TimeCursor};
 pub use self::rate_limits::RateLimits;

@@ -12,7 +12,7 @@ use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::cors::{AllowHeaders, AllowMethods, CorsLayer};
 use tower_http::set_header::SetResponseHeaderLayer;
 
-use super::middleware::{detach_mutation, log_request};
+use super::middleware::{detach_request, log_request};
 use super::rate_limits::limit_auth_requests;
 use crate::error::ApiError;
 use crate::router::build_router;
@@ -34,7 +34,7 @@ pub fn build_service(state: AppState) -> Router {
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer((
-            from_fn(detach_mutation),
+            from_fn(detach_request),
             from_fn(log_request),
             cors,
             set_default_header(CACHE_CONTROL, "no-store"),

@@ -33,14 +33,12 @@ pub enum OpenCandidates {
 
 impl OpenCandidates {
     pub async fn load(connection: &mut MySqlConnection, now: DateTime<Utc>) -> ApiResult<Self> {
-        let timezones = sqlx::query_scalar!(
-            "SELECT DISTINCT timezone AS `name: String` FROM pharmacy_open_windows"
-        )
-        .fetch_all(&mut *connection)
-        .await?;
+        let timezones = sqlx::query_scalar!("SELECT DISTINCT timezone FROM pharmacy_open_windows")
+            .fetch_all(&mut *connection)
+            .await?;
         let local_times = timezones
             .iter()
-            .map(|name| Ok(now.with_timezone(&name.parse::<Tz>()?)))
+            .map(|name| Ok(now.with_timezone(&str::from_utf8(name)?.parse::<Tz>()?)))
             .collect::<anyhow::Result<Vec<_>>>()?;
 
         let mut query = QueryBuilder::new("SELECT pharmacy_id FROM pharmacy_open_windows w WHERE ");
