@@ -5,6 +5,7 @@ module.exports = {
     'e2e/**/*.{spec,screenshots}.js',
   ],
   project: ['**/*.js', '!{android,ios,server}/**', '!scripts/mapTiles/**'],
+  ignoreBinaries: ['unshare'],
   ignoreDependencies: [
     // Knip's Expo plugin assumes it; the app has no over-the-air updates.
     'expo-updates',
