@@ -65,13 +65,11 @@ it('refetches only what a socket event touched', async () => {
   const [homeCount, ...otherCounts] = countRequests();
 
   await runAndSettle(() =>
-    phone.adapters.WebSocket.instances
-      .at(-1)
-      .receiveFrame({
-        type: 'prescription:status',
-        prescriptionId: 'another-id',
-        status: 'ready',
-      }),
+    phone.adapters.WebSocket.instances.at(-1).receiveFrame({
+      type: 'prescription:status',
+      prescriptionId: 'another-id',
+      status: 'ready',
+    }),
   );
 
   expect(countRequests()).toEqual([homeCount + 1, ...otherCounts]);
