@@ -21,6 +21,9 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 const createProject = platform => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  testPathIgnorePatterns: [
+    platform === 'ios' ? '.android.test.js' : '.ios.test.js',
+  ],
   modulePathIgnorePatterns: ['<rootDir>/server/target/', '<rootDir>/dev/dist/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
@@ -35,4 +38,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // React Native loads its modules lazily, so on a cold cache the first test of a file pays for their transformation.
   testTimeout: 120_000,
+  // Each test file leaves memory behind, and on two cores one worker runs all of them.
+  workerIdleMemoryLimit: '1GB',
 };

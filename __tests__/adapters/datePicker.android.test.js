@@ -1,14 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { datePicker } from '../../src/adapters/datePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-// The adapter reads the platform when it loads.
-jest.replaceProperty(Platform, 'OS', 'android');
-const { DatePicker } = require('../../src/adapters/datePicker').datePicker;
+const { DatePicker } = datePicker;
 
 it('opens the dialog once across renders', () => {
   render(<DatePicker value="1951-02-14" onChange={() => {}} />);

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { check, request, requestNotifications } from 'react-native-permissions';
 import { permissions } from '../../src/adapters/permissions';
 
@@ -18,8 +19,20 @@ it.each([
 });
 
 it.each([
-  ['camera', 'ios.permission.CAMERA'],
-  ['location', 'ios.permission.LOCATION_WHEN_IN_USE'],
+  [
+    'camera',
+    Platform.select({
+      ios: 'ios.permission.CAMERA',
+      android: 'android.permission.CAMERA',
+    }),
+  ],
+  [
+    'location',
+    Platform.select({
+      ios: 'ios.permission.LOCATION_WHEN_IN_USE',
+      android: 'android.permission.ACCESS_COARSE_LOCATION',
+    }),
+  ],
 ])('requests %s as %s', async (name, expected) => {
   await permissions.request(name);
 
