@@ -19,18 +19,15 @@ use crate::infra::encryption::Cipher;
 use crate::infra::event_relay::start_relay;
 use crate::infra::media::MediaStore;
 
-/// Handlers take `state: AppState` rather than `State<AppState>`: this extractor's `database`
-/// reuses the connection of the session check.
+/// Handlers take it as `state: AppState`.
 #[derive(Clone)]
-pub struct AppState {
-    pub database: Database,
-    services: Arc<Services>,
-}
+pub struct AppState(Arc<Services>);
 
 pub struct Services {
     pub allowed_origins: Vec<HeaderValue>,
     pub cipher: Cipher,
     pub clock: Arc<dyn Clock>,
+    pub database: Database,
     pub limits: Limits,
     pub mailer: Arc<dyn Mailer>,
     pub media_store: MediaStore,
@@ -47,10 +44,17 @@ impl AppState {
         clock: Arc<dyn Clock>,
         mailer: Arc<dyn Mailer>,
     ) -> anyhow::Result<Self> {
+        let database =
+            Database::connect(config.database_options.clone(), config.database_pool_size).await?;
+        if let Some(client) = config.redis_client {
+            let database_name = config.database_options.get_database().unwrap_or_default();
+            start_relay(client, database_name, &database.event_bus).await?;
+        }
         let services = Services {
             allowed_origins: config.allowed_origins,
             cipher: config.cipher.clone(),
             clock,
+            database,
             limits: config.limits,
             mailer,
             media_store: MediaStore::open(&config.media_directory, config.cipher)?,
@@ -60,13 +64,7 @@ impl AppState {
             signing_key: config.signing_key,
             trusted_proxies: config.trusted_proxies,
         };
-        let database =
-            Database::connect(config.database_options.clone(), config.database_pool_size).await?;
-        if let Some(client) = config.redis_client {
-            let database_name = config.database_options.get_database().unwrap_or_default();
-            start_relay(client, database_name, &database.event_bus).await?;
-        }
-        Ok(Self { database, services: Arc::new(services) })
+        Ok(Self(Arc::new(services)))
     }
 }
 
@@ -74,16 +72,14 @@ impl Deref for AppState {
     type Target = Services;
 
     fn deref(&self) -> &Services {
-        &self.services
+        &self.0
     }
 }
 
 impl FromRequestParts<AppState> for AppState {
     type Rejection = Infallible;
 
-    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self, Infallible> {
-        let database =
-            parts.extensions.get_or_insert_with(|| state.database.create_request_handle());
-        Ok(Self { database: database.clone(), services: state.services.clone() })
+    async fn from_request_parts(_: &mut Parts, state: &AppState) -> Result<Self, Infallible> {
+        Ok(state.clone())
     }
 }

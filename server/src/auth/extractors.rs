@@ -33,15 +33,12 @@ impl FromRequestParts<AppState> for Caller {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let Ok(state) = AppState::from_request_parts(parts, state).await;
         let now = state.clock.now();
         let token = get_bearer_token(parts).ok_or(AuthError::Unauthenticated)?;
         let session_id = state.signing_key.verify_access_token(token, now)?;
 
         let mut connection = state.database.acquire().await?;
-        let caller = check_session(&mut connection, session_id, now).await?;
-        state.database.retain_connection(connection);
-        Ok(caller)
+        check_session(&mut connection, session_id, now).await
     }
 }
 

@@ -39,7 +39,7 @@ impl Config {
             bind_address: read_with_default("ARNICA_BIND_ADDRESS", "127.0.0.1:8080")?,
             allowed_origins: read_allowed_origins()?,
             database_options: read_database_options()?,
-            database_pool_size: read_with_default("ARNICA_DATABASE_POOL_SIZE", "16")?,
+            database_pool_size: read_with_default("ARNICA_DATABASE_POOL_SIZE", "32")?,
             signing_key: read_required("ARNICA_JWT_SECRET")?,
             cipher: read_cipher()?,
             media_directory: read_media_directory()?,

@@ -1,21 +1,18 @@
 //! Replacements for axum's `Json`, `Query` and `Path` that validate and fail with `ApiError`.
 
 use std::fmt::Display;
-use std::pin::pin;
 
 use axum::body::Bytes;
 use axum::extract::{DefaultBodyLimit, FromRequest, FromRequestParts, Request};
 use axum::http::StatusCode;
 use axum::http::request::Parts;
 use axum::response::{IntoResponse, Response};
-use futures_util::FutureExt;
 use garde::Validate;
 use heck::ToLowerCamelCase;
 use serde::Serialize;
 use serde::de::DeserializeOwned;
 
 use crate::error::{ApiError, ApiResult};
-use crate::infra::database::Database;
 use crate::state::AppState;
 
 const MAX_JSON_BYTES: usize = 64 * 1024;
@@ -76,17 +73,7 @@ pub(super) async fn apply_body_timeout<T>(
 
 async fn read_body(mut request: Request) -> ApiResult<Bytes> {
     DefaultBodyLimit::max(MAX_JSON_BYTES).apply(&mut request);
-    let database = request.extensions_mut().remove::<Database>();
-    let mut body = pin!(Bytes::from_request(request, &()));
-    let result = match body.as_mut().now_or_never() {
-        Some(result) => result,
-        None => {
-            // A slow client must not occupy the connection of the session check.
-            database.inspect(Database::release_connection);
-            body.await
-        }
-    };
-    result.map_err(|rejection| match rejection.status() {
+    Bytes::from_request(request, &()).await.map_err(|rejection| match rejection.status() {
         StatusCode::PAYLOAD_TOO_LARGE => ApiError::PayloadTooLarge { max_bytes: MAX_JSON_BYTES },
         _ => ApiError::MalformedRequest(rejection.body_text()),
     })

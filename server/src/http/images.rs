@@ -14,7 +14,6 @@ use uuid::Uuid;
 
 use super::extractors::{apply_body_timeout, parse_fields};
 use crate::error::{ApiError, ApiResult};
-use crate::infra::database::Database;
 use crate::infra::media::{ImageError, ImageSize, MAX_IMAGE_BYTES, StoredFile, check_quota};
 use crate::state::AppState;
 
@@ -38,10 +37,6 @@ impl<T: DeserializeOwned + Validate<Context = ()>> FromRequest<AppState> for Ima
 
 impl<T: DeserializeOwned + Validate<Context = ()>> ImageUpload<T> {
     async fn read_form(mut request: Request) -> ApiResult<Self> {
-        // A slow upload must not occupy the connection of the session check.
-        if let Some(database) = request.extensions().get::<Database>() {
-            database.release_connection();
-        }
         DefaultBodyLimit::max(MAX_UPLOAD_BYTES).apply(&mut request);
         let mut multipart = Multipart::from_request(request, &())
             .await

@@ -1,32 +1,23 @@
 //! The MySQL pool, and what a commit notifies.
 
 use std::num::NonZeroU32;
-use std::sync::Arc;
-use std::time::Duration;
 
 use anyhow::{Context, anyhow};
-use parking_lot::Mutex;
 use sqlx::migrate::MigrateDatabase;
-use sqlx::mysql::{MySqlConnectOptions, MySqlPoolOptions};
-use sqlx::pool::PoolConnection;
-use sqlx::{ConnectOptions, Connection, Executor, MySql, MySqlPool};
+use sqlx::mysql::MySqlConnectOptions;
+use sqlx::{ConnectOptions, Connection, MySql};
 use tokio::sync::watch;
 
+use super::connection_pool::{ConnectionPool, PooledConnection};
 use super::event_bus::EventBus;
 use super::transaction::{Transaction, is_deadlock};
 use crate::error::{ApiError, ApiResult};
 
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
-/// A connection that was idle this long is pinged first, since MySQL may have restarted meanwhile.
-const IDLE_PING_THRESHOLD: Duration = Duration::from_secs(1);
 const MAX_TRANSACTION_ATTEMPTS: u32 = 4;
 
 #[derive(Clone)]
 pub struct Database {
-    pub(super) pool: MySqlPool,
-    /// Carries a request's connection from the session check to the handler. Each return to the
-    /// pool costs a round trip.
-    retained_connection: Arc<Mutex<Option<PoolConnection<MySql>>>>,
+    pub(super) pool: ConnectionPool,
     pub event_bus: EventBus,
     pub(super) worker_signal: watch::Sender<()>,
 }
@@ -36,44 +27,15 @@ impl Database {
         options: MySqlConnectOptions,
         pool_size: NonZeroU32,
     ) -> anyhow::Result<Self> {
-        // The pool would retry a refused connection until its timeout and then hide the cause.
-        let connection = options.connect().await.with_context(|| describe_failure(&options))?;
-        connection.close().await?;
-
-        let pool = MySqlPoolOptions::new()
-            .max_connections(pool_size.get())
-            .acquire_timeout(ACQUIRE_TIMEOUT)
-            .test_before_acquire(false)
-            .before_acquire(|connection, metadata| {
-                Box::pin(async move {
-                    Ok(metadata.idle_for < IDLE_PING_THRESHOLD || connection.ping().await.is_ok())
-                })
-            })
-            .after_connect(|connection, _| {
-                Box::pin(async move {
-                    connection
-                        .execute("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED")
-                        .await?;
-                    Ok(())
-                })
-            })
-            .connect_lazy_with(options);
-        Ok(Self {
-            pool,
-            retained_connection: Arc::default(),
-            event_bus: EventBus::default(),
-            worker_signal: watch::Sender::new(()),
-        })
+        let pool = ConnectionPool::new(options, pool_size);
+        pool.acquire().await.with_context(|| describe_failure(pool.get_options()))?;
+        Ok(Self { pool, event_bus: EventBus::default(), worker_signal: watch::Sender::new(()) })
     }
 
     /// Returns a connection. Drop it before slow work and before `run_transaction`, so that a
     /// request never waits for a second connection while it holds one.
-    pub async fn acquire(&self) -> sqlx::Result<PoolConnection<MySql>> {
-        let retained_connection = self.retained_connection.lock().take();
-        match retained_connection {
-            Some(connection) => Ok(connection),
-            None => self.pool.acquire().await,
-        }
+    pub async fn acquire(&self) -> sqlx::Result<PooledConnection> {
+        self.pool.acquire().await
     }
 
     /// Commits what `operation` did if it returns `Ok`, and rolls it back otherwise.
@@ -102,22 +64,8 @@ impl Database {
         }
     }
 
-    /// Waits for the connections in use and closes the pool.
     pub async fn close(&self) {
         self.pool.close().await;
-    }
-
-    pub(crate) fn create_request_handle(&self) -> Self {
-        Self { retained_connection: Arc::default(), ..self.clone() }
-    }
-
-    /// Keeps `connection` for the next `acquire` on this request's handle.
-    pub(crate) fn retain_connection(&self, connection: PoolConnection<MySql>) {
-        *self.retained_connection.lock() = Some(connection);
-    }
-
-    pub(crate) fn release_connection(&self) {
-        *self.retained_connection.lock() = None;
     }
 }
 

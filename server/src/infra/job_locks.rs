@@ -1,24 +1,18 @@
 //! MySQL named locks, so that one instance at a time runs each job.
 
-use sqlx::MySqlPool;
+use std::num::NonZeroU32;
 
+use super::connection_pool::ConnectionPool;
 use super::database::Database;
 
 /// A named lock belongs to its connection and ends with it, so all of them share one connection
-/// that is outside the request pool and is never recycled.
+/// that is outside the request pool.
 #[derive(Clone)]
-pub struct JobLocks(MySqlPool);
+pub struct JobLocks(ConnectionPool);
 
 impl JobLocks {
     pub fn new(database: &Database) -> Self {
-        let options = database
-            .pool
-            .options()
-            .clone()
-            .max_connections(1)
-            .idle_timeout(None)
-            .max_lifetime(None);
-        Self(options.connect_lazy_with(database.pool.connect_options().as_ref().clone()))
+        Self(ConnectionPool::new(database.pool.get_options().clone(), NonZeroU32::MIN))
     }
 
     /// Returns `false` at once if another instance holds the lock.
@@ -27,7 +21,7 @@ impl JobLocks {
         let result: Option<i64> =
             sqlx::query_scalar("SELECT GET_LOCK(SHA2(CONCAT(DATABASE(), ?), 256), 0)")
                 .bind(job_name)
-                .fetch_one(&self.0)
+                .fetch_one(&mut *self.0.acquire().await?)
                 .await?;
         Ok(result == Some(1))
     }
@@ -35,7 +29,7 @@ impl JobLocks {
     pub async fn release_lock(&self, job_name: &str) -> sqlx::Result<()> {
         sqlx::query("SELECT RELEASE_LOCK(SHA2(CONCAT(DATABASE(), ?), 256))")
             .bind(job_name)
-            .execute(&self.0)
+            .execute(&mut *self.0.acquire().await?)
             .await?;
         Ok(())
     }

@@ -2,6 +2,7 @@
 
 pub mod blocking_pool;
 pub mod clock;
+pub mod connection_pool;
 pub mod database;
 pub mod email;
 pub mod encryption;

@@ -1,9 +1,10 @@
 use std::ops::{Deref, DerefMut};
 
+use scopeguard::ScopeGuard;
 use serde::Serialize;
-use sqlx::pool::PoolConnection;
-use sqlx::{Executor, MySql, MySqlConnection};
+use sqlx::{Executor, MySqlConnection};
 
+use super::connection_pool::PooledConnection;
 use super::database::Database;
 use super::event_bus::{Event, Room};
 use crate::error::{ApiError, ApiResult};
@@ -14,8 +15,8 @@ const DEADLOCK_SQLSTATE: &str = "40001";
 /// `&mut MySqlConnection`.
 // SQLx's own `begin` is not cancel-safe: it can return a connection to the pool in a transaction.
 pub struct Transaction {
-    connection: PoolConnection<MySql>,
-    is_open: bool,
+    /// After a cancellation or a panic, the guard closes the connection and MySQL rolls back.
+    connection: ScopeGuard<PooledConnection, fn(PooledConnection)>,
     events: Vec<Event>,
     wakes_workers: bool,
 }
@@ -36,17 +37,20 @@ impl Transaction {
         self.wakes_workers = true;
     }
 
-    pub(super) async fn begin(connection: PoolConnection<MySql>) -> sqlx::Result<Self> {
-        let mut transaction =
-            Self { connection, is_open: true, events: Vec::new(), wakes_workers: false };
+    pub(super) async fn begin(connection: PooledConnection) -> sqlx::Result<Self> {
+        let mut transaction = Self {
+            connection: scopeguard::guard(connection, PooledConnection::discard),
+            events: Vec::new(),
+            wakes_workers: false,
+        };
         transaction.connection.execute("BEGIN").await?;
         Ok(transaction)
     }
 
     pub(super) async fn commit(mut self, database: &Database) -> sqlx::Result<()> {
         self.connection.execute("COMMIT").await?;
-        self.is_open = false;
-        for event in self.events.drain(..) {
+        ScopeGuard::into_inner(self.connection);
+        for event in self.events {
             database.event_bus.publish_event(event);
         }
         if self.wakes_workers {
@@ -57,17 +61,8 @@ impl Transaction {
 
     pub(super) async fn roll_back(mut self) -> sqlx::Result<()> {
         self.connection.execute("ROLLBACK").await?;
-        self.is_open = false;
+        ScopeGuard::into_inner(self.connection);
         Ok(())
-    }
-}
-
-impl Drop for Transaction {
-    fn drop(&mut self) {
-        // After a cancellation or a panic, closing the connection makes MySQL roll back.
-        if self.is_open {
-            self.connection.close_on_drop();
-        }
     }
 }
 

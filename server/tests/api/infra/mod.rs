@@ -1,3 +1,4 @@
+mod connection_pool;
 mod email;
 mod media;
 mod scheduler;

@@ -1,0 +1,101 @@
+//! Pools MySQL connections. SQLx's own pool spends a round trip on a ping at every release.
+
+use std::num::NonZeroU32;
+use std::ops::{Deref, DerefMut};
+use std::time::{Duration, Instant};
+
+use deadpool::managed::{Manager, Metrics, Object, Pool, PoolError, QueueMode, RecycleResult};
+use sqlx::mysql::MySqlConnectOptions;
+use sqlx::{ConnectOptions, Connection, Executor, MySqlConnection};
+
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
+/// A connection is pinged before use at most this often, so a broken one is soon replaced.
+pub const PING_INTERVAL: Duration = Duration::from_millis(250);
+
+#[derive(Clone)]
+pub struct ConnectionPool(Pool<ConnectionManager>);
+
+impl ConnectionPool {
+    pub fn new(options: MySqlConnectOptions, size: NonZeroU32) -> Self {
+        let builder = Pool::builder(ConnectionManager { options })
+            .max_size(size.get() as usize)
+            // Under light load, the same few connections keep their prepared statements in use.
+            .queue_mode(QueueMode::Lifo);
+        Self(builder.build().expect("a pool without timeouts needs no runtime"))
+    }
+
+    pub fn get_options(&self) -> &MySqlConnectOptions {
+        &self.0.manager().options
+    }
+
+    pub async fn acquire(&self) -> sqlx::Result<PooledConnection> {
+        match tokio::time::timeout(ACQUIRE_TIMEOUT, self.0.get()).await {
+            Ok(Ok(object)) => Ok(PooledConnection(object)),
+            Ok(Err(PoolError::Backend(error))) => Err(error),
+            Ok(Err(_)) => Err(sqlx::Error::PoolClosed),
+            Err(_) => Err(sqlx::Error::PoolTimedOut),
+        }
+    }
+
+    /// Closes the idle connections and refuses every further `acquire`.
+    pub async fn close(&self) {
+        let idle_entries = self.0.retain(|_, _| false).removed;
+        self.0.close();
+        for entry in idle_entries {
+            entry.connection.close().await.ok();
+        }
+    }
+}
+
+/// Returns to its pool when dropped.
+pub struct PooledConnection(Object<ConnectionManager>);
+
+impl PooledConnection {
+    /// Closes the connection instead of returning it to the pool.
+    pub fn discard(self) {
+        drop(Object::take(self.0));
+    }
+}
+
+impl Deref for PooledConnection {
+    type Target = MySqlConnection;
+
+    fn deref(&self) -> &MySqlConnection {
+        &self.0.connection
+    }
+}
+
+impl DerefMut for PooledConnection {
+    fn deref_mut(&mut self) -> &mut MySqlConnection {
+        &mut self.0.connection
+    }
+}
+
+struct PoolEntry {
+    connection: MySqlConnection,
+    pinged_at: Instant,
+}
+
+struct ConnectionManager {
+    options: MySqlConnectOptions,
+}
+
+impl Manager for ConnectionManager {
+    type Type = PoolEntry;
+    type Error = sqlx::Error;
+
+    async fn create(&self) -> sqlx::Result<PoolEntry> {
+        // Unboxed, the handshake's state would enlarge the future of every request and socket.
+        let mut connection = Box::pin(self.options.connect()).await?;
+        connection.execute("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED").await?;
+        Ok(PoolEntry { connection, pinged_at: Instant::now() })
+    }
+
+    async fn recycle(&self, entry: &mut PoolEntry, _: &Metrics) -> RecycleResult<sqlx::Error> {
+        if entry.pinged_at.elapsed() >= PING_INTERVAL {
+            entry.connection.ping().await?;
+            entry.pinged_at = Instant::now();
+        }
+        Ok(())
+    }
+}
