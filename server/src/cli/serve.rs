@@ -66,7 +66,7 @@ pub async fn run_command() -> anyhow::Result<()> {
     };
     tokio::time::timeout(SHUTDOWN_TIMEOUT, drain)
         .await
-        .context("requests or jobs were still running at the shutdown timeout")?
+        .context("requests were still running at the shutdown timeout")?
 }
 
 async fn start_metrics_server(address: SocketAddr, state: AppState) -> anyhow::Result<()> {

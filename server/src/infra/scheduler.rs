@@ -15,6 +15,7 @@ use crate::state::AppState;
 
 /// Workers also poll, for retries and for rows that another process queued.
 const WORKER_POLL_INTERVAL: Duration = Duration::from_secs(5);
+const STOP_TIMEOUT: Duration = Duration::from_secs(3);
 
 type JobFunction =
     Box<dyn Fn(AppState, DateTime<Utc>) -> BoxFuture<'static, ApiResult<()>> + Send + Sync>;
@@ -94,11 +95,14 @@ impl Scheduler {
         Ok(Self { cron, tasks, shutdown })
     }
 
-    /// Starts no further run and waits for those in progress.
+    /// Starts no further run and waits for those in progress, for at most `STOP_TIMEOUT`. A job
+    /// that the exit interrupts catches up in its next run, so a backlog does not delay a restart.
     pub async fn stop(mut self) -> anyhow::Result<()> {
         self.shutdown.cancel();
         self.cron.shutdown().await?;
-        self.tasks.join_all().await;
+        if tokio::time::timeout(STOP_TIMEOUT, self.tasks.join_all()).await.is_err() {
+            tracing::warn!("a job is still running and will be interrupted");
+        }
         Ok(())
     }
 }
