@@ -2,12 +2,14 @@
 
 use anyhow::{Context, Result, ensure};
 use indicatif::{ProgressBar, ProgressFinish, ProgressStyle};
-use sqlx::{AssertSqlSafe, MySqlConnection};
+use sqlx::{AssertSqlSafe, ConnectOptions, Connection, MySqlConnection};
 use uuid::Uuid;
 
 use super::connect_database;
 use crate::account::{ENCRYPTED_COLUMNS, EncryptedColumn};
 use crate::config;
+use crate::error::ApiResult;
+use crate::infra::database::Database;
 use crate::infra::encryption::Cipher;
 use crate::infra::media::MediaStore;
 
@@ -31,31 +33,30 @@ struct RotationReport {
 
 impl RotationReport {
     /// One value that cannot be read must not keep the others under an old key.
-    fn record_result(&mut self, progress_bar: &ProgressBar, result: Result<bool>) {
-        progress_bar.inc(1);
-        match result {
-            Ok(is_rewritten) => self.rewritten_count += u64::from(is_rewritten),
-            Err(error) => {
-                self.failure_count += 1;
-                progress_bar.suspend(|| eprintln!("{error:#}"));
-            }
-        }
+    fn record_failure(&mut self, progress_bar: &ProgressBar, error: anyhow::Error) {
+        self.failure_count += 1;
+        progress_bar.suspend(|| eprintln!("{error:#}"));
     }
+}
+
+struct Replacement {
+    id: Uuid,
+    old_ciphertext: Vec<u8>,
+    new_ciphertext: Vec<u8>,
 }
 
 pub async fn run_command(Command::Rotate: Command) -> Result<()> {
     let cipher = config::read_cipher()?;
     let media_store = MediaStore::open(&config::read_media_directory()?, cipher.clone())?;
     let database = connect_database().await?;
-    let mut connection = database.acquire().await?;
-    acquire_rotation_lock(&mut connection).await?;
+    let lock_connection = acquire_rotation_lock().await?;
 
     let mut report = RotationReport::default();
     for column in ENCRYPTED_COLUMNS {
-        rotate_column(&mut connection, &cipher, column, &mut report).await?;
+        rotate_column(&database, &cipher, column, &mut report).await?;
     }
-    rotate_images(&mut connection, &media_store, &mut report).await?;
-    drop(connection);
+    rotate_images(&mut *database.acquire().await?, &media_store, &mut report).await?;
+    lock_connection.close().await?;
     database.close().await;
 
     let RotationReport { rewritten_count, failure_count } = report;
@@ -65,17 +66,18 @@ pub async fn run_command(Command::Rotate: Command) -> Result<()> {
     Ok(())
 }
 
-/// The lock lasts as long as `connection`.
-async fn acquire_rotation_lock(connection: &mut MySqlConnection) -> Result<()> {
+/// The lock lasts as long as the returned connection.
+async fn acquire_rotation_lock() -> Result<MySqlConnection> {
+    let mut connection = config::read_database_options()?.connect().await?;
     let query = sqlx::query_scalar!(
         "SELECT GET_LOCK(SHA2(CONCAT(DATABASE(), '.keys'), 256), 0) AS `is_acquired!: bool`"
     );
-    ensure!(query.fetch_one(connection).await?, "another `keys rotate` is running");
-    Ok(())
+    ensure!(query.fetch_one(&mut connection).await?, "another `keys rotate` is running");
+    Ok(connection)
 }
 
 async fn rotate_column(
-    connection: &mut MySqlConnection,
+    database: &Database,
     cipher: &Cipher,
     encrypted_column: &EncryptedColumn,
     report: &mut RotationReport,
@@ -85,7 +87,7 @@ async fn rotate_column(
     let source = format!("{table} WHERE LEFT({column}, {}) <> ?", prefix.len());
     let row_count = sqlx::query_scalar(AssertSqlSafe(format!("SELECT COUNT(*) FROM {source}")))
         .bind(&prefix[..])
-        .fetch_one(&mut *connection)
+        .fetch_one(&mut *database.acquire().await?)
         .await?;
     let progress_bar = create_progress_bar(&label, row_count)?;
 
@@ -95,38 +97,47 @@ async fn rotate_column(
         let sql =
             format!("SELECT id, {column} FROM {source} AND id > ? ORDER BY id LIMIT {BATCH_SIZE}");
         let query = sqlx::query_as(AssertSqlSafe(sql)).bind(&prefix[..]).bind(&last_id);
-        let rows: Vec<(Uuid, Vec<u8>)> = query.fetch_all(&mut *connection).await?;
+        let rows: Vec<(Uuid, Vec<u8>)> = query.fetch_all(&mut *database.acquire().await?).await?;
         if rows.is_empty() {
             return Ok(());
         }
-        for (id, ciphertext) in rows {
-            let result =
-                reencrypt_value(connection, cipher, encrypted_column, id, &ciphertext).await;
-            report.record_result(&progress_bar, result.with_context(|| format!("{label} of {id}")));
+        let mut replacements = Vec::new();
+        for (id, old_ciphertext) in rows {
+            match cipher.decrypt_bytes(&label, id, &old_ciphertext) {
+                Ok(plaintext) => {
+                    let new_ciphertext = cipher.encrypt_bytes(&label, id, &plaintext);
+                    replacements.push(Replacement { id, old_ciphertext, new_ciphertext });
+                }
+                Err(error) => {
+                    report.record_failure(&progress_bar, error.context(format!("{label} of {id}")));
+                }
+            }
+            progress_bar.inc(1);
             last_id = id.into();
         }
+        report.rewritten_count +=
+            replace_ciphertexts(database, encrypted_column, &replacements).await?;
     }
 }
 
-/// Returns `false` if a server has replaced `ciphertext` since it was read.
-async fn reencrypt_value(
-    connection: &mut MySqlConnection,
-    cipher: &Cipher,
-    encrypted_column: &EncryptedColumn,
-    id: Uuid,
-    ciphertext: &[u8],
-) -> Result<bool> {
-    let EncryptedColumn { table, column, .. } = encrypted_column;
-    let label = encrypted_column.get_label();
-    let plaintext = cipher.decrypt_bytes(&label, id, ciphertext)?;
+/// Returns the number of values replaced. One that a server has changed since it was read is kept.
+async fn replace_ciphertexts(
+    database: &Database,
+    EncryptedColumn { table, column, .. }: &EncryptedColumn,
+    replacements: &[Replacement],
+) -> ApiResult<u64> {
     let sql = format!("UPDATE {table} SET {column} = ? WHERE id = ? AND {column} = ?");
-    let result = sqlx::query(AssertSqlSafe(sql))
-        .bind(cipher.encrypt_bytes(&label, id, &plaintext))
-        .bind(id)
-        .bind(ciphertext)
-        .execute(connection)
-        .await?;
-    Ok(result.rows_affected() == 1)
+    database
+        .run_transaction(async |transaction| {
+            let mut replaced_count = 0;
+            for Replacement { id, old_ciphertext, new_ciphertext } in replacements {
+                let query = sqlx::query(AssertSqlSafe(sql.as_str()));
+                let query = query.bind(new_ciphertext).bind(id).bind(old_ciphertext);
+                replaced_count += query.execute(&mut **transaction).await?.rows_affected();
+            }
+            Ok(replaced_count)
+        })
+        .await
 }
 
 async fn rotate_images(
@@ -151,8 +162,11 @@ async fn rotate_images(
             return Ok(());
         }
         for id in image_ids {
-            let result = media_store.reencrypt_image(id).with_context(|| format!("image {id}"));
-            report.record_result(&progress_bar, result);
+            match media_store.reencrypt_image(id).with_context(|| format!("image {id}")) {
+                Ok(is_rewritten) => report.rewritten_count += u64::from(is_rewritten),
+                Err(error) => report.record_failure(&progress_bar, error),
+            }
+            progress_bar.inc(1);
             last_id = id;
         }
     }
