@@ -34,8 +34,9 @@ pub async fn get_recipient(
     sqlx::query_as!(
         Recipient,
         "SELECT language AS `language: Language`, muted.user_id IS NOT NULL AS `is_muted!: bool`,
-                users.id IN (SELECT user_id FROM deletion_requests) AS `is_frozen!: bool`
+                deletion_requests.user_id IS NOT NULL AS `is_frozen!: bool`
          FROM users
+         LEFT JOIN deletion_requests ON deletion_requests.user_id = users.id
          LEFT JOIN muted_notification_categories muted
                 ON muted.user_id = users.id AND muted.category = ?
          WHERE users.id = ?",

@@ -104,8 +104,8 @@ pub async fn get_prescription(
                 pages.id AS `page_id?`, page_order AS `order?`, media_file_id AS `media_file_id?`
          FROM prescriptions p
          LEFT JOIN prescription_pages pages ON pages.prescription_id = p.id
-         WHERE p.id = ? AND (owner_id = ? OR pharmacy_id = ?)
-           AND owner_id NOT IN (SELECT user_id FROM deletion_requests)",
+         LEFT JOIN deletion_requests ON deletion_requests.user_id = owner_id
+         WHERE p.id = ? AND (owner_id = ? OR pharmacy_id = ?) AND deletion_requests.user_id IS NULL",
         prescription_id,
         owner_id,
         pharmacy_id,
