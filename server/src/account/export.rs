@@ -6,7 +6,6 @@ use axum::body::Body;
 use base64::prelude::{BASE64_STANDARD, Engine};
 use futures_util::{StreamExt, stream};
 use serde_json::json;
-use sqlx::mysql::MySqlRow;
 use sqlx::{MySqlConnection, Row};
 use tokio::sync::mpsc;
 use tokio_stream::wrappers::ReceiverStream;
@@ -79,7 +78,7 @@ impl ExportWriter {
                 let record = convert_row(&self.state.cipher, section.table, &row)?;
                 let mut text = separator.to_owned() + &serde_json::to_string(&record)?;
                 if section.table == IMAGE_TABLE {
-                    self.add_image_field(&mut text, &row).await?;
+                    self.add_image_fields(&mut text, row.try_get("id")?).await;
                 }
                 self.write_text(text).await?;
                 previous_row = Some(row);
@@ -91,13 +90,20 @@ impl ExportWriter {
     }
 
     /// Base64 needs no JSON escaping, so it is encoded directly into `object_text`, without a copy.
-    async fn add_image_field(&self, object_text: &mut String, row: &MySqlRow) -> Result<()> {
-        let jpeg = self.state.media_store.read_image(row.try_get("id")?, ImageSize::Full).await?;
+    async fn add_image_fields(&self, object_text: &mut String, image_id: Uuid) {
         object_text.pop();
-        object_text.push_str(",\"jpegBase64\":\"");
-        BASE64_STANDARD.encode_string(jpeg, object_text);
-        object_text.push_str("\"}");
-        Ok(())
+        match self.state.media_store.read_image(image_id, ImageSize::Full).await {
+            Ok(jpeg) => {
+                object_text.push_str(r#","isMissing":false,"jpegBase64":""#);
+                BASE64_STANDARD.encode_string(jpeg, object_text);
+                object_text.push('"');
+            }
+            Err(error) => {
+                tracing::error!("export omits media file {image_id}: {error:#}");
+                object_text.push_str(r#","isMissing":true,"jpegBase64":null"#);
+            }
+        }
+        object_text.push('}');
     }
 
     async fn write_text(&self, text: String) -> Result<()> {
