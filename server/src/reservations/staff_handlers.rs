@@ -5,12 +5,11 @@ use super::models::{
     UpdateReservationStatusRequest,
 };
 use super::status::ReservationStatus;
-use super::status_transitions::change_status;
+use super::status_transitions::change_status_as_pharmacy;
 use super::{queries, views};
 use crate::auth::Pharmacist;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Page, PageQuery, Path, Query};
-use crate::notifications::{NotificationKind, notify_user};
 use crate::state::AppState;
 
 /// Lists the pharmacy's reservations: oldest first if every `status` is open, else latest first.
@@ -94,11 +93,8 @@ pub async fn update_reservation_status(
         .run_transaction(async |transaction| {
             let mut row = queries::lock_row(transaction, pharmacist, reservation_id, now).await?;
             if row.status != request.status {
-                // The notification locks the user, which `reserve_products` also does before products.
-                let kind = NotificationKind::ReservationStatus;
-                notify_user(transaction, row.user_id, kind, row.id, now).await?;
                 row.cancel_reason.clone_from(&encrypted_reason);
-                change_status(transaction, &mut row, request.status, now).await?;
+                change_status_as_pharmacy(transaction, &mut row, request.status, now).await?;
             }
             views::load_reservation(transaction, &state.cipher, row).await.map(Json)
         })

@@ -10,7 +10,7 @@ use crate::auth::Pharmacist;
 use crate::error::ApiResult;
 use crate::infra::event_bus::Room;
 use crate::infra::transaction::Transaction;
-use crate::notifications::{NotificationKind, notify_pharmacy_staff};
+use crate::notifications::{NotificationKind, notify_pharmacy_staff, notify_user};
 use crate::products::{add_stock, queue_catalogue_event};
 
 /// Fails if the reservation is collected, expired or cancelled.
@@ -28,7 +28,7 @@ pub async fn check_open(
 }
 
 /// Applies a user's change to the locked `row`.
-pub async fn change_status(
+async fn change_status(
     transaction: &mut Transaction,
     row: &mut ReservationRow,
     status: ReservationStatus,
@@ -54,6 +54,18 @@ pub async fn change_status(
     .execute(&mut **transaction)
     .await?;
     apply_status_effects(transaction, row).await
+}
+
+/// Changes the locked `row` for its pharmacy, and notifies the customer.
+pub async fn change_status_as_pharmacy(
+    transaction: &mut Transaction,
+    row: &mut ReservationRow,
+    status: ReservationStatus,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    // The notification locks the user, which `reserve_products` also does before products.
+    notify_user(transaction, row.user_id, NotificationKind::ReservationStatus, row.id, now).await?;
+    change_status(transaction, row, status, now).await
 }
 
 /// Cancels the locked `row` for its customer, and notifies the pharmacy.

@@ -1,3 +1,4 @@
 mod creation;
 mod expiry;
+mod preparation_timeout;
 mod queue;
