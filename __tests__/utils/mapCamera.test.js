@@ -1,6 +1,7 @@
 import {
   constrainCamera,
   fitCamera,
+  getPinArea,
   getVisibleBounds,
   listVisibleTiles,
 } from '../../src/utils/mapCamera';
@@ -47,4 +48,22 @@ it('lists the XYZ tile under the camera', () => {
     x: 4206,
     y: 2922,
   });
+});
+
+it('covers the whole view with the pin area', () => {
+  const camera = { ...LYON, zoom: 11.6 };
+  const [west, south, east, north] = getVisibleBounds(camera, SIZE);
+
+  const area = getPinArea(camera, SIZE);
+
+  expect(area.west).toBeLessThan(west);
+  expect(area.south).toBeLessThan(south);
+  expect(area.east).toBeGreaterThan(east);
+  expect(area.north).toBeGreaterThan(north);
+});
+
+it('keeps the pin area through a short pan', () => {
+  expect(getPinArea({ ...LYON, lng: 4.837, zoom: 13 }, SIZE)).toEqual(
+    getPinArea({ ...LYON, zoom: 13 }, SIZE),
+  );
 });

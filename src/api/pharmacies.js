@@ -1,8 +1,13 @@
 import { generatedApi } from './generated/endpoints';
 import { createRecordWriter } from './offlineRecords';
-import { buildRequest, createPagedQuery } from './requests';
+import {
+  buildRequest,
+  createCompleteListQuery,
+  createPagedQuery,
+} from './requests';
 
 export const FAVOURITE_RECORD_KEY = 'favouritePharmacy';
+const MAX_PIN_PAGE_SIZE = 1000;
 
 export const pharmacyEventTags = {
   'favourite:updated': () => ['Home'],
@@ -15,21 +20,32 @@ export const getDirectoryRoom = pharmacyId => `directory:${pharmacyId}`;
 export const invalidatePharmacies = () =>
   generatedApi.util.invalidateTags(['Pharmacy']);
 
-const zipPins = ({ ids, lats, lngs, offersApp }) =>
-  ids.map((id, index) => ({
-    id,
-    lat: lats[index],
-    lng: lngs[index],
-    offersApp: offersApp[index],
-  }));
+const fetchEveryPin = createCompleteListQuery(
+  'listPharmacyPins',
+  MAX_PIN_PAGE_SIZE,
+);
+
+/** Resolves the first page of pins, which samples the area, or with `needsEveryPin` all pages as one. */
+const fetchAreaPins = async (
+  { needsEveryPin, ...args },
+  api,
+  options,
+  baseQuery,
+) => {
+  if (!needsEveryPin) {
+    return baseQuery(buildRequest('listPharmacyPins', args));
+  }
+  const { data, error } = await fetchEveryPin(args, api, options, baseQuery);
+  return error ? { error } : { data: { items: data, nextCursor: null } };
+};
 
 export const {
   useClearFavouritePharmacyMutation,
   useDeleteOpeningExceptionMutation,
+  useGetAreaPinsQuery,
   useGetFavouriteDetailQuery,
   useGetPharmacyQuery,
   useGetStaffPharmacyQuery,
-  useListPharmacyPinsQuery,
   usePagePharmaciesInfiniteQuery,
   useSaveOpeningExceptionMutation,
   useSetFavouritePharmacyMutation,
@@ -38,10 +54,6 @@ export const {
   .enhanceEndpoints({
     endpoints: {
       getPharmacy: { providesTags: ['Pharmacy'] },
-      listPharmacyPins: {
-        providesTags: ['Pharmacy'],
-        transformResponse: zipPins,
-      },
       setFavouritePharmacy: { invalidatesTags: ['Home'] },
       clearFavouritePharmacy: { invalidatesTags: ['Home'] },
       getStaffPharmacy: { providesTags: ['Pharmacy'] },
@@ -52,6 +64,10 @@ export const {
   })
   .injectEndpoints({
     endpoints: build => ({
+      getAreaPins: build.query({
+        queryFn: fetchAreaPins,
+        providesTags: ['Pharmacy'],
+      }),
       getFavouriteDetail: build.query({
         query: args => buildRequest('getPharmacy', args),
         providesTags: ['Pharmacy'],

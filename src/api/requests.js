@@ -28,12 +28,13 @@ export const createPagedQuery = endpointName => ({
 
 /** Returns a `queryFn` that follows the cursors of a generated list endpoint and resolves all items. */
 export const createCompleteListQuery =
-  endpointName => async (args, _api, _options, baseQuery) => {
+  (endpointName, limit = MAX_PAGE_SIZE) =>
+  async (args, _api, _options, baseQuery) => {
     const items = [];
     let cursor;
     do {
       const { data, error } = await baseQuery(
-        buildRequest(endpointName, { ...args, cursor, limit: MAX_PAGE_SIZE }),
+        buildRequest(endpointName, { ...args, cursor, limit }),
       );
       if (error) {
         return { error };

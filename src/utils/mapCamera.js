@@ -12,7 +12,7 @@ import {
 
 const [BASE_AREA] = tileset.areas;
 const FIT_PADDING = 40;
-const NEAREST_POSITION_COUNT = 8;
+const PIN_AREA_STEP = TILE_SIZE / 2;
 
 export const MAP_ATTRIBUTION = tileset.attribution;
 export const MIN_ZOOM = BASE_AREA.minZoom;
@@ -102,20 +102,25 @@ export const listVisibleTiles = (camera, size) => {
     .filter(isTileBundled);
 };
 
-/** Returns a camera that shows `origin` and the `positions` nearest to it. */
-export const fitCameraNear = (origin, positions, size) => {
-  const originPoint = projectPosition(origin);
-  const nearestPositions = positions
-    .map(position => {
-      const { x, y } = projectPosition(position);
-      return {
-        ...position,
-        distance: Math.hypot(x - originPoint.x, y - originPoint.y),
-      };
-    })
-    .sort((first, second) => first.distance - second.distance)
-    .slice(0, NEAREST_POSITION_COUNT);
-  return fitCamera([origin, ...nearestPositions], size);
+/** Returns the view's edges, rounded outwards to a grid so that a short pan requests no pins. */
+export const getPinArea = (camera, size) => {
+  const [west, south, east, north] = getVisibleBounds(camera, size);
+  const stepCount = getWorldSize(Math.round(camera.zoom)) / PIN_AREA_STEP;
+  const roundCorner = (corner, round) => {
+    const { x, y } = projectPosition(corner);
+    return unprojectPoint({
+      x: round(x * stepCount) / stepCount,
+      y: round(y * stepCount) / stepCount,
+    });
+  };
+  const northWest = roundCorner({ lat: north, lng: west }, Math.floor);
+  const southEast = roundCorner({ lat: south, lng: east }, Math.ceil);
+  return {
+    west: northWest.lng,
+    south: southEast.lat,
+    east: southEast.lng,
+    north: northWest.lat,
+  };
 };
 
 /** Returns a camera at `zoom` that shows `position` a quarter of the view's height above the centre. */

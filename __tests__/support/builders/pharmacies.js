@@ -33,13 +33,6 @@ export const buildPharmacyDetail = overrides =>
     ...overrides,
   });
 
-export const buildPharmacyPins = pharmacies => ({
-  ids: pharmacies.map(({ id }) => id),
-  lats: pharmacies.map(({ lat }) => lat),
-  lngs: pharmacies.map(({ lng }) => lng),
-  offersApp: pharmacies.map(({ offersApp }) => offersApp),
-});
-
 export const buildOpeningException = overrides => ({
   id: randomUUID(),
   startDate: '2027-01-17',

@@ -80,16 +80,6 @@ impl PharmacyDetail {
     }
 }
 
-/// Parallel arrays, with one index for each pharmacy.
-#[derive(Default, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct PharmacyPins {
-    pub ids: Vec<Uuid>,
-    pub lats: Vec<f32>,
-    pub lngs: Vec<f32>,
-    pub offers_app: Vec<bool>,
-}
-
 #[derive(Deserialize, IntoParams, Validate)]
 #[serde(rename_all = "camelCase")]
 pub struct PharmacyFilter {

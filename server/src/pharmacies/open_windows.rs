@@ -1,95 +1,36 @@
-//! Narrows "open now" to candidates through an index. `Schedule::get_status` has the last word.
+//! Stores a schedule as the rows of `pharmacy_open_windows`, so that SQL can test "open now".
+//!
+//! A pharmacy is open while the weights of its windows add up to more than 0.
 
-use std::collections::BTreeSet;
+use std::collections::{BTreeMap, BTreeSet};
+use std::ops::RangeInclusive;
 
-use chrono::{DateTime, Datelike, Timelike, Utc};
-use chrono_tz::Tz;
-use sqlx::{MySql, MySqlConnection, QueryBuilder};
-use uuid::Uuid;
+use chrono::{Datelike, NaiveDate};
+use sqlx::{MySqlConnection, QueryBuilder};
 
-use super::intervals::{MINUTES_PER_DAY, OpeningInterval};
+use super::intervals::{MINUTES_PER_DAY, OpeningInterval, list_weekday_intervals};
 use super::opening_hours::{Schedule, get_weekday};
-use super::queries::PharmacyRow;
+use super::queries::{PharmacyRow, ROWS_PER_STATEMENT};
 use crate::error::ApiResult;
 use crate::import::Change;
 
-const MAX_LISTED_CANDIDATES: usize = 500;
-const ROWS_PER_STATEMENT: usize = 1000;
+/// The `day_key` of a window that each weekday of a range has, which saves most of the table's rows.
+const DAY_GROUPS: [(i32, RangeInclusive<i32>); 3] = [(7, 1..=6), (8, 1..=5), (9, 2..=6)];
 
-#[derive(Eq, Ord, PartialEq, PartialOrd)]
+#[derive(Clone, Copy, Eq, Ord, PartialEq, PartialOrd)]
 struct Window {
     day_key: i32,
     start_minute: u16,
     end_minute: u16,
 }
 
-/// The pharmacies that may be open at one instant.
-pub enum OpenCandidates {
-    /// So few, as at night, that a search reads just these.
-    Few(Vec<Uuid>),
-    /// So many that a search soon fills its page by testing the rows in its own order.
-    Many { local_times: Vec<DateTime<Tz>> },
-}
+type WindowWeights = BTreeMap<Window, i8>;
 
-impl OpenCandidates {
-    pub async fn load(connection: &mut MySqlConnection, now: DateTime<Utc>) -> ApiResult<Self> {
-        let timezones = sqlx::query_scalar!("SELECT DISTINCT timezone FROM pharmacy_open_windows")
-            .fetch_all(&mut *connection)
-            .await?;
-        let local_times = timezones
-            .iter()
-            .map(|name| Ok(now.with_timezone(&str::from_utf8(name)?.parse::<Tz>()?)))
-            .collect::<anyhow::Result<Vec<_>>>()?;
-
-        let mut query = QueryBuilder::new("SELECT pharmacy_id FROM pharmacy_open_windows w WHERE ");
-        push_window_condition(&mut query, &local_times);
-        query.push(" LIMIT ").push(MAX_LISTED_CANDIDATES + 1);
-        let ids = query.build_query_scalar().fetch_all(connection).await?;
-        Ok(if ids.len() > MAX_LISTED_CANDIDATES {
-            Self::Many { local_times }
-        } else {
-            Self::Few(ids)
-        })
-    }
-
-    /// Appends a condition on `pharmacies`, whose alias must be `p`.
-    pub fn push_condition(&self, query: &mut QueryBuilder<MySql>) {
-        match self {
-            Self::Few(ids) => push_id_condition(query, "p.id", ids),
-            Self::Many { local_times } => {
-                // MySQL would turn EXISTS into a join that reads and sorts every candidate.
-                query.push(
-                    "(SELECT COUNT(*) > 0 FROM pharmacy_open_windows w FORCE INDEX (PRIMARY)
-                      WHERE w.pharmacy_id = p.id AND ",
-                );
-                push_window_condition(query, local_times);
-                query.push(")");
-            }
-        }
-    }
-}
-
-fn push_id_condition(query: &mut QueryBuilder<MySql>, column: &str, ids: &[Uuid]) {
-    if ids.is_empty() {
-        query.push("FALSE");
-        return;
-    }
-    query.push(column).push(" IN").push_tuples(ids, |mut tuple, id| {
-        tuple.push_bind(id);
-    });
-}
-
-fn push_window_condition(query: &mut QueryBuilder<MySql>, local_times: &[DateTime<Tz>]) {
-    query.push("(FALSE");
-    for time in local_times {
-        let minute = time.num_seconds_from_midnight() / 60;
-        query.push(" OR w.timezone = ").push_bind(time.timezone().name());
-        query.push(" AND w.day_key IN (").push_bind(get_weekday(time.date_naive()));
-        query.push(", ").push_bind(time.num_days_from_ce());
-        query.push(") AND w.start_minute <= ").push_bind(minute);
-        query.push(" AND w.end_minute > ").push_bind(minute);
-    }
-    query.push(")");
+/// Returns each `day_key` whose windows apply to `date`.
+pub fn list_day_keys(date: NaiveDate) -> Vec<i32> {
+    let weekday = get_weekday(date).into();
+    let groups = DAY_GROUPS.into_iter().filter(|(_, weekdays)| weekdays.contains(&weekday));
+    groups.map(|(day_key, _)| day_key).chain([weekday, date.num_days_from_ce()]).collect()
 }
 
 pub async fn update_windows(
@@ -99,28 +40,31 @@ pub async fn update_windows(
     let mut outdated_ids = Vec::new();
     let mut added = Vec::new();
     for Change { previous, current } in changes {
-        let windows = list_windows(&current.parse_schedule()?);
-        if let Some(previous) = previous {
-            let previous_windows = list_windows(&previous.parse_schedule()?);
-            if previous.timezone == current.timezone && previous_windows == windows {
-                continue;
-            }
-            outdated_ids.push(previous.id);
+        if previous.as_ref().is_some_and(|previous| previous.has_same_schedule(current)) {
+            continue;
         }
-        added.extend(windows.into_iter().map(|window| (current, window)));
+        outdated_ids.extend(previous.as_ref().map(|previous| previous.id));
+        let weights = build_window_weights(&current.parse_schedule()?);
+        added.extend(weights.into_iter().map(|(window, weight)| (current, window, weight)));
     }
 
-    let mut deletion = QueryBuilder::new("DELETE FROM pharmacy_open_windows WHERE ");
-    push_id_condition(&mut deletion, "pharmacy_id", &outdated_ids);
-    deletion.build().execute(&mut *connection).await?;
+    for ids in outdated_ids.chunks(ROWS_PER_STATEMENT) {
+        QueryBuilder::new("DELETE FROM pharmacy_open_windows WHERE pharmacy_id IN")
+            .push_tuples(ids, |mut tuple, id| {
+                tuple.push_bind(id);
+            })
+            .build()
+            .execute(&mut *connection)
+            .await?;
+    }
     for windows in added.chunks(ROWS_PER_STATEMENT) {
         QueryBuilder::new(
             "INSERT INTO pharmacy_open_windows
-                 (pharmacy_id, timezone, day_key, start_minute, end_minute) ",
+                 (pharmacy_id, timezone, day_key, start_minute, end_minute, weight) ",
         )
-        .push_values(windows, |mut values, (row, window)| {
+        .push_values(windows, |mut values, (row, window, weight)| {
             values.push_bind(row.id).push_bind(&row.timezone).push_bind(window.day_key);
-            values.push_bind(window.start_minute).push_bind(window.end_minute);
+            values.push_bind(window.start_minute).push_bind(window.end_minute).push_bind(weight);
         })
         .build()
         .execute(&mut *connection)
@@ -129,28 +73,49 @@ pub async fn update_windows(
     Ok(())
 }
 
-/// Returns the weekly and the dated intervals, split at midnight.
-fn list_windows(schedule: &Schedule) -> BTreeSet<Window> {
-    let mut windows = BTreeSet::new();
-    let mut add_interval = |interval: OpeningInterval, day_key, next_day_key| {
-        let minutes = interval.to_minutes();
-        let end_minute = minutes.end.min(MINUTES_PER_DAY);
-        windows.insert(Window { day_key, start_minute: minutes.start, end_minute });
-        if minutes.end > MINUTES_PER_DAY {
-            let end_minute = minutes.end - MINUTES_PER_DAY;
-            windows.insert(Window { day_key: next_day_key, start_minute: 0, end_minute });
-        }
-    };
+fn build_window_weights(schedule: &Schedule) -> WindowWeights {
+    let mut weights = WindowWeights::new();
     for hours in &schedule.week {
-        let weekday = i32::from(hours.weekday);
-        add_interval(hours.to_interval(), weekday, (weekday + 1) % 7);
+        add_interval(&mut weights, hours.weekday.into(), hours.to_interval(), 1);
     }
-    for exception in &schedule.exceptions {
-        for day in exception.start_date.num_days_from_ce()..=exception.end_date.num_days_from_ce() {
-            for interval in &exception.intervals {
-                add_interval(*interval, day, day + 1);
+    merge_day_groups(&mut weights);
+
+    let exception_dates = schedule.exceptions.iter().flat_map(|exception| {
+        exception.start_date.iter_days().take_while(|date| *date <= exception.end_date)
+    });
+    for date in BTreeSet::from_iter(exception_dates) {
+        for interval in list_weekday_intervals(&schedule.week, get_weekday(date)) {
+            add_interval(&mut weights, date.num_days_from_ce(), interval, -1);
+        }
+        for interval in schedule.list_intervals(date) {
+            add_interval(&mut weights, date.num_days_from_ce(), interval, 1);
+        }
+    }
+    weights.retain(|_, weight| *weight != 0);
+    weights
+}
+
+/// Splits `interval` at midnight.
+fn add_interval(weights: &mut WindowWeights, day_key: i32, interval: OpeningInterval, weight: i8) {
+    let mut add_window = |day_key, start_minute, end_minute| {
+        *weights.entry(Window { day_key, start_minute, end_minute }).or_default() += weight;
+    };
+    let minutes = interval.to_minutes();
+    add_window(day_key, minutes.start, minutes.end.min(MINUTES_PER_DAY));
+    if minutes.end > MINUTES_PER_DAY {
+        let next_day_key = if day_key == 6 { 0 } else { day_key + 1 };
+        add_window(next_day_key, 0, minutes.end - MINUTES_PER_DAY);
+    }
+}
+
+fn merge_day_groups(weights: &mut WindowWeights) {
+    for window in Vec::from_iter(weights.keys().copied()) {
+        for (day_key, weekdays) in DAY_GROUPS {
+            let daily_windows = weekdays.map(|day_key| Window { day_key, ..window });
+            if daily_windows.clone().all(|window| weights.get(&window) == Some(&1)) {
+                weights.extend(daily_windows.map(|window| (window, 0)));
+                weights.insert(Window { day_key, ..window }, 1);
             }
         }
     }
-    windows
 }

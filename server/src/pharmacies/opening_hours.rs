@@ -9,7 +9,7 @@ use chrono_tz::Tz;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::intervals::{OpeningException, OpeningHours, list_weekday_intervals};
+use super::intervals::{OpeningException, OpeningHours, OpeningInterval, list_weekday_intervals};
 
 const ONE_DAY: TimeDelta = TimeDelta::days(1);
 /// A later closing is not announced: the pharmacy is "open 24 hours".
@@ -67,6 +67,11 @@ impl Schedule {
             .then(|| periods.map(|period| resolve(period.start)..resolve(period.end)).collect())
     }
 
+    /// A day whose hours are not provided is not closed.
+    pub fn is_closed_on(&self, date: NaiveDate) -> bool {
+        self.has_hours(date) && self.list_intervals(date).is_empty()
+    }
+
     pub fn get_status(&self, now: DateTime<Utc>) -> OpeningStatus {
         let local_now = now.with_timezone(&self.timezone).naive_local();
         let today = local_now.date();
@@ -115,17 +120,23 @@ impl Schedule {
             .filter(move |period| period.end > now)
     }
 
-    fn list_local_periods(&self, date: NaiveDate) -> Vec<Range<NaiveDateTime>> {
-        let intervals = match self.find_exception(date) {
+    /// Returns the intervals that start on `date`.
+    pub(super) fn list_intervals(&self, date: NaiveDate) -> Vec<OpeningInterval> {
+        match self.find_exception(date) {
             Some(exception) => exception.intervals.clone(),
             None => list_weekday_intervals(&self.week, get_weekday(date)),
-        };
+        }
+    }
+
+    fn list_local_periods(&self, date: NaiveDate) -> Vec<Range<NaiveDateTime>> {
         let add_minutes =
             |minutes: u16| date.and_time(NaiveTime::MIN) + TimeDelta::minutes(minutes.into());
-        merge_ranges(intervals.iter().map(|interval| interval.to_minutes()).collect())
-            .into_iter()
-            .map(|minutes| add_minutes(minutes.start)..add_minutes(minutes.end))
-            .collect()
+        merge_ranges(
+            self.list_intervals(date).into_iter().map(OpeningInterval::to_minutes).collect(),
+        )
+        .into_iter()
+        .map(|minutes| add_minutes(minutes.start)..add_minutes(minutes.end))
+        .collect()
     }
 
     fn has_hours(&self, date: NaiveDate) -> bool {

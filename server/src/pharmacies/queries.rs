@@ -9,6 +9,8 @@ use super::{PharmacyError, open_windows, search_index};
 use crate::error::{ApiError, ApiResult};
 use crate::import::Change;
 
+pub const ROWS_PER_STATEMENT: usize = 1000;
+
 #[derive(Clone, Default, PartialEq, sqlx::FromRow)]
 pub struct PharmacyRow {
     pub id: Uuid,
@@ -38,6 +40,12 @@ impl PharmacyRow {
             week: serde_json::from_str(&self.opening_hours)?,
             exceptions: serde_json::from_str(&self.opening_exceptions)?,
         })
+    }
+
+    pub fn has_same_schedule(&self, other: &Self) -> bool {
+        self.timezone == other.timezone
+            && self.opening_hours == other.opening_hours
+            && self.opening_exceptions == other.opening_exceptions
     }
 
     pub fn set_schedule(&mut self, schedule: &Schedule) {

@@ -5,13 +5,13 @@ use std::collections::BTreeSet;
 use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
-use super::queries::PharmacyRow;
+use super::queries::{PharmacyRow, ROWS_PER_STATEMENT};
 use crate::import::Change;
 use crate::infra::search::normalize_search_text;
 
-const MAX_PREFIX_LENGTH: usize = 6;
+/// A searched word of another length reads the entries of a shorter prefix, and `LIKE` filters them.
+const PREFIX_LENGTHS: [usize; 3] = [2, 4, 6];
 const MAX_SORTED_NAME_LENGTH: usize = 80;
-const ROWS_PER_STATEMENT: usize = 1000;
 const SYNONYMS: [[&str; 2]; 2] = [["st", "saint"], ["ste", "sainte"]];
 const UNIVERSAL_WORD: &str = "pharmacie";
 /// Words that a large share of the network has, so that their prefixes narrow a search little.
@@ -46,17 +46,18 @@ pub fn build_sort_key(name: &str, id: Uuid) -> String {
 }
 
 /// Returns the longest indexed prefix of a word from `split_words`.
-pub fn get_prefix(word: &str) -> &str {
-    &word[..word.len().min(MAX_PREFIX_LENGTH)]
-}
-
-/// One letter or `UNIVERSAL_WORD` matches so many rows that a scan by name fills a page as quickly.
-pub fn is_indexed(word: &str) -> bool {
-    word.len() >= 2 && !UNIVERSAL_WORD.starts_with(get_prefix(word))
+pub fn find_prefix(word: &str) -> Option<&str> {
+    list_prefixes(word).next_back()
 }
 
 pub fn is_selective(word: &str) -> bool {
-    word.len() >= 3 && !COMMON_WORDS.iter().any(|common| common.starts_with(get_prefix(word)))
+    word.len() >= 3 && !COMMON_WORDS.iter().any(|common| common.starts_with(word))
+}
+
+/// `UNIVERSAL_WORD` matches so many rows that a scan by name fills a page as quickly as an index.
+fn list_prefixes(word: &str) -> impl DoubleEndedIterator<Item = &str> {
+    let prefixes = PREFIX_LENGTHS.into_iter().filter_map(|length| word.get(..length));
+    prefixes.filter(|prefix| !UNIVERSAL_WORD.starts_with(prefix))
 }
 
 pub async fn update_prefixes(
@@ -95,11 +96,8 @@ fn list_entries<'row>(
 ) -> BTreeSet<(&'row str, &'row str, Uuid)> {
     let mut entries = BTreeSet::new();
     for row in rows {
-        for prefix in row.search_text.split_whitespace().map(get_prefix) {
-            let prefixes = (1..=prefix.len()).map(|length| &prefix[..length]);
-            let indexed_prefixes = prefixes.filter(|prefix| is_indexed(prefix));
-            entries.extend(indexed_prefixes.map(|prefix| (prefix, &*row.sort_key, row.id)));
-        }
+        let prefixes = row.search_text.split_whitespace().flat_map(list_prefixes);
+        entries.extend(prefixes.map(|prefix| (prefix, &*row.sort_key, row.id)));
     }
     entries
 }

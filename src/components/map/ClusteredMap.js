@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import useAdapters from '../../hooks/useAdapters';
@@ -13,23 +13,27 @@ import MapPin from './MapPin';
 import PositionDot from './PositionDot';
 import TileMapView from './TileMapView';
 
+const SAMPLE_ZOOM_STEP = 2;
+
 /**
  * Shows `pins` (`{id, lat, lng, offersApp}`). A press on a cluster zooms in on it, and
  * `onSelect` receives the ids of the pressed pin, or of a cluster that no zoom can split.
+ * With `isSample`, `pins` are only some of those in view, so no marker has a count.
  */
 const ClusteredMap = ({
   pins,
+  isSample,
   selectedIds,
   position,
-  initialCamera,
+  camera,
   size,
+  onCameraChange,
   onSelect,
 }) => {
   const { t } = useTranslation('pharmacies');
   const MapView = useAdapters().map.NativeMapView ?? TileMapView;
-  const [camera, setCamera] = useState(initialCamera);
   const clusterIndex = useMemo(() => createClusterIndex(pins), [pins]);
-  const moveCamera = nextCamera => setCamera(constrainCamera(nextCamera));
+  const moveCamera = nextCamera => onCameraChange(constrainCamera(nextCamera));
 
   // The card of the selection covers the bottom of the map.
   const selectItem = (item, pinIds) => {
@@ -73,6 +77,14 @@ const ClusteredMap = ({
     onPress: () => selectItem(pin, [pin.id]),
   });
 
+  const buildSampleMarker = item => ({
+    ...item,
+    label: t('map.area'),
+    element: <MapPin />,
+    onPress: () =>
+      moveCamera({ ...item, zoom: Math.round(camera.zoom) + SAMPLE_ZOOM_STEP }),
+  });
+
   const buildPositionMarker = () => ({
     ...position,
     id: 'position',
@@ -81,11 +93,12 @@ const ClusteredMap = ({
     onPress: () => moveCamera({ ...camera, ...position }),
   });
 
+  const buildMarker = item =>
+    item.pinCount ? buildClusterMarker(item) : buildPinMarker(item);
+
   const markers = clusterIndex
     .listVisibleItems(camera, size)
-    .map(item =>
-      item.pinCount ? buildClusterMarker(item) : buildPinMarker(item),
-    );
+    .map(isSample ? buildSampleMarker : buildMarker);
 
   return (
     <>

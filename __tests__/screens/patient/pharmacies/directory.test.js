@@ -6,7 +6,6 @@ import {
   buildOpeningStatus,
   buildPharmacy,
   buildPharmacyDetail,
-  buildPharmacyPins,
 } from '../../../support/builders/pharmacies';
 import {
   buildErrorResponse,
@@ -26,7 +25,7 @@ const renderDirectory = (pharmacies, options) =>
     route: 'Pharmacies',
     handlers: {
       searchPharmacies: buildPage(pharmacies),
-      listPharmacyPins: buildPharmacyPins(pharmacies),
+      listPharmacyPins: buildPage(pharmacies),
       getPharmacy: ({ params }) =>
         buildPharmacyDetail(
           pharmacies.find(({ id }) => id === params.pharmacyId),
@@ -122,15 +121,74 @@ describe('opening badge', () => {
 });
 
 describe('map', () => {
-  const renderMap = async pharmacies => {
-    await renderDirectory(pharmacies);
+  const renderMap = async (pharmacies, handlers) => {
+    const phone = await renderDirectory(pharmacies);
+    phone.api.setHandlers(handlers);
     await pressButton('Map');
     await runAndSettle(() =>
       fireEvent(screen.getByTestId('pharmacy-map'), 'layout', {
         nativeEvent: { layout: { width: 390, height: 560 } },
       }),
     );
+    return phone;
   };
+
+  const getPinParams = ({ api }) =>
+    api.getRequests('listPharmacyPins').map(({ params }) => params);
+
+  it('requests the pins of a wider area after a zoom out', async () => {
+    const phone = await renderMap([buildPharmacy()]);
+
+    await pressButton('Zoom out');
+
+    expect(
+      getPinParams(phone).map(({ west, east }) => [west, east].map(Number)),
+    ).toEqual([
+      [expect.closeTo(4.79), expect.closeTo(4.88)],
+      [expect.closeTo(4.75), expect.closeTo(4.92)],
+    ]);
+  });
+
+  it('shows no count while the pins are a sample', async () => {
+    const pharmacies = [
+      buildPharmacy(),
+      buildPharmacy(),
+      buildPharmacy({ lat: 48.85, lng: 2.35 }),
+    ];
+
+    await renderMap(pharmacies, {
+      listPharmacyPins: buildPage(pharmacies, 'next'),
+    });
+
+    expect(
+      screen.getAllByRole('button', { name: 'Pharmacies in this area' }),
+    ).toHaveLength(2);
+    expect(
+      screen.getByText('Zoom in to see every pharmacy.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('loads every page of pins at the highest zoom', async () => {
+    await renderMap([buildPharmacy()], {
+      listPharmacyPins: ({ params }) =>
+        buildPage([buildPharmacy()], params.cursor ? null : 'next'),
+    });
+
+    expect(
+      screen.getByRole('button', { name: '2 pharmacies' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers a retry when the pins fail to load', async () => {
+    const { api } = await renderMap([buildPharmacy()], {
+      listPharmacyPins: () => buildErrorResponse(503, 'service_unavailable'),
+    });
+    api.setHandlers({ listPharmacyPins: buildPage([buildPharmacy()]) });
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('button', { name: 'Pharmacy' })).toBeOnTheScreen();
+  });
 
   it('splits a cluster when it is pressed', async () => {
     await renderMap([

@@ -73,10 +73,7 @@ impl Importer for PharmacyImporter {
     ) -> ApiResult<()> {
         queries::save_rows(transaction, changes).await?;
         for Change { previous, current } in changes {
-            if let Some(previous) = previous
-                && (previous.opening_hours != current.opening_hours
-                    || previous.timezone != current.timezone)
-            {
+            if previous.as_ref().is_some_and(|previous| !previous.has_same_schedule(current)) {
                 sync_slots(transaction, current.id, &current.parse_schedule()?, self.now).await?;
             }
         }

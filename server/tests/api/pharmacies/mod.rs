@@ -1,5 +1,6 @@
 mod favourites;
 mod import;
 mod open_now;
+mod pins;
 mod search;
 mod settings;

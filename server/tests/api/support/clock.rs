@@ -12,6 +12,10 @@ impl TestClock {
     pub fn advance(&self, duration: TimeDelta) {
         *self.offset.lock() += duration;
     }
+
+    pub fn advance_to(&self, time: DateTime<Utc>) {
+        self.advance(time - self.now());
+    }
 }
 
 impl Clock for TestClock {

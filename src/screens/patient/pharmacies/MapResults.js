@@ -2,34 +2,61 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useGetAreaPinsQuery } from '../../../api/pharmacies';
 import Banner from '../../../components/Banner';
+import InlineQueryFallback from '../../../components/InlineQueryFallback';
 import ClusteredMap from '../../../components/map/ClusteredMap';
 import { spacing } from '../../../styles/metrics';
-import { fitCamera, fitCameraNear, isMapped } from '../../../utils/mapCamera';
+import {
+  fitCamera,
+  getMaxZoom,
+  getPinArea,
+  isMapped,
+} from '../../../utils/mapCamera';
 import MapSelection from './MapSelection';
 
-const MapResults = ({ pins, position, isSearchResult, size }) => {
+const NEAREST_PHARMACY_COUNT = 8;
+const NO_PINS = [];
+
+const MapResults = ({ criteria, firstMatches, position, size }) => {
   const { t } = useTranslation('pharmacies');
   const [selectedIds, setSelectedIds] = useState([]);
-  const [initialCamera] = useState(() =>
-    position && !isSearchResult
-      ? fitCameraNear(position, pins, size)
-      : fitCamera(pins, size),
+  const [camera, setCamera] = useState(() =>
+    fitCamera(
+      position && !criteria.search
+        ? [position, ...firstMatches.slice(0, NEAREST_PHARMACY_COUNT)]
+        : firstMatches,
+      size,
+    ),
   );
+  const query = useGetAreaPinsQuery({
+    ...criteria,
+    ...getPinArea(camera, size),
+    needsEveryPin: Math.round(camera.zoom) >= getMaxZoom(camera),
+  });
+  // `data` keeps the previous area on screen while the next one loads.
+  const { data } = query;
+  const isSample = Boolean(data?.nextCursor);
 
   return (
     <>
       <ClusteredMap
-        pins={pins}
+        pins={data?.items ?? NO_PINS}
+        isSample={isSample}
         selectedIds={selectedIds}
         position={position}
-        initialCamera={initialCamera}
+        camera={camera}
         size={size}
+        onCameraChange={setCamera}
         onSelect={setSelectedIds}
       />
       <View style={styles.overlay}>
-        {!pins.some(isMapped) && (
+        {query.error && <InlineQueryFallback query={query} />}
+        {data?.items.length === 0 && !firstMatches.some(isMapped) && (
           <Banner icon="map-search-outline" message={t('map.noMatch')} />
+        )}
+        {isSample && !query.error && (
+          <Banner icon="map-search-outline" message={t('map.sample')} />
         )}
         {selectedIds.length > 0 && (
           <MapSelection key={selectedIds.join()} pharmacyIds={selectedIds} />
@@ -45,6 +72,7 @@ const styles = StyleSheet.create({
     left: spacing.lg,
     right: spacing.lg,
     bottom: spacing.lg,
+    gap: spacing.sm,
   },
 });
 

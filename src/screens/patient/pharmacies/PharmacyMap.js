@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useListPharmacyPinsQuery } from '../../../api/pharmacies';
+import { usePagePharmaciesInfiniteQuery } from '../../../api/pharmacies';
 import QueryBoundary from '../../../components/QueryBoundary';
 import Skeleton from '../../../components/Skeleton';
 import MapResults from './MapResults';
 
 const PharmacyMap = ({ directory }) => {
-  const { criteria, position } = directory;
-  const query = useListPharmacyPinsQuery(criteria);
+  const { criteria, position, positionStatus } = directory;
+  // The map opens on the list's first page, which is already cached.
+  const query = usePagePharmaciesInfiniteQuery(
+    { ...criteria, ...position },
+    { skip: positionStatus === 'pending' },
+  );
   const [size, setSize] = useState(null);
 
   return (
@@ -21,14 +25,14 @@ const PharmacyMap = ({ directory }) => {
         query={query}
         skeleton={<Skeleton radius={0} style={styles.map} />}
       >
-        {pins =>
+        {({ pages: [firstPage] }) =>
           size && (
             <MapResults
               // New criteria reset the camera and the selection.
               key={JSON.stringify(criteria)}
-              pins={pins}
+              criteria={criteria}
+              firstMatches={firstPage.items}
               position={position}
-              isSearchResult={Boolean(criteria.search)}
               size={size}
             />
           )
