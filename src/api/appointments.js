@@ -18,6 +18,7 @@ export const {
   useBlockPeriodMutation,
   useBookAppointmentMutation,
   useCancelAppointmentMutation,
+  useCountClosedDayAppointmentsQuery,
   useDownloadCalendarFileMutation,
   useGetAgendaWeekQuery,
   useGetAppointmentQuery,
@@ -34,6 +35,9 @@ export const {
       getAppointment: APPOINTMENT_DATA,
       getStaffAppointment: APPOINTMENT_DATA,
       getAgendaWeek: { providesTags: ['Availability'] },
+      countClosedDayAppointments: {
+        providesTags: ['Availability', 'Pharmacy'],
+      },
       bookAppointment: BOOKING_CHANGE,
       cancelAppointment: BOOKING_CHANGE,
       rescheduleAppointment: BOOKING_CHANGE,

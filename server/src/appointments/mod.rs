@@ -33,6 +33,7 @@ pub fn router() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::reschedule_appointment))
         .routes(routes!(calendar_file::get_appointment_calendar_file))
         .routes(routes!(staff_handlers::get_agenda_week))
+        .routes(routes!(staff_handlers::count_closed_day_appointments))
         .routes(routes!(staff_handlers::list_staff_appointments))
         .routes(routes!(staff_handlers::get_staff_appointment))
         .routes(routes!(staff_handlers::update_appointment_status))

@@ -29,6 +29,15 @@ pub struct AgendaDay {
     pub blocked_periods: Vec<BlockedPeriod>,
 }
 
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ClosedDayAppointments {
+    pub count: usize,
+    /// The date at the pharmacy of the earliest one.
+    #[schema(required)]
+    pub first_date: Option<NaiveDate>,
+}
+
 #[derive(Deserialize, ToSchema, Validate)]
 #[garde(allow_unvalidated)]
 pub struct UpdateAppointmentStatusRequest {

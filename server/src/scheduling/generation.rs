@@ -48,10 +48,9 @@ impl SlotPlanner<'_> {
         let current_date = self.schedule.get_local_date(self.after);
         let first_date = rule.start_date.max(current_date - TimeDelta::days(1));
         let last_date = rule.end_date.unwrap_or(NaiveDate::MAX).min(current_date + HORIZON);
-        first_date
-            .iter_days()
-            .take_while(move |date| *date <= last_date)
-            .filter(|date| rule.weekdays.contains(&get_weekday(*date)) && !self.is_closed(*date))
+        first_date.iter_days().take_while(move |date| *date <= last_date).filter(|date| {
+            rule.weekdays.contains(&get_weekday(*date)) && !self.schedule.is_closed_on(*date)
+        })
     }
 
     /// A start that a clock change skips gives no slot, and one that it repeats gives the first.
@@ -76,10 +75,6 @@ impl SlotPlanner<'_> {
             .map(move |start| {
                 start.to_utc()..start.to_utc() + TimeDelta::minutes(duration_min.into())
             })
-    }
-
-    fn is_closed(&self, date: NaiveDate) -> bool {
-        self.schedule.list_open_periods(date).is_some_and(|periods| periods.is_empty())
     }
 
     fn is_blocked(&self, period: &Period) -> bool {

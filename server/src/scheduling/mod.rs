@@ -21,6 +21,7 @@ pub use self::blocked_periods::{
     BlockedPeriod, delete_blocked_period, list_blocked_periods, save_blocked_period,
 };
 pub use self::errors::SchedulingError;
+pub use self::generation::HORIZON;
 pub use self::local_time::{Period, get_day_period, resolve_boundary, validate_date};
 pub use self::models::ServiceCategory;
 pub use self::slot_queries::{SlotTarget, find_slot, release_slot, reserve_slot};

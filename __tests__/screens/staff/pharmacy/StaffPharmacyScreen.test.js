@@ -108,3 +108,23 @@ it('keeps the input of an exception that overlaps another', async () => {
   );
   expect(screen.getByDisplayValue('Building work')).toBeOnTheScreen();
 });
+
+it('counts the appointments that a saved closure leaves booked', async () => {
+  const { api } = await renderPharmacy(
+    { openingExceptions: [buildOpeningException()] },
+    { countClosedDayAppointments: { count: 0, firstDate: null } },
+  );
+  await pressButton(/Special hours/);
+  await pressButton(/Stocktaking/);
+  await typeText('Reason (optional)', 'Building work');
+  api.setHandlers({
+    saveOpeningException: buildPharmacyDetail(),
+    countClosedDayAppointments: { count: 3, firstDate: '2027-01-17' },
+  });
+
+  await pressButton('Save');
+
+  expect(
+    screen.getByText('3 appointments fall on a closed day'),
+  ).toBeOnTheScreen();
+});

@@ -108,7 +108,7 @@ impl BookingFixture {
     pub async fn advance_to_minutes_before(&mut self, minute_count: i64) {
         let start = DateTime::parse_from_rfc3339(self.slots[0]["startsAt"].as_str().unwrap());
         let target = start.unwrap().to_utc() - TimeDelta::minutes(minute_count);
-        self.app.clock.advance(target - self.app.state.clock.now());
+        self.app.clock.advance_to(target);
         self.patient.renew_access_token().await;
         self.pharmacist.renew_access_token().await;
     }

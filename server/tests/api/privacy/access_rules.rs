@@ -65,11 +65,11 @@ const RULES: &[(Access, &str)] = &[
     ),
     (
         AnyStaff,
-        "countStaffPrescriptions countStaffReservations countStaffThreads deleteOpeningException
-         deleteReward getAgendaWeek getStaffPharmacy listSavedReplies listStaffAdvice
-         listStaffAppointments listStaffPrescriptions listStaffProducts listStaffReservations
-         listStaffServices listStaffThreads previewBlockedPeriod saveOpeningException saveReward
-         unblockPeriod updateStaffPharmacy",
+        "countClosedDayAppointments countStaffPrescriptions countStaffReservations
+         countStaffThreads deleteOpeningException deleteReward getAgendaWeek getStaffPharmacy
+         listSavedReplies listStaffAdvice listStaffAppointments listStaffPrescriptions
+         listStaffProducts listStaffReservations listStaffServices listStaffThreads
+         previewBlockedPeriod saveOpeningException saveReward unblockPeriod updateStaffPharmacy",
     ),
     (UserRecord, "acknowledgeNotification markNotificationRead revokeSession"),
     (

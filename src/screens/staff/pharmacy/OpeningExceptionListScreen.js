@@ -14,6 +14,7 @@ import {
   formatExceptionDates,
   formatIntervals,
 } from '../../../utils/openingHours';
+import ClosedDayBanner from './ClosedDayBanner';
 
 const OpeningExceptionListScreen = ({ navigation }) => {
   const { t } = useTranslation('pharmacies');
@@ -51,6 +52,7 @@ const OpeningExceptionListScreen = ({ navigation }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
+      <ClosedDayBanner />
       <QueryBoundary query={query}>
         {({ openingExceptions }) =>
           openingExceptions.length > 0 ? (

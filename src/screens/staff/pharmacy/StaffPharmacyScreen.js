@@ -10,6 +10,7 @@ import ScrollScreen from '../../../components/ScrollScreen';
 import TabHeader from '../../../components/TabHeader';
 import { selectUser } from '../../../redux/slices/sessionSlice';
 import { formatFullName } from '../../../utils/names';
+import ClosedDayBanner from './ClosedDayBanner';
 import InformationSection from './InformationSection';
 import SettingsSection from './SettingsSection';
 import ShopSection from './ShopSection';
@@ -28,6 +29,7 @@ const StaffPharmacyScreen = ({ navigation }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
+      <ClosedDayBanner />
       <Card>
         <ListRow
           icon="lightbulb-on-outline"
