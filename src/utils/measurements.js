@@ -4,7 +4,7 @@ const DECIMAL_PATTERN = /^\d+([.,]\d+)?$/;
 
 /**
  * A numeric kind has one entry in `components` for each number of its value. The ranges catch
- * typing errors, have no medical meaning, and equal those of the server's `entry_values.rs`.
+ * typing errors, have no medical meaning, and a test compares them with the server's.
  */
 export const ENTRY_KINDS = {
   weight: {
