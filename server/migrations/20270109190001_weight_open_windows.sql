@@ -13,8 +13,8 @@ CREATE TABLE pharmacy_open_windows (
     weight TINYINT NOT NULL,
     PRIMARY KEY (pharmacy_id, day_key, start_minute, end_minute),
     -- The first is selective in the early morning, the second in the evening.
-    KEY pharmacy_open_windows_start (timezone, day_key, start_minute),
-    KEY pharmacy_open_windows_end (timezone, day_key, end_minute)
+    KEY pharmacy_open_windows_start (timezone, day_key, start_minute, weight),
+    KEY pharmacy_open_windows_end (timezone, day_key, end_minute, weight)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
 
 INSERT INTO pharmacy_open_windows (pharmacy_id, day_key, start_minute, end_minute, timezone, weight)

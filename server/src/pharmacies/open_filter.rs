@@ -29,10 +29,11 @@ impl OpenFilter {
             .map(|name| Ok(now.with_timezone(&str::from_utf8(name)?.parse::<Tz>()?)))
             .collect::<anyhow::Result<Vec<_>>>()?;
 
-        // Each comparison has an index, so each subquery reads no more rows than it skips.
+        // With the index of its comparison, each subquery reads no more rows than it skips.
         let mut query = QueryBuilder::new("SELECT FALSE");
-        for comparison in [HAS_STARTED, HAS_NOT_ENDED] {
-            query.push(" OR (SELECT 1 FROM pharmacy_open_windows w WHERE ");
+        for (index, comparison) in [("start", HAS_STARTED), ("end", HAS_NOT_ENDED)] {
+            query.push(" OR (SELECT 1 FROM pharmacy_open_windows w");
+            query.push(format_args!(" FORCE INDEX (pharmacy_open_windows_{index}) WHERE "));
             push_window_condition(&mut query, &local_times, &[comparison]);
             query.push(format_args!(" LIMIT 1 OFFSET {MAX_SELECTIVE_WINDOW_COUNT}) IS NULL"));
         }

@@ -11,7 +11,7 @@ use super::search_criteria::{SearchCriteria, Source};
 const RING_WIDTHS_METERS: [u32; 5] = [1_500, 6_000, 25_000, 100_000, 400_000];
 
 /// The sort key of the list. The default precedes every row.
-#[derive(Default, Deserialize, Serialize)]
+#[derive(Default, Deserialize, PartialEq, Serialize)]
 pub struct SearchCursor {
     /// 0 in alphabetical order.
     distance_meters: u32,
@@ -103,6 +103,9 @@ impl Search {
         if let Some(radius_meters) = radius_meters {
             // A row in a corner of the box can be further away than one outside the box.
             push_distance(query.push(" AND "), origin).push(" <= ").push_bind(radius_meters);
+        }
+        if self.cursor == SearchCursor::default() {
+            return;
         }
         push_distance(query.push(" AND ("), origin).push(", p.sort_key) > (");
         query.push_bind(self.cursor.distance_meters).push(", ");

@@ -74,6 +74,9 @@ impl SearchCriteria {
         bounds: Option<BoundingBox>,
     ) {
         match source {
+            // MySQL can prefer that index to those of the position, and then sorts every match.
+            Source::Pharmacies if bounds.is_some() => query
+                .push(" FROM pharmacies p IGNORE INDEX (pharmacies_loyalty_sort_key) WHERE TRUE"),
             Source::Pharmacies => query.push(" FROM pharmacies p WHERE TRUE"),
             Source::Prefix(prefix) => {
                 query.push(" FROM pharmacy_search_prefixes s");
