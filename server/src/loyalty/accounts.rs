@@ -98,8 +98,22 @@ pub async fn load_card(
     connection: &mut MySqlConnection,
     account: LoyaltyAccount,
 ) -> ApiResult<LoyaltyCard> {
-    let vouchers = vouchers::list_unused_vouchers(connection, account.id).await?;
+    let vouchers = vouchers::list_unused_vouchers(connection, &[account.id]).await?;
     Ok(LoyaltyCard { account, vouchers })
+}
+
+pub async fn load_cards(
+    connection: &mut MySqlConnection,
+    accounts: Vec<LoyaltyAccount>,
+) -> ApiResult<Vec<LoyaltyCard>> {
+    let ids: Vec<_> = accounts.iter().map(|account| account.id).collect();
+    let mut all_vouchers = vouchers::list_unused_vouchers(connection, &ids).await?;
+    let cards = accounts.into_iter().map(|account| {
+        let vouchers =
+            all_vouchers.extract_if(.., |voucher| voucher.account_id == account.id).collect();
+        LoyaltyCard { account, vouchers }
+    });
+    Ok(cards.collect())
 }
 
 /// Creates the caller's account at the pharmacy, or returns the existing one.

@@ -82,7 +82,7 @@ pub struct Reward {
     pub cost_points: i32,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Serialize, ToSchema, sqlx::FromRow)]
 #[serde(rename_all = "camelCase")]
 pub struct Voucher {
     pub id: Uuid,

@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use sqlx::MySqlConnection;
+use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::events::queue_account_event;
@@ -35,7 +35,7 @@ pub async fn issue_voucher(
     if points < reward.cost_points {
         return Err(LoyaltyError::InsufficientPoints.into());
     }
-    if list_unused_vouchers(transaction, account.id).await?.len() >= MAX_UNUSED_VOUCHERS {
+    if list_unused_vouchers(transaction, &[account.id]).await?.len() >= MAX_UNUSED_VOUCHERS {
         return Err(LoyaltyError::TooManyVouchers.into());
     }
 
@@ -50,9 +50,7 @@ pub async fn issue_voucher(
         used_at: None,
         use_request_id: None,
     };
-    if !insert_voucher(transaction, &voucher).await? {
-        return Err(ApiError::NotFound);
-    }
+    insert_voucher(transaction, &voucher).await?;
     let event = LoyaltyEvent {
         reward_title: Some(reward.title),
         ..LoyaltyEvent::new(Uuid::now_v7(), LoyaltyReason::Redeem, -reward.cost_points, now)
@@ -109,15 +107,19 @@ pub async fn load_staff_voucher(
 
 pub async fn list_unused_vouchers(
     connection: &mut MySqlConnection,
-    account_id: Uuid,
+    account_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Voucher>> {
-    sqlx::query_as!(
-        Voucher,
-        "SELECT * FROM vouchers WHERE account_id = ? AND used_at IS NULL ORDER BY created_at DESC",
-        account_id,
-    )
-    .fetch_all(connection)
-    .await
+    if account_ids.is_empty() {
+        return Ok(Vec::new());
+    }
+    QueryBuilder::new("SELECT * FROM vouchers WHERE used_at IS NULL AND account_id IN")
+        .push_tuples(account_ids, |mut tuple, account_id| {
+            tuple.push_bind(account_id);
+        })
+        .push("ORDER BY created_at DESC")
+        .build_query_as()
+        .fetch_all(connection)
+        .await
 }
 
 async fn find_voucher(
@@ -129,8 +131,8 @@ async fn find_voucher(
         .await
 }
 
-/// Returns `false` if the id exists.
-async fn insert_voucher(connection: &mut MySqlConnection, voucher: &Voucher) -> sqlx::Result<bool> {
+/// Fails with 404 if the id belongs to another account.
+async fn insert_voucher(connection: &mut MySqlConnection, voucher: &Voucher) -> ApiResult<()> {
     let insertion = sqlx::query!(
         "INSERT INTO vouchers (id, account_id, title, code, created_at) VALUES (?, ?, ?, ?, ?)",
         voucher.id,
@@ -139,5 +141,5 @@ async fn insert_voucher(connection: &mut MySqlConnection, voucher: &Voucher) -> 
         voucher.code,
         voucher.created_at,
     );
-    check_inserted(insertion.execute(connection).await)
+    check_inserted(insertion.execute(connection).await)?.then_some(()).ok_or(ApiError::NotFound)
 }

@@ -55,3 +55,18 @@ async fn other_pharmacy_has_no_access_to_a_member() {
     shop.pharmacist.get(&format!("/staff/loyalty/{}", get_id(&card))).await.assert_not_found();
     shop.pharmacist.get(&format!("/staff/vouchers/{}", get_id(&voucher))).await.assert_not_found();
 }
+
+#[tokio::test]
+async fn each_listed_card_has_its_own_vouchers() {
+    let (app, mut shop) = TestApp::spawn_with_shop_fixture().await;
+    let first_voucher = shop.create_voucher().await;
+    shop.pharmacy = app.create_pharmacy("Perrache").await;
+    shop.pharmacist = app.create_pharmacist(&shop.pharmacy).await;
+    shop.set_loyalty_enabled(true).await;
+    let second_voucher = shop.create_voucher().await;
+
+    let cards = &shop.patient.get("/loyalty").await.expect_json()["items"];
+
+    assert_eq!(cards[0]["vouchers"], json!([first_voucher]));
+    assert_eq!(cards[1]["vouchers"], json!([second_voucher]));
+}
