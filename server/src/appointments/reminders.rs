@@ -22,13 +22,15 @@ pub async fn send_due_reminders(state: AppState, now: DateTime<Utc>) -> ApiResul
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
 
+    let mut job_result = Ok(());
     for reminder in reminders {
-        state
+        let result = state
             .database
             .run_transaction(async |transaction| send_reminder(transaction, &reminder, now).await)
-            .await?;
+            .await;
+        job_result = job_result.and(result);
     }
-    Ok(())
+    job_result
 }
 
 /// After downtime, a reminder whose appointment has started is dropped.

@@ -20,8 +20,9 @@ pub async fn expire_reservations(state: AppState, now: DateTime<Utc>) -> ApiResu
     .map(|row| (row.id, row.user_id))
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
+    let mut job_result = Ok(());
     for (id, user_id) in candidates {
-        state
+        let result = state
             .database
             .run_transaction(async |transaction| {
                 let update = sqlx::query!(
@@ -38,9 +39,10 @@ pub async fn expire_reservations(state: AppState, now: DateTime<Utc>) -> ApiResu
                 let row = queries::get_row(transaction, Patient { user_id }, id, now).await?;
                 apply_status_effects(transaction, &row).await
             })
-            .await?;
+            .await;
+        job_result = job_result.and(result);
     }
-    Ok(())
+    job_result
 }
 
 /// Notifies, once, the customer of each ready reservation that is in its last day.

@@ -24,10 +24,11 @@ pub async fn cancel_unprepared_reservations(state: AppState, now: DateTime<Utc>)
     .map(|row| (row.id, Patient { user_id: row.user_id }, row.language))
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
+    let mut job_result = Ok(());
     for (id, patient, language) in candidates {
         let reason = build_reason(language);
         let reason = state.cipher.encrypt_optional_text(CANCEL_REASON_LABEL, id, Some(&reason));
-        state
+        let result = state
             .database
             .run_transaction(async |transaction| {
                 let mut row = queries::lock_row(transaction, patient, id, now).await?;
@@ -38,9 +39,10 @@ pub async fn cancel_unprepared_reservations(state: AppState, now: DateTime<Utc>)
                 change_status_as_pharmacy(transaction, &mut row, ReservationStatus::Cancelled, now)
                     .await
             })
-            .await?;
+            .await;
+        job_result = job_result.and(result);
     }
-    Ok(())
+    job_result
 }
 
 fn build_reason(language: Language) -> String {

@@ -77,3 +77,18 @@ async fn reminder_is_sent_once_a_day_before_expiry() {
         assert_eq!(count, expected_count);
     }
 }
+
+#[tokio::test]
+async fn failed_expiry_delays_no_other() {
+    let (app, mut shop) = TestApp::spawn_with_shop_fixture().await;
+    shop.create_ready_reservation().await;
+    // Returning units to this stock overflows its column.
+    app.execute_sql(&format!("UPDATE products SET stock = {}", i32::MAX)).await;
+    let (product_id, _) = shop.create_ready_reservation().await;
+    shop.advance_clock(&app, TimeDelta::days(5)).await;
+
+    let job_result = expire_reservations(app.state.clone(), app.state.clock.now()).await;
+
+    assert!(job_result.is_err());
+    assert_eq!(shop.get_stock(&product_id).await, 5);
+}
