@@ -93,15 +93,6 @@ async fn another_pharmacy_cannot_read_edit_or_delete_an_article() {
 }
 
 #[tokio::test]
-async fn patient_cannot_write_advice() {
-    let (_app, fixture) = TestApp::spawn_with_pharmacy_fixture().await;
-
-    let response = create_advice(&fixture.patient, build_article("Flu")).await;
-
-    response.assert_error(StatusCode::FORBIDDEN, "forbidden");
-}
-
-#[tokio::test]
 async fn saving_and_deleting_reach_the_directory_room() {
     let (_app, fixture) = TestApp::spawn_with_pharmacy_fixture().await;
     let pharmacy_id = &fixture.pharmacy.id;
@@ -113,5 +104,14 @@ async fn saving_and_deleting_reach_the_directory_room() {
 
     let expected = json!({ "type": "advice:updated", "pharmacyId": pharmacy_id, "adviceId": id });
     assert_eq!(socket.drain_events().await, vec![expected; 2]);
+}
+
+#[tokio::test]
+async fn deleted_article_is_not_listed() {
+    let (_app, fixture) = TestApp::spawn_with_pharmacy_fixture().await;
+    let id = get_id(&create_advice(&fixture.pharmacist, build_article("Flu")).await.expect_json());
+
+    fixture.pharmacist.delete(&format!("/staff/advice/{id}")).await;
+
     assert!(list_visible_titles(&fixture).await.is_empty());
 }

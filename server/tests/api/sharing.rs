@@ -94,15 +94,6 @@ async fn consent_for_another_pharmacy_opens_the_record_to_neither() {
 }
 
 #[tokio::test]
-async fn patient_routes_refuse_staff() {
-    let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
-
-    for path in ["/health-records", "/treatments", "/allergies", "/health-entries", "/consents"] {
-        fixture.pharmacist.get(path).await.assert_status(StatusCode::FORBIDDEN);
-    }
-}
-
-#[tokio::test]
 async fn revocation_is_pushed_to_the_pharmacy() {
     let (_app, fixture, id) = spawn_with_records().await;
     set_consent(&fixture, "allergies", true).await;

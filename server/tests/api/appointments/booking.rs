@@ -53,10 +53,10 @@ async fn repeated_booking_returns_the_same_appointment() {
 async fn profile_cannot_hold_overlapping_appointments() {
     let fixture = BookingFixture::spawn(2).await;
 
-    let (_, loser) =
+    let (_, refusal) =
         split_race(tokio::join!(fixture.request_booking(0), fixture.request_booking(0)));
 
-    loser.assert_error(StatusCode::CONFLICT, "appointment_overlap");
+    refusal.assert_error(StatusCode::CONFLICT, "appointment_overlap");
     assert_eq!(fixture.list_booked_counts().await, [1, 0]);
 }
 

@@ -17,7 +17,8 @@ async fn job_run_twice_at_once_extends_the_slots_without_duplicates() {
     template["endDate"] = Value::Null;
     fixture.pharmacist.put(&fixture.template_path, template).await.expect_json();
     let app = &fixture.app;
-    app.clock.advance(TimeDelta::days(2));
+    // At noon, the job and the assertion cannot fall on different dates.
+    app.clock.advance_to(fixture.date.pred_opt().unwrap().and_hms_opt(12, 0, 0).unwrap().and_utc());
 
     tokio::join!(app.run_job(generate_slots), app.run_job(generate_slots));
 

@@ -38,12 +38,13 @@ async fn main_flows_put_no_private_value_in_the_log() {
 
 #[tokio::test]
 async fn main_flows_put_no_marker_in_notifications_or_emails() {
-    let AccountFixture { app, patient, pharmacist, .. } = AccountFixture::spawn().await;
+    let AccountFixture { app, patient, pharmacist, values, .. } = AccountFixture::spawn().await;
 
-    app.clock.advance(TimeDelta::hours(60));
+    app.clock.advance_to(format!("{}T00:00:00Z", values["slotDate"]).parse().unwrap());
     app.run_job(send_due_reminders).await;
     app.run_job(queue_fallback_emails).await;
 
+    assert_eq!(app.count_rows("notifications WHERE kind = 'appointment_reminder'").await, 1);
     assert!(app.count_rows("users WHERE fallback_email_sent_at IS NOT NULL").await > 0);
     for mut user in [patient, pharmacist] {
         user.renew_access_token().await;

@@ -54,10 +54,19 @@ async fn adjustment_id_applies_once() {
     shop.adjust_stock(&id, request_id, 3).await;
 
     let replay = shop.adjust_stock(&id, request_id, 3).await;
-    let edited_replay = shop.adjust_stock(&id, request_id, 4).await;
 
     assert_eq!(replay.expect_json()["stock"], 8);
-    edited_replay.assert_error(StatusCode::CONFLICT, "adjustment_conflict");
+}
+
+#[tokio::test]
+async fn adjustment_id_with_another_delta_is_refused() {
+    let (_app, shop) = TestApp::spawn_with_shop_fixture().await;
+    let (id, request_id) = (shop.create_product("Cream", 5).await, Uuid::new_v4());
+    shop.adjust_stock(&id, request_id, 3).await;
+
+    let response = shop.adjust_stock(&id, request_id, 4).await;
+
+    response.assert_error(StatusCode::CONFLICT, "adjustment_conflict");
 }
 
 #[tokio::test]

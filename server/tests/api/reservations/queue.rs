@@ -1,16 +1,26 @@
 use crate::support::*;
 
 #[tokio::test]
-async fn queue_lists_one_status_oldest_first_and_counts_each() {
+async fn queue_lists_one_status_oldest_first() {
     let (_app, shop) = TestApp::spawn_with_shop_fixture().await;
     let (product_id, first) = shop.create_ready_reservation().await;
     let (_, second) = shop.create_ready_reservation().await;
     shop.reserve_products(&[(&product_id, 1)]).await.expect_json();
 
     let ids = shop.pharmacist.list_field("/staff/reservations?status=ready&limit=1", "id").await;
-    let counts = shop.pharmacist.get("/staff/reservations/counts").await.expect_json();
 
     assert_eq!(ids, [get_id(&first), get_id(&second)]);
+}
+
+#[tokio::test]
+async fn queue_counts_each_open_status() {
+    let (_app, shop) = TestApp::spawn_with_shop_fixture().await;
+    shop.create_ready_reservation().await;
+    let (product_id, _) = shop.create_ready_reservation().await;
+    shop.reserve_products(&[(&product_id, 1)]).await.expect_json();
+
+    let counts = shop.pharmacist.get("/staff/reservations/counts").await.expect_json();
+
     assert_eq!(counts, json!({ "requested": 1, "preparing": 0, "ready": 2 }));
 }
 
@@ -44,10 +54,17 @@ async fn collected_reservation_cannot_be_cancelled() {
 }
 
 #[tokio::test]
-async fn staff_cancellation_needs_a_reason_that_the_patient_reads() {
+async fn staff_cancellation_needs_a_reason() {
     let (_app, shop) = TestApp::spawn_with_shop_fixture().await;
     let id = get_id(&shop.create_ready_reservation().await.1);
+
     shop.set_status(&id, "cancelled").await.assert_invalid_field("cancelReason");
+}
+
+#[tokio::test]
+async fn patient_reads_the_reason_of_a_staff_cancellation() {
+    let (_app, shop) = TestApp::spawn_with_shop_fixture().await;
+    let id = get_id(&shop.create_ready_reservation().await.1);
 
     let body = json!({ "status": "cancelled", "cancelReason": "Damaged" });
     shop.pharmacist.post(&format!("/staff/reservations/{id}/status"), body).await.expect_json();
