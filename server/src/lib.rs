@@ -26,6 +26,8 @@ pub mod realtime;
 pub mod reservations;
 pub mod router;
 pub mod scheduling;
+pub mod scope;
 pub mod sharing;
 pub mod staff;
 pub mod state;
+pub mod years;

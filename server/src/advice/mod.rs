@@ -1,5 +1,6 @@
 //! The health advice that a pharmacy publishes.
 
+mod events;
 mod handlers;
 mod models;
 mod queries;

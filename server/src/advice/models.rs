@@ -1,4 +1,4 @@
-use chrono::{DateTime, Datelike, Utc};
+use chrono::{DateTime, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::queries::AdviceRow;
 use crate::http::TimeCursor;
 use crate::http::text::trim_text;
+use crate::years::validate_recent_year;
 
 #[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -60,22 +61,8 @@ pub struct SaveAdviceRequest {
     #[serde(deserialize_with = "trim_text")]
     pub body: String,
     /// Defaults to now; an article that is already published keeps its date.
-    #[garde(inner(custom(validate_year)))]
+    #[garde(inner(custom(validate_recent_year)))]
     pub published_at: Option<DateTime<Utc>>,
-    #[garde(inner(custom(validate_year)))]
+    #[garde(inner(custom(validate_recent_year)))]
     pub expires_at: Option<DateTime<Utc>>,
-}
-
-#[derive(Serialize)]
-#[serde(tag = "type", rename_all_fields = "camelCase")]
-pub enum AdviceEvent {
-    #[serde(rename = "advice:updated")]
-    Updated { pharmacy_id: Uuid, advice_id: Uuid },
-}
-
-fn validate_year(time: &DateTime<Utc>, _: &()) -> garde::Result {
-    if !(2000..=2100).contains(&time.year()) {
-        return Err(garde::Error::new("must be in the years 2000 to 2100"));
-    }
-    Ok(())
 }

@@ -3,6 +3,7 @@ use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use crate::auth::Pharmacist;
+use crate::error::{ApiError, ApiResult};
 use crate::http::TimeCursor;
 use crate::infra::database::check_inserted;
 
@@ -67,11 +68,8 @@ pub async fn find_staff_advice(
     Ok(row.filter(|row| row.pharmacy_id == pharmacist.pharmacy_id))
 }
 
-/// Returns `false` if the id belongs to an article of another pharmacy.
-pub async fn upsert_advice(
-    connection: &mut MySqlConnection,
-    row: &AdviceRow,
-) -> sqlx::Result<bool> {
+/// Fails with 404 if the id belongs to an article of another pharmacy.
+pub async fn upsert_advice(connection: &mut MySqlConnection, row: &AdviceRow) -> ApiResult<()> {
     let published_at = row.published_at.naive_utc();
     let expires_at = row.expires_at.map(|time| time.naive_utc());
     let insertion = sqlx::query!(
@@ -85,7 +83,7 @@ pub async fn upsert_advice(
         expires_at,
     );
     if check_inserted(insertion.execute(&mut *connection).await)? {
-        return Ok(true);
+        return Ok(());
     }
     let update = sqlx::query!(
         "UPDATE advice SET title = ?, body = ?, published_at = ?, expires_at = ?
@@ -97,19 +95,21 @@ pub async fn upsert_advice(
         row.id,
         row.pharmacy_id,
     );
-    Ok(update.execute(connection).await?.rows_affected() == 1)
+    let row_count = update.execute(connection).await?.rows_affected();
+    (row_count == 1).then_some(()).ok_or(ApiError::NotFound)
 }
 
-/// Returns whether the pharmacist's pharmacy had the article.
+/// Fails with 404 unless the pharmacist's pharmacy has the article.
 pub async fn delete_advice(
     connection: &mut MySqlConnection,
     pharmacist: Pharmacist,
     advice_id: Uuid,
-) -> sqlx::Result<bool> {
+) -> ApiResult<()> {
     let deletion = sqlx::query!(
         "DELETE FROM advice WHERE id = ? AND pharmacy_id = ?",
         advice_id,
         pharmacist.pharmacy_id,
     );
-    Ok(deletion.execute(connection).await?.rows_affected() == 1)
+    let row_count = deletion.execute(connection).await?.rows_affected();
+    (row_count == 1).then_some(()).ok_or(ApiError::NotFound)
 }

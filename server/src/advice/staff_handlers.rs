@@ -1,15 +1,14 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use chrono::SubsecRound;
 use uuid::Uuid;
 
+use super::events::queue_updated_event;
 use super::handlers::{AdviceFilter, load_page};
-use super::models::{Advice, AdviceEvent, SaveAdviceRequest};
+use super::models::{Advice, SaveAdviceRequest};
 use super::queries::{self, AdviceRow};
 use crate::auth::Pharmacist;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Page, PageQuery, Path, Query};
-use crate::infra::transaction::Transaction;
-use crate::pharmacies::list_directory_rooms;
 use crate::state::AppState;
 
 /// The fractional digits of `DATETIME(6)`.
@@ -59,7 +58,7 @@ pub async fn save_advice(
     state: AppState,
     pharmacist: Pharmacist,
     Path(advice_id): Path<Uuid>,
-    Json(request): Json<SaveAdviceRequest>,
+    Json(body): Json<SaveAdviceRequest>,
 ) -> ApiResult<Json<Advice>> {
     let now = state.clock.now();
     let row = state
@@ -67,24 +66,20 @@ pub async fn save_advice(
         .run_transaction(async |transaction| {
             let stored = queries::find_staff_advice(transaction, pharmacist, advice_id).await?;
             let default_published_at = stored.map_or(now, |row| row.published_at.min(now));
-            let published_at = request.published_at.unwrap_or(default_published_at);
+            let published_at = body.published_at.unwrap_or(default_published_at);
             let row = AdviceRow {
                 id: advice_id,
                 pharmacy_id: pharmacist.pharmacy_id,
-                title: request.title.clone(),
-                body: request.body.clone(),
+                title: body.title.clone(),
+                body: body.body.clone(),
                 published_at: published_at.trunc_subsecs(STORED_SUBSECOND_DIGITS),
-                expires_at: request
-                    .expires_at
-                    .map(|time| time.trunc_subsecs(STORED_SUBSECOND_DIGITS)),
+                expires_at: body.expires_at.map(|time| time.trunc_subsecs(STORED_SUBSECOND_DIGITS)),
             };
             if row.expires_at.is_some_and(|expires_at| expires_at <= row.published_at) {
                 return Err(ApiError::for_field("expiresAt", "must be after publishedAt"));
             }
-            if !queries::upsert_advice(transaction, &row).await? {
-                return Err(ApiError::NotFound);
-            }
-            queue_updated_event(transaction, pharmacist, advice_id)?;
+            queries::upsert_advice(transaction, &row).await?;
+            queue_updated_event(transaction, pharmacist.pharmacy_id, advice_id)?;
             Ok(row)
         })
         .await?;
@@ -102,24 +97,13 @@ pub async fn delete_advice(
     state: AppState,
     pharmacist: Pharmacist,
     Path(advice_id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     state
         .database
         .run_transaction(async |transaction| {
-            if !queries::delete_advice(transaction, pharmacist, advice_id).await? {
-                return Err(ApiError::NotFound);
-            }
-            queue_updated_event(transaction, pharmacist, advice_id)
+            queries::delete_advice(transaction, pharmacist, advice_id).await?;
+            queue_updated_event(transaction, pharmacist.pharmacy_id, advice_id)
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
-}
-
-fn queue_updated_event(
-    transaction: &mut Transaction,
-    Pharmacist { pharmacy_id, .. }: Pharmacist,
-    advice_id: Uuid,
-) -> ApiResult<()> {
-    let event = AdviceEvent::Updated { pharmacy_id, advice_id };
-    transaction.queue_event(list_directory_rooms(pharmacy_id), &event)
+    Ok(NoContent)
 }

@@ -4,13 +4,13 @@ use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::models::{Appointment, AppointmentStatus, BookAppointmentRequest};
-use super::queries::{self, Scope};
-use super::{AppointmentError, events, rules, write_queries};
+use super::{AppointmentError, events, queries, rules, write_queries};
 use crate::error::{ApiError, ApiResult};
 use crate::infra::transaction::Transaction;
 use crate::notifications::{self, NotificationKind};
-use crate::pharmacies;
 use crate::scheduling::{self, SlotTarget};
+use crate::scope::Scope;
+use crate::{pharmacies, profiles};
 
 #[derive(Clone, Copy, PartialEq)]
 pub enum CancellationSource {
@@ -29,7 +29,7 @@ pub async fn lock_appointment(
     let Appointment { owner_id, profile_id, pharmacy, .. } =
         queries::get_appointment(transaction, scope, appointment_id).await?;
     scheduling::lock_schedule_shared(transaction, pharmacy.id).await?;
-    write_queries::lock_profile(transaction, owner_id, profile_id).await?;
+    profiles::lock_profile_exclusively(transaction, owner_id, profile_id).await?;
     write_queries::lock_row(transaction, appointment_id).await?;
     queries::get_appointment(transaction, scope, appointment_id).await
 }
@@ -43,14 +43,14 @@ pub async fn book_appointment(
     let scope = Scope::Owner(owner_id);
     let slot = get_slot(transaction, request.slot_id).await?;
     scheduling::lock_schedule_shared(transaction, slot.pharmacy_id).await?;
-    write_queries::lock_profile(transaction, owner_id, request.profile_id).await?;
+    profiles::lock_profile_exclusively(transaction, owner_id, request.profile_id).await?;
     if let Some(existing) = queries::find_appointment(transaction, scope, request.id).await? {
         return Ok(existing);
     }
 
     reserve_slot(transaction, &slot, request.profile_id, request.id, now).await?;
     write_queries::insert_appointment(transaction, owner_id, request, &slot, now).await?;
-    announce_booking(transaction, scope, request.id, now).await
+    publish_booking(transaction, scope, request.id, now).await
 }
 
 /// `appointment` must come from `lock_appointment`, here and in the functions below.
@@ -73,7 +73,7 @@ pub async fn reschedule_appointment(
     reserve_slot(transaction, &slot, appointment.profile_id, appointment.id, now).await?;
     scheduling::release_slot(transaction, appointment.slot_id).await?;
     write_queries::update_slot(transaction, appointment.id, &slot, now).await?;
-    announce_booking(transaction, Scope::Owner(appointment.owner_id), appointment.id, now).await
+    publish_booking(transaction, Scope::Owner(appointment.owner_id), appointment.id, now).await
 }
 
 /// Frees the slot and notifies the other party. A cancelled appointment is left as it is.
@@ -143,7 +143,7 @@ async fn reserve_slot(
     Ok(())
 }
 
-async fn announce_booking(
+async fn publish_booking(
     transaction: &mut Transaction,
     scope: Scope,
     appointment_id: Uuid,

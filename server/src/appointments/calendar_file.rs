@@ -5,10 +5,11 @@ use icalendar::{Calendar, Component, Event, EventLike, EventStatus};
 use uuid::Uuid;
 
 use super::models::{Appointment, AppointmentPharmacy, AppointmentStatus};
-use super::queries::{self, Scope};
+use super::queries;
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::Path;
+use crate::scope::Scope;
 use crate::state::AppState;
 
 /// Returns one of the caller's appointments as an iCalendar file.

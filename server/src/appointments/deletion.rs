@@ -4,10 +4,10 @@ use uuid::Uuid;
 use super::booking::{self, CancellationSource};
 use super::events;
 use super::models::{Appointment, AppointmentStatus};
-use super::queries::Scope;
 use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
 use crate::notifications;
+use crate::scope::Scope;
 
 /// Frees the profile's future slots and removes the notifications about its appointments, whose
 /// rows then go with the profile.

@@ -5,10 +5,11 @@ use super::models::{
     Appointment, AppointmentFilter, AppointmentPeriod, BookAppointmentRequest,
     RescheduleAppointmentRequest,
 };
-use super::queries::{self, Scope};
+use super::queries;
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::{Json, Page, PageQuery, Path, Query, SortOrder};
+use crate::scope::Scope;
 use crate::state::AppState;
 
 /// Lists the caller's upcoming or past appointments.

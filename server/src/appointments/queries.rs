@@ -10,15 +10,9 @@ use crate::auth::Patient;
 use crate::error::{ApiError, ApiResult};
 use crate::http::TimeCursor;
 use crate::scheduling::{CANCELLATION_NOTICE, Period, ServiceCategory};
+use crate::scope::Scope;
 
 const HOME_ROW_LIMIT: u32 = 20;
-
-/// Whose appointments a query may return.
-#[derive(Clone, Copy)]
-pub enum Scope {
-    Owner(Uuid),
-    Pharmacy(Uuid),
-}
 
 /// Builds a checked query of `Appointment`s from the clauses that follow the joins.
 macro_rules! select_appointments {
@@ -85,10 +79,7 @@ pub async fn find_appointment(
     scope: Scope,
     appointment_id: Uuid,
 ) -> sqlx::Result<Option<Appointment>> {
-    let (owner_id, pharmacy_id) = match scope {
-        Scope::Owner(owner_id) => (Some(owner_id), None),
-        Scope::Pharmacy(pharmacy_id) => (None, Some(pharmacy_id)),
-    };
+    let (owner_id, pharmacy_id) = scope.into_ids();
     select_appointments!(
         "WHERE a.id = ? AND (a.owner_id = ? OR a.pharmacy_id = ?)
            AND a.owner_id NOT IN (SELECT user_id FROM deletion_requests)",

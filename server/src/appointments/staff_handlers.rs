@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::booking::{self, CancellationSource};
 use super::models::{Appointment, AppointmentStatus};
-use super::queries::{self, Scope};
+use super::queries;
 use super::staff_models::{
     AgendaDay, AgendaQuery, AgendaWeek, ClosedDayAppointments, UpdateAppointmentStatusRequest,
 };
@@ -12,6 +12,7 @@ use crate::error::ApiResult;
 use crate::http::{Json, Page, PageQuery, Path, Query, SortOrder};
 use crate::pharmacies::{self, OpeningState};
 use crate::scheduling::{HORIZON, get_day_period, list_blocked_periods};
+use crate::scope::Scope;
 use crate::state::AppState;
 
 /// Summarises the seven days from `date` at the caller's pharmacy.

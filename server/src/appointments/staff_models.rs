@@ -6,12 +6,13 @@ use utoipa::{IntoParams, ToSchema};
 use super::models::AppointmentStatus;
 use crate::error::{ApiError, ApiResult};
 use crate::pharmacies::{Schedule, TimeOfDay};
-use crate::scheduling::{BlockedPeriod, Period, resolve_boundary, validate_date};
+use crate::scheduling::{BlockedPeriod, Period, resolve_boundary};
+use crate::years::validate_recent_year;
 
 #[derive(Deserialize, IntoParams, Validate)]
 pub struct AgendaQuery {
     /// A date at the pharmacy.
-    #[garde(custom(validate_date))]
+    #[garde(custom(validate_recent_year))]
     pub date: NaiveDate,
 }
 
@@ -49,10 +50,10 @@ pub struct UpdateAppointmentStatusRequest {
 #[serde(rename_all = "camelCase")]
 #[garde(allow_unvalidated)]
 pub struct BlockPeriodRequest {
-    #[garde(custom(validate_date))]
+    #[garde(custom(validate_recent_year))]
     start_date: NaiveDate,
     start_time: TimeOfDay,
-    #[garde(custom(validate_date))]
+    #[garde(custom(validate_recent_year))]
     end_date: NaiveDate,
     end_time: TimeOfDay,
 }

@@ -36,11 +36,11 @@ pub struct CodeLookup {
 pub async fn look_up_code(
     state: AppState,
     pharmacist: Pharmacist,
-    Json(request): Json<CodeLookupRequest>,
+    Json(body): Json<CodeLookupRequest>,
 ) -> ApiResult<Json<CodeLookup>> {
     state.rate_limits.code_lookups.count_request(pharmacist.user_id)?;
     let connection = &mut state.database.acquire().await?;
-    let target = queries::find_target(connection, &normalize_code(&request.code)).await?;
+    let target = queries::find_target(connection, &normalize_code(&body.code)).await?;
     let CodeTarget { kind, target_id, pharmacy_id, .. } = target.ok_or(CodeError::Unknown)?;
     if pharmacy_id != pharmacist.pharmacy_id {
         return Err(CodeError::OtherPharmacy.into());

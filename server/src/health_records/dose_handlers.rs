@@ -3,8 +3,9 @@ use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::dose_models::{DoseLog, DoseLogList};
+use super::events::HealthRecordEvent;
 use super::fields::HealthRecordContent;
-use super::models::{HealthCategory, HealthRecordEvent};
+use super::models::HealthCategory;
 use super::{dose_queries, queries};
 use crate::auth::Patient;
 use crate::error::{ApiError, ApiResult};

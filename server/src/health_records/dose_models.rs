@@ -4,8 +4,9 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::fields::{validate_dose_time, validate_year};
+use super::fields::validate_dose_time;
 use crate::pharmacies::TimeOfDay;
+use crate::years::validate_year;
 
 #[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]

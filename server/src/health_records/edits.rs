@@ -4,8 +4,9 @@ use chrono::{DateTime, SubsecRound, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
+use super::events::HealthRecordEvent;
 use super::fields::HealthRecordContent;
-use super::models::{HealthCategory, HealthEditResult, HealthRecord, HealthRecordEvent};
+use super::models::{HealthCategory, HealthEditResult, HealthRecord};
 use super::{HealthRecordError, dose_queries, queries};
 use crate::error::{ApiError, ApiResult};
 use crate::infra::event_bus::Room;

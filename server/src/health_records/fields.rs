@@ -1,7 +1,7 @@
 //! The content of each type of record. It is stored as this JSON, encrypted, so a field that is
 //! added later needs `#[serde(default)]`.
 
-use chrono::{DateTime, Datelike, NaiveDate, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -9,6 +9,7 @@ use utoipa::ToSchema;
 use super::entry_values::HealthEntryKind;
 use crate::http::text::{trim_optional_text, trim_text};
 use crate::pharmacies::TimeOfDay;
+use crate::years::validate_year;
 
 const LAST_DOSE_TIME: TimeOfDay = TimeOfDay(23 * 60 + 59);
 
@@ -119,13 +120,6 @@ fn validate_ascending(values: &[impl Ord], _: &()) -> garde::Result {
 pub fn validate_dose_time(time: &TimeOfDay, _: &()) -> garde::Result {
     if *time > LAST_DOSE_TIME {
         return Err(garde::Error::new("must be from 00:00 to 23:59"));
-    }
-    Ok(())
-}
-
-pub fn validate_year(date: &impl Datelike, _: &()) -> garde::Result {
-    if !(1900..=2100).contains(&date.year()) {
-        return Err(garde::Error::new("must be in the years 1900 to 2100"));
     }
     Ok(())
 }

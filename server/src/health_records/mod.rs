@@ -7,6 +7,7 @@ mod edit_handlers;
 mod edits;
 mod entry_values;
 mod errors;
+mod events;
 mod fields;
 mod handlers;
 mod models;
@@ -17,10 +18,11 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 pub use self::errors::HealthRecordError;
-pub use self::fields::{HealthRecordContent, validate_year};
+pub use self::fields::HealthRecordContent;
 pub use self::models::{HealthCategory, HealthRecord};
 pub use self::queries::list_profile_records;
 use crate::state::AppState;
+pub use crate::years::validate_year;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

@@ -70,12 +70,3 @@ pub struct ChangesQuery {
     #[garde(skip)]
     pub after_revision: Option<u32>,
 }
-
-#[derive(Serialize)]
-#[serde(tag = "type")]
-pub enum HealthRecordEvent {
-    #[serde(rename = "health:updated")]
-    Updated,
-    #[serde(rename = "dose:logged")]
-    DoseLogged,
-}

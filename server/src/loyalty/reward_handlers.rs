@@ -1,4 +1,4 @@
-use axum::http::StatusCode;
+use axum::response::NoContent;
 use uuid::Uuid;
 
 use super::events::queue_reward_event;
@@ -39,10 +39,10 @@ pub async fn save_reward(
     state: AppState,
     pharmacist: Pharmacist,
     Path(reward_id): Path<Uuid>,
-    Json(request): Json<SaveRewardRequest>,
+    Json(body): Json<SaveRewardRequest>,
 ) -> ApiResult<Json<Reward>> {
     let pharmacy_id = pharmacist.pharmacy_id;
-    let SaveRewardRequest { title, cost_points } = request;
+    let SaveRewardRequest { title, cost_points } = body;
     let reward = Reward { id: reward_id, pharmacy_id, title, cost_points };
     state
         .database
@@ -66,7 +66,7 @@ pub async fn delete_reward(
     state: AppState,
     pharmacist: Pharmacist,
     Path(reward_id): Path<Uuid>,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<NoContent> {
     let pharmacy_id = pharmacist.pharmacy_id;
     state
         .database
@@ -76,5 +76,5 @@ pub async fn delete_reward(
             queue_reward_event(transaction, pharmacy_id, reward_id)
         })
         .await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(NoContent)
 }

@@ -55,14 +55,14 @@ pub async fn record_purchase(
     state: AppState,
     pharmacist: Pharmacist,
     Path(account_id): Path<Uuid>,
-    Json(request): Json<RecordPurchaseRequest>,
+    Json(body): Json<RecordPurchaseRequest>,
 ) -> ApiResult<Json<LoyaltyEvent>> {
     let now = state.clock.now();
     state
         .database
         .run_transaction(async |transaction| {
             let account = accounts::get_member_account(transaction, pharmacist, account_id).await?;
-            ledger::credit_purchase(transaction, &account, &request, now).await.map(Json)
+            ledger::credit_purchase(transaction, &account, &body, now).await.map(Json)
         })
         .await
 }
@@ -116,9 +116,9 @@ pub async fn mark_voucher_used(
     state: AppState,
     pharmacist: Pharmacist,
     Path(voucher_id): Path<Uuid>,
-    Json(request): Json<UseVoucherRequest>,
+    Json(body): Json<UseVoucherRequest>,
 ) -> ApiResult<Json<StaffVoucher>> {
-    let (request_id, now) = (request.request_id, state.clock.now());
+    let (request_id, now) = (body.request_id, state.clock.now());
     state
         .database
         .run_transaction(async |transaction| {

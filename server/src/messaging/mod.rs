@@ -7,7 +7,8 @@ mod message_handlers;
 mod message_queries;
 mod models;
 mod queries;
-mod saved_replies;
+mod reply_handlers;
+mod reply_queries;
 mod staff_handlers;
 mod summaries;
 
@@ -29,6 +30,6 @@ pub fn router() -> OpenApiRouter<AppState> {
         .routes(routes!(staff_handlers::list_staff_threads, staff_handlers::open_staff_thread))
         .routes(routes!(staff_handlers::count_staff_threads))
         .routes(routes!(staff_handlers::resolve_thread))
-        .routes(routes!(saved_replies::list_saved_replies))
-        .routes(routes!(saved_replies::save_reply, saved_replies::delete_saved_reply))
+        .routes(routes!(reply_handlers::list_saved_replies))
+        .routes(routes!(reply_handlers::save_reply, reply_handlers::delete_saved_reply))
 }

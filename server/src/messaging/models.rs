@@ -175,3 +175,19 @@ pub struct StaffThreadFilter {
 pub struct StaffThreadCounts {
     pub needs_reply: i64,
 }
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SavedReply {
+    pub id: Uuid,
+    pub text: String,
+    pub created_at: DateTime<Utc>,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct SaveReplyRequest {
+    #[garde(length(chars, min = 1, max = 1000))]
+    #[schema(min_length = 1, max_length = 1000)]
+    #[serde(deserialize_with = "trim_text")]
+    pub text: String,
+}

@@ -4,33 +4,9 @@ use uuid::Uuid;
 
 use super::ROOM_KIND;
 use super::models::{OpenStaffThreadRequest, PatientRecordKind, PersonName, Thread};
-use crate::auth::{Caller, Patient, Pharmacist};
+use crate::auth::Pharmacist;
 use crate::error::{ApiError, ApiResult};
-
-/// One side of a thread.
-#[derive(Clone, Copy)]
-pub enum Participant {
-    Patient(Uuid),
-    Pharmacy(Uuid),
-}
-
-impl From<Caller> for Participant {
-    fn from(caller: Caller) -> Self {
-        caller.pharmacy_id.map_or(Self::Patient(caller.user_id), Self::Pharmacy)
-    }
-}
-
-impl From<Patient> for Participant {
-    fn from(patient: Patient) -> Self {
-        Self::Patient(patient.user_id)
-    }
-}
-
-impl From<Pharmacist> for Participant {
-    fn from(pharmacist: Pharmacist) -> Self {
-        Self::Pharmacy(pharmacist.pharmacy_id)
-    }
-}
+use crate::scope::Scope;
 
 pub struct ThreadRow {
     pub id: Uuid,
@@ -71,16 +47,13 @@ impl From<ThreadRow> for Thread {
     }
 }
 
-/// Returns the thread, or 404 unless it is `participant`'s.
+/// Returns the thread, or 404 unless it is in `scope`.
 pub async fn get_thread(
     connection: &mut MySqlConnection,
-    participant: impl Into<Participant>,
+    scope: impl Into<Scope>,
     thread_id: Uuid,
 ) -> ApiResult<ThreadRow> {
-    let (patient_id, pharmacy_id) = match participant.into() {
-        Participant::Patient(id) => (Some(id), None),
-        Participant::Pharmacy(id) => (None, Some(id)),
-    };
+    let (patient_id, pharmacy_id) = scope.into().into_ids();
     sqlx::query_as!(
         ThreadRow,
         "SELECT t.id, t.patient_id, t.pharmacy_id, t.chat_ref, t.message_count, t.last_message_at,
@@ -102,13 +75,13 @@ pub async fn get_thread(
 /// Like `get_thread`, and holds back other writers of the thread until the commit.
 pub async fn lock_thread(
     connection: &mut MySqlConnection,
-    participant: impl Into<Participant>,
+    scope: impl Into<Scope>,
     thread_id: Uuid,
 ) -> ApiResult<ThreadRow> {
     sqlx::query!("SELECT id FROM threads WHERE id = ? FOR UPDATE", thread_id)
         .fetch_optional(&mut *connection)
         .await?;
-    get_thread(connection, participant, thread_id).await
+    get_thread(connection, scope, thread_id).await
 }
 
 pub async fn find_thread_id(

@@ -3,7 +3,8 @@
 mod errors;
 mod events;
 mod exception_rules;
-mod favourites;
+mod favourite_handlers;
+mod favourite_queries;
 mod geography;
 mod handlers;
 mod import;
@@ -26,11 +27,11 @@ use utoipa_axum::routes;
 
 pub use self::errors::PharmacyError;
 pub use self::events::{ROOM_KIND, authorize_room, list_directory_rooms};
-pub use self::favourites::find_favourite_pharmacy;
+pub use self::favourite_queries::find_favourite_pharmacy;
 pub use self::import::PharmacyImporter;
 pub use self::intervals::{OpeningInterval, TimeOfDay};
 pub use self::models::Pharmacy;
-pub use self::opening_hours::{OpeningState, OpeningStatus, Schedule, get_weekday};
+pub use self::opening_hours::{OpeningState, Schedule, get_weekday};
 pub use self::queries::{
     check_offers_app, find_pharmacy_by_external_id, get_pharmacy, get_schedule,
 };
@@ -42,7 +43,10 @@ pub fn router() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::search_pharmacies))
         .routes(routes!(handlers::list_pharmacy_pins))
         .routes(routes!(handlers::get_pharmacy))
-        .routes(routes!(favourites::set_favourite_pharmacy, favourites::clear_favourite_pharmacy))
+        .routes(routes!(
+            favourite_handlers::set_favourite_pharmacy,
+            favourite_handlers::clear_favourite_pharmacy
+        ))
         .routes(routes!(staff_handlers::get_staff_pharmacy, staff_handlers::update_staff_pharmacy))
         .routes(routes!(
             staff_handlers::save_opening_exception,

@@ -125,3 +125,10 @@ impl PositionQuery {
         }
     }
 }
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct SetFavouritePharmacyRequest {
+    #[garde(skip)]
+    pub pharmacy_id: Uuid,
+}

@@ -59,17 +59,17 @@ pub async fn save_product(
     state: AppState,
     pharmacist: Pharmacist,
     Path(product_id): Path<Uuid>,
-    Json(request): Json<SaveProductRequest>,
+    Json(body): Json<SaveProductRequest>,
 ) -> ApiResult<Json<Product>> {
     let new_product = Product {
         id: product_id,
         pharmacy_id: pharmacist.pharmacy_id,
-        name: request.name,
-        description: request.description,
-        category: request.category,
-        price_cents: request.price_cents,
-        stock: request.initial_stock,
-        loyalty_eligible: request.loyalty_eligible,
+        name: body.name,
+        description: body.description,
+        category: body.category,
+        price_cents: body.price_cents,
+        stock: body.initial_stock,
+        loyalty_eligible: body.loyalty_eligible,
         ..Product::default()
     };
     state
@@ -95,14 +95,14 @@ pub async fn set_product_archived(
     state: AppState,
     pharmacist: Pharmacist,
     Path(product_id): Path<Uuid>,
-    Json(request): Json<ArchiveProductRequest>,
+    Json(body): Json<ArchiveProductRequest>,
 ) -> ApiResult<Json<Product>> {
     state
         .database
         .run_transaction(async |transaction| {
             let mut product =
                 queries::lock_product(transaction, pharmacist.pharmacy_id, product_id).await?;
-            product.is_archived = request.is_archived;
+            product.is_archived = body.is_archived;
             update_product(transaction, product).await.map(Json)
         })
         .await
@@ -119,7 +119,7 @@ pub async fn adjust_product_stock(
     state: AppState,
     pharmacist: Pharmacist,
     Path(product_id): Path<Uuid>,
-    Json(request): Json<AdjustStockRequest>,
+    Json(body): Json<AdjustStockRequest>,
 ) -> ApiResult<Json<Product>> {
     let now = state.clock.now();
     state
@@ -127,7 +127,7 @@ pub async fn adjust_product_stock(
         .run_transaction(async |transaction| {
             let mut product =
                 queries::lock_product(transaction, pharmacist.pharmacy_id, product_id).await?;
-            stock::apply_adjustment(transaction, &mut product, &request, now).await?;
+            stock::apply_adjustment(transaction, &mut product, &body, now).await?;
             update_product(transaction, product).await.map(Json)
         })
         .await

@@ -24,7 +24,7 @@ pub async fn delete_profile(
     if queries::is_profile_deleted(transaction, owner_id, profile_id).await? {
         return Ok(());
     }
-    let relationship = queries::lock_relationship(transaction, owner_id, profile_id).await?;
+    let relationship = queries::lock_profile_exclusively(transaction, owner_id, profile_id).await?;
     if relationship == Relationship::AccountHolder {
         return Err(ProfileError::SelfProfileRequired.into());
     }

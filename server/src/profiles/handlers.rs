@@ -69,8 +69,8 @@ pub async fn save_profile(
                 return Err(ApiError::NotFound);
             } else if profiles.len() >= rules::MAX_PROFILES {
                 return Err(ProfileError::TooManyProfiles.into());
-            } else if !queries::insert_profile(transaction, &profile).await? {
-                return Err(ApiError::NotFound);
+            } else {
+                queries::insert_profile(transaction, &profile).await?;
             }
             let event = ProfileEvent::Updated { profile_id };
             transaction.queue_event([Room::for_user(patient.user_id)], &event)

@@ -13,7 +13,7 @@ use utoipa_axum::routes;
 
 pub use self::errors::ProfileError;
 pub use self::models::Profile;
-pub use self::queries::{list_profiles, lock_owned_profile};
+pub use self::queries::{list_profiles, lock_owned_profile, lock_profile_exclusively};
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

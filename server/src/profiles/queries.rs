@@ -43,11 +43,8 @@ pub async fn lock_owned_profile(
     Ok(())
 }
 
-/// Returns `false` if the id is taken.
-pub async fn insert_profile(
-    connection: &mut MySqlConnection,
-    profile: &Profile,
-) -> sqlx::Result<bool> {
+/// Fails with 404 if the id belongs to another account.
+pub async fn insert_profile(connection: &mut MySqlConnection, profile: &Profile) -> ApiResult<()> {
     let result = sqlx::query!(
         "INSERT INTO profiles (id, owner_id, first_name, last_name, birth_date, relationship,
                                search_text, created_at, updated_at)
@@ -64,7 +61,7 @@ pub async fn insert_profile(
     )
     .execute(connection)
     .await;
-    check_inserted(result)
+    check_inserted(result)?.then_some(()).ok_or(ApiError::NotFound)
 }
 
 pub async fn update_profile(
@@ -91,8 +88,8 @@ pub async fn update_profile(
     Ok(())
 }
 
-/// Locks the profile exclusively, or fails with 404, and returns its relationship.
-pub async fn lock_relationship(
+/// Fails with 404 unless the account owns the profile, and returns its relationship.
+pub async fn lock_profile_exclusively(
     connection: &mut MySqlConnection,
     owner_id: Uuid,
     profile_id: Uuid,

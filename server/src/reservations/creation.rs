@@ -1,13 +1,13 @@
 use chrono::{DateTime, Utc};
 
+use super::events::queue_status_event;
 use super::models::CreateReservationRequest;
 use super::queries::{self, ReservationRow};
-use super::status_transitions::queue_status_event;
 use super::{ReservationError, line_queries};
 use crate::account::lock_user;
 use crate::auth::Patient;
 use crate::codes::{CodeKind, CodeTarget, issue_code};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
 use crate::notifications::{NotificationKind, notify_pharmacy_staff};
 use crate::pharmacies::check_offers_app;
@@ -35,9 +35,7 @@ pub async fn reserve_products(
 
     let target = CodeTarget { kind: CodeKind::Pickup, target_id: id, pharmacy_id, user_id };
     let pickup_code = issue_code(transaction, target).await?;
-    if !queries::insert_row(transaction, patient, request, &pickup_code, now).await? {
-        return Err(ApiError::NotFound);
-    }
+    queries::insert_row(transaction, patient, request, &pickup_code, now).await?;
     add_lines(transaction, request).await?;
 
     let row = queries::get_row(transaction, patient, id, now).await?;

@@ -3,6 +3,7 @@
 mod account_deletion;
 mod creation;
 mod errors;
+mod events;
 mod expiry;
 mod handlers;
 mod line_queries;

@@ -56,13 +56,6 @@ pub struct ReservationCounts {
     pub ready: i64,
 }
 
-#[derive(Serialize)]
-#[serde(tag = "type", rename = "reservation:status", rename_all = "camelCase")]
-pub struct StatusEvent {
-    pub reservation_id: Uuid,
-    pub status: ReservationStatus,
-}
-
 #[derive(Deserialize, IntoParams, Validate)]
 pub struct ReservationFilter {
     /// Comma-separated statuses; defaults to all.

@@ -79,10 +79,10 @@ pub async fn update_reservation_status(
     state: AppState,
     pharmacist: Pharmacist,
     Path(reservation_id): Path<Uuid>,
-    Json(request): Json<UpdateReservationStatusRequest>,
+    Json(body): Json<UpdateReservationStatusRequest>,
 ) -> ApiResult<Json<Reservation>> {
-    let (reason, now) = (request.cancel_reason.as_deref(), state.clock.now());
-    if reason.is_some() != (request.status == ReservationStatus::Cancelled) {
+    let (reason, now) = (body.cancel_reason.as_deref(), state.clock.now());
+    if reason.is_some() != (body.status == ReservationStatus::Cancelled) {
         let message = "is required with the status `cancelled`, and only with it";
         return Err(ApiError::for_field("cancelReason", message));
     }
@@ -92,9 +92,9 @@ pub async fn update_reservation_status(
         .database
         .run_transaction(async |transaction| {
             let mut row = queries::lock_row(transaction, pharmacist, reservation_id, now).await?;
-            if row.status != request.status {
+            if row.status != body.status {
                 row.cancel_reason.clone_from(&encrypted_reason);
-                change_status_as_pharmacy(transaction, &mut row, request.status, now).await?;
+                change_status_as_pharmacy(transaction, &mut row, body.status, now).await?;
             }
             views::load_reservation(transaction, &state.cipher, row).await.map(Json)
         })

@@ -2,13 +2,12 @@ use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::models::StatusEvent;
+use super::events::queue_status_event;
 use super::queries::{self, ReservationRow};
 use super::status::ReservationStatus;
 use super::{ReservationError, line_queries};
 use crate::auth::Pharmacist;
 use crate::error::ApiResult;
-use crate::infra::event_bus::Room;
 use crate::infra::transaction::Transaction;
 use crate::notifications::{NotificationKind, notify_pharmacy_staff, notify_user};
 use crate::products::{add_stock, queue_catalogue_event};
@@ -94,9 +93,4 @@ pub async fn apply_status_effects(
         queue_catalogue_event(transaction, row.pharmacy_id)?;
     }
     queue_status_event(transaction, row)
-}
-
-pub fn queue_status_event(transaction: &mut Transaction, row: &ReservationRow) -> ApiResult<()> {
-    let rooms = [Room::for_user(row.user_id), Room::for_pharmacy(row.pharmacy_id)];
-    transaction.queue_event(rooms, &StatusEvent { reservation_id: row.id, status: row.status })
 }

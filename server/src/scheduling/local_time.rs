@@ -1,10 +1,8 @@
 use std::ops::{Range, RangeInclusive};
 
-use chrono::{DateTime, Datelike, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, Utc};
+use chrono::{DateTime, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, Utc};
 
 use crate::pharmacies::{Schedule, TimeOfDay};
-
-const SUPPORTED_YEARS: RangeInclusive<i32> = 2000..=2100;
 
 pub type Period = Range<DateTime<Utc>>;
 
@@ -25,12 +23,4 @@ pub fn resolve_boundary(schedule: &Schedule, date: NaiveDate, time: TimeOfDay) -
 pub fn get_day_period(schedule: &Schedule, dates: RangeInclusive<NaiveDate>) -> Period {
     let get_midnight = |date| resolve_boundary(schedule, date, TimeOfDay(0));
     get_midnight(*dates.start())..get_midnight(*dates.end() + TimeDelta::days(1))
-}
-
-pub fn validate_date(date: &NaiveDate, _: &()) -> garde::Result {
-    if !SUPPORTED_YEARS.contains(&date.year()) {
-        let (first, last) = SUPPORTED_YEARS.into_inner();
-        return Err(garde::Error::new(format!("must be in the years {first} to {last}")));
-    }
-    Ok(())
 }

@@ -2,6 +2,7 @@
 
 mod blocked_periods;
 mod errors;
+mod events;
 mod generation;
 mod handlers;
 mod local_time;
@@ -21,13 +22,12 @@ pub use self::blocked_periods::{
     BlockedPeriod, delete_blocked_period, list_blocked_periods, save_blocked_period,
 };
 pub use self::errors::SchedulingError;
+pub use self::events::queue_availability_event;
 pub use self::generation::HORIZON;
-pub use self::local_time::{Period, get_day_period, resolve_boundary, validate_date};
+pub use self::local_time::{Period, get_day_period, resolve_boundary};
 pub use self::models::ServiceCategory;
 pub use self::slot_queries::{SlotTarget, find_slot, release_slot, reserve_slot};
-pub use self::slot_sync::{
-    generate_slots, lock_schedule, lock_schedule_shared, queue_availability_event, sync_slots,
-};
+pub use self::slot_sync::{generate_slots, lock_schedule, lock_schedule_shared, sync_slots};
 use crate::state::AppState;
 
 /// A slot can be booked only if it starts more than this long from now.

@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::local_time::validate_date;
+use crate::years::validate_recent_year;
 
 #[derive(Clone, Copy, Debug, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -68,9 +68,9 @@ pub struct DayAvailability {
 #[derive(Deserialize, IntoParams, Validate)]
 pub struct SlotFilter {
     /// The first date at the pharmacy; defaults to today.
-    #[garde(inner(custom(validate_date)))]
+    #[garde(inner(custom(validate_recent_year)))]
     pub from: Option<NaiveDate>,
     /// The last date, inclusive; defaults to the last that has slots.
-    #[garde(inner(custom(validate_date)))]
+    #[garde(inner(custom(validate_recent_year)))]
     pub to: Option<NaiveDate>,
 }

@@ -3,11 +3,11 @@
 use std::collections::BTreeMap;
 
 use chrono::{DateTime, TimeDelta, Utc};
-use serde::Serialize;
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::blocked_periods::list_blocked_periods;
+use super::events::queue_availability_event;
 use super::generation::{PlannedSlot, SlotPlanner};
 use super::local_time::has_overlap;
 use super::staff_models::StaffService;
@@ -16,17 +16,6 @@ use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
 use crate::pharmacies::{self, Schedule};
 use crate::state::AppState;
-
-#[derive(Serialize)]
-#[serde(tag = "type", rename = "availability:updated", rename_all = "camelCase")]
-struct AvailabilityEvent {
-    pharmacy_id: Uuid,
-}
-
-pub fn queue_availability_event(transaction: &mut Transaction, pharmacy_id: Uuid) -> ApiResult<()> {
-    let rooms = pharmacies::list_directory_rooms(pharmacy_id);
-    transaction.queue_event(rooms, &AvailabilityEvent { pharmacy_id })
-}
 
 /// Excludes bookings and other changes of the pharmacy's slots until the transaction ends.
 pub async fn lock_schedule(

@@ -4,10 +4,10 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::local_time::validate_date;
 use super::models::{Service, ServiceCategory};
 use crate::http::text::{trim_optional_text, trim_text};
 use crate::pharmacies::{OpeningInterval, validate_day};
+use crate::years::validate_recent_year;
 
 pub const MAX_SERVICES: usize = 50;
 pub const MAX_TEMPLATES: usize = 20;
@@ -59,10 +59,10 @@ pub struct TemplateRule {
     #[garde(range(min = 1, max = 50))]
     #[schema(minimum = 1, maximum = 50)]
     pub capacity: u16,
-    #[garde(custom(validate_date))]
+    #[garde(custom(validate_recent_year))]
     pub start_date: NaiveDate,
     /// Inclusive. Null for a template without an end.
-    #[garde(inner(custom(validate_date), custom(validate_not_before(self.start_date))))]
+    #[garde(inner(custom(validate_recent_year), custom(validate_not_before(self.start_date))))]
     pub end_date: Option<NaiveDate>,
 }
 

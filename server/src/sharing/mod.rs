@@ -6,6 +6,7 @@ mod disclosure;
 mod events;
 mod handlers;
 mod models;
+mod staff_handlers;
 
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -20,5 +21,5 @@ pub fn router() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::list_consents, handlers::save_consent))
         .routes(routes!(handlers::list_consent_changes))
         .routes(routes!(handlers::list_access_log))
-        .routes(routes!(handlers::get_shared_record))
+        .routes(routes!(staff_handlers::get_shared_record))
 }
