@@ -2,15 +2,14 @@ use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::models::StatusEvent;
+use super::events::queue_status_event;
 use super::queries::{self, ReservationRow};
 use super::status::ReservationStatus;
 use super::{ReservationError, line_queries};
 use crate::auth::Pharmacist;
 use crate::error::ApiResult;
-use crate::infra::event_bus::Room;
 use crate::infra::transaction::Transaction;
-use crate::notifications::{NotificationKind, notify_pharmacy_staff};
+use crate::notifications::{NotificationKind, notify_pharmacy_staff, notify_user};
 use crate::products::{add_stock, queue_catalogue_event};
 
 /// Fails if the reservation is collected, expired or cancelled.
@@ -28,7 +27,7 @@ pub async fn check_open(
 }
 
 /// Applies a user's change to the locked `row`.
-pub async fn change_status(
+async fn change_status(
     transaction: &mut Transaction,
     row: &mut ReservationRow,
     status: ReservationStatus,
@@ -54,6 +53,18 @@ pub async fn change_status(
     .execute(&mut **transaction)
     .await?;
     apply_status_effects(transaction, row).await
+}
+
+/// Changes the locked `row` for its pharmacy, and notifies the customer.
+pub async fn change_status_as_pharmacy(
+    transaction: &mut Transaction,
+    row: &mut ReservationRow,
+    status: ReservationStatus,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    // The notification locks the user, which `reserve_products` also does before products.
+    notify_user(transaction, row.user_id, NotificationKind::ReservationStatus, row.id, now).await?;
+    change_status(transaction, row, status, now).await
 }
 
 /// Cancels the locked `row` for its customer, and notifies the pharmacy.
@@ -82,9 +93,4 @@ pub async fn apply_status_effects(
         queue_catalogue_event(transaction, row.pharmacy_id)?;
     }
     queue_status_event(transaction, row)
-}
-
-pub fn queue_status_event(transaction: &mut Transaction, row: &ReservationRow) -> ApiResult<()> {
-    let rooms = [Room::for_user(row.user_id), Room::for_pharmacy(row.pharmacy_id)];
-    transaction.queue_event(rooms, &StatusEvent { reservation_id: row.id, status: row.status })
 }
