@@ -44,10 +44,9 @@ impl AppState {
         clock: Arc<dyn Clock>,
         mailer: Arc<dyn Mailer>,
     ) -> anyhow::Result<Self> {
-        let database =
-            Database::connect(config.database_options.clone(), config.database_pool_size).await?;
+        let database = Database::connect(config.database.clone()).await?;
         if let Some(client) = config.redis_client {
-            let database_name = config.database_options.get_database().unwrap_or_default();
+            let database_name = config.database.connect_options.get_database().unwrap_or_default();
             start_relay(client, database_name, &database.event_bus).await?;
         }
         let services = Services {

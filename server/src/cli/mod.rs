@@ -9,8 +9,6 @@ mod products;
 mod serve;
 mod staff;
 
-use std::num::NonZeroU32;
-
 use clap::Parser;
 
 use crate::config;
@@ -60,5 +58,5 @@ impl Cli {
 }
 
 async fn connect_database() -> anyhow::Result<Database> {
-    Database::connect(config::read_database_options()?, NonZeroU32::MIN).await
+    Database::connect(config::read_pool_settings()?).await
 }

@@ -29,7 +29,7 @@ impl Limits {
     }
 }
 
-fn read_seconds(name: &str, default: &str) -> Result<Duration> {
+pub(super) fn read_seconds(name: &str, default: &str) -> Result<Duration> {
     let seconds: NonZeroU32 = read_with_default(name, default)?;
     Ok(Duration::from_secs(seconds.get().into()))
 }

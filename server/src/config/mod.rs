@@ -4,7 +4,6 @@ mod limits;
 mod transport;
 
 use std::net::SocketAddr;
-use std::num::NonZeroU32;
 use std::path::PathBuf;
 use std::str::FromStr;
 
@@ -16,6 +15,7 @@ use sqlx::mysql::MySqlConnectOptions;
 pub use self::limits::Limits;
 pub use self::transport::{read_metrics_address, read_tls_acceptor};
 use crate::auth::SigningKey;
+use crate::infra::connection_pool::PoolSettings;
 use crate::infra::email::SmtpMailer;
 use crate::infra::encryption::Cipher;
 
@@ -23,8 +23,7 @@ use crate::infra::encryption::Cipher;
 pub struct Config {
     pub bind_address: SocketAddr,
     pub allowed_origins: Vec<HeaderValue>,
-    pub database_options: MySqlConnectOptions,
-    pub database_pool_size: NonZeroU32,
+    pub database: PoolSettings,
     pub signing_key: SigningKey,
     pub cipher: Cipher,
     pub media_directory: PathBuf,
@@ -38,8 +37,7 @@ impl Config {
         Ok(Self {
             bind_address: read_with_default("ARNICA_BIND_ADDRESS", "127.0.0.1:8080")?,
             allowed_origins: read_allowed_origins()?,
-            database_options: read_database_options()?,
-            database_pool_size: read_with_default("ARNICA_DATABASE_POOL_SIZE", "32")?,
+            database: read_pool_settings()?,
             signing_key: read_required("ARNICA_JWT_SECRET")?,
             cipher: read_cipher()?,
             media_directory: read_media_directory()?,
@@ -51,6 +49,14 @@ impl Config {
                 .context("ARNICA_REDIS_URL is invalid")?,
         })
     }
+}
+
+pub fn read_pool_settings() -> Result<PoolSettings> {
+    Ok(PoolSettings {
+        connect_options: read_database_options()?,
+        size: read_with_default("ARNICA_DATABASE_POOL_SIZE", "32")?,
+        acquire_timeout: limits::read_seconds("ARNICA_DATABASE_TIMEOUT_SECONDS", "2")?,
+    })
 }
 
 pub fn read_database_options() -> Result<MySqlConnectOptions> {

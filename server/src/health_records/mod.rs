@@ -22,7 +22,6 @@ pub use self::fields::HealthRecordContent;
 pub use self::models::{HealthCategory, HealthRecord};
 pub use self::queries::list_profile_records;
 use crate::state::AppState;
-pub use crate::years::validate_year;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

@@ -8,28 +8,35 @@ use deadpool::managed::{Manager, Metrics, Object, Pool, PoolError, QueueMode, Re
 use sqlx::mysql::MySqlConnectOptions;
 use sqlx::{ConnectOptions, Connection, Executor, MySqlConnection};
 
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
 /// A connection is pinged before use at most this often, so a broken one is soon replaced.
 pub const PING_INTERVAL: Duration = Duration::from_millis(250);
+
+#[derive(Clone)]
+pub struct PoolSettings {
+    pub connect_options: MySqlConnectOptions,
+    pub size: NonZeroU32,
+    pub acquire_timeout: Duration,
+}
 
 #[derive(Clone)]
 pub struct ConnectionPool(Pool<ConnectionManager>);
 
 impl ConnectionPool {
-    pub fn new(options: MySqlConnectOptions, size: NonZeroU32) -> Self {
-        let builder = Pool::builder(ConnectionManager { options })
-            .max_size(size.get() as usize)
+    pub fn new(settings: PoolSettings) -> Self {
+        let size = settings.size.get() as usize;
+        let builder = Pool::builder(ConnectionManager { settings })
+            .max_size(size)
             // Under light load, the same few connections keep their prepared statements in use.
             .queue_mode(QueueMode::Lifo);
         Self(builder.build().expect("a pool without timeouts needs no runtime"))
     }
 
-    pub fn get_options(&self) -> &MySqlConnectOptions {
-        &self.0.manager().options
+    pub fn get_settings(&self) -> &PoolSettings {
+        &self.0.manager().settings
     }
 
     pub async fn acquire(&self) -> sqlx::Result<PooledConnection> {
-        match tokio::time::timeout(ACQUIRE_TIMEOUT, self.0.get()).await {
+        match tokio::time::timeout(self.get_settings().acquire_timeout, self.0.get()).await {
             Ok(Ok(object)) => Ok(PooledConnection(object)),
             Ok(Err(PoolError::Backend(error))) => Err(error),
             Ok(Err(_)) => Err(sqlx::Error::PoolClosed),
@@ -77,7 +84,7 @@ struct PoolEntry {
 }
 
 struct ConnectionManager {
-    options: MySqlConnectOptions,
+    settings: PoolSettings,
 }
 
 impl Manager for ConnectionManager {
@@ -86,7 +93,7 @@ impl Manager for ConnectionManager {
 
     async fn create(&self) -> sqlx::Result<PoolEntry> {
         // Unboxed, the handshake's state would enlarge the future of every request and socket.
-        let mut connection = Box::pin(self.options.connect()).await?;
+        let mut connection = Box::pin(self.settings.connect_options.connect()).await?;
         connection.execute("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED").await?;
         Ok(PoolEntry { connection, pinged_at: Instant::now() })
     }

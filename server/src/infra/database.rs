@@ -1,14 +1,12 @@
 //! The MySQL pool, and what a commit notifies.
 
-use std::num::NonZeroU32;
-
 use anyhow::{Context, anyhow};
 use sqlx::migrate::MigrateDatabase;
 use sqlx::mysql::MySqlConnectOptions;
 use sqlx::{ConnectOptions, Connection, MySql};
 use tokio::sync::watch;
 
-use super::connection_pool::{ConnectionPool, PooledConnection};
+use super::connection_pool::{ConnectionPool, PoolSettings, PooledConnection};
 use super::event_bus::EventBus;
 use super::transaction::{Transaction, is_deadlock};
 use crate::error::{ApiError, ApiResult};
@@ -23,12 +21,9 @@ pub struct Database {
 }
 
 impl Database {
-    pub async fn connect(
-        options: MySqlConnectOptions,
-        pool_size: NonZeroU32,
-    ) -> anyhow::Result<Self> {
-        let pool = ConnectionPool::new(options, pool_size);
-        pool.acquire().await.with_context(|| describe_failure(pool.get_options()))?;
+    pub async fn connect(settings: PoolSettings) -> anyhow::Result<Self> {
+        let pool = ConnectionPool::new(settings.clone());
+        pool.acquire().await.with_context(|| describe_failure(&settings.connect_options))?;
         Ok(Self { pool, event_bus: EventBus::default(), worker_signal: watch::Sender::new(()) })
     }
 
@@ -62,6 +57,24 @@ impl Database {
             }
             attempt_count += 1;
         }
+    }
+
+    /// Runs `operation` in one transaction for each item. A failure does not stop the later items,
+    /// and the first failure is returned.
+    pub async fn run_transaction_per_item<Item>(
+        &self,
+        items: Vec<Item>,
+        operation: impl AsyncFnOnce(&mut Transaction, &Item) -> ApiResult<()> + Copy,
+    ) -> ApiResult<()> {
+        let mut result = Ok(());
+        for item in items {
+            let item = &item;
+            let item_result = self
+                .run_transaction(async move |transaction| operation(transaction, item).await)
+                .await;
+            result = result.and(item_result);
+        }
+        result
     }
 
     pub async fn close(&self) {

@@ -2,7 +2,7 @@
 
 use std::num::NonZeroU32;
 
-use super::connection_pool::ConnectionPool;
+use super::connection_pool::{ConnectionPool, PoolSettings};
 use super::database::Database;
 
 /// A named lock belongs to its connection and ends with it, so all of them share one connection
@@ -12,7 +12,8 @@ pub struct JobLocks(ConnectionPool);
 
 impl JobLocks {
     pub fn new(database: &Database) -> Self {
-        Self(ConnectionPool::new(database.pool.get_options().clone(), NonZeroU32::MIN))
+        let settings = database.pool.get_settings().clone();
+        Self(ConnectionPool::new(PoolSettings { size: NonZeroU32::MIN, ..settings }))
     }
 
     /// Returns `false` at once if another instance holds the lock.

@@ -25,15 +25,12 @@ pub async fn queue_fallback_emails(state: AppState, now: DateTime<Utc>) -> ApiRe
     .await?;
     drop(connection);
 
-    for user_id in user_ids {
-        state
-            .database
-            .run_transaction(async |transaction| {
-                queue_user_email(transaction, &state.cipher, user_id, now).await
-            })
-            .await?;
-    }
-    Ok(())
+    state
+        .database
+        .run_transaction_per_item(user_ids, async |transaction, &user_id| {
+            queue_user_email(transaction, &state.cipher, user_id, now).await
+        })
+        .await
 }
 
 async fn queue_user_email(

@@ -2,7 +2,7 @@ use serde::Serialize;
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::queries::{self, PrescriptionRow, Scope};
+use super::queries::{self, PrescriptionRow};
 use super::status::PrescriptionStatus;
 use crate::auth::Caller;
 use crate::error::ApiResult;
@@ -42,8 +42,7 @@ pub async fn authorize_room(
     caller: Caller,
     prescription_id: Uuid,
 ) -> ApiResult<Room> {
-    let scope = caller.pharmacy_id.map_or(Scope::Owner(caller.user_id), Scope::Pharmacy);
-    let row = queries::get_prescription(connection, scope, prescription_id).await?;
+    let row = queries::get_prescription(connection, caller, prescription_id).await?;
     Ok(Room::new(ROOM_KIND, row.id))
 }
 

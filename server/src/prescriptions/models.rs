@@ -5,10 +5,10 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::status::PrescriptionStatus;
-use crate::health_records::validate_year;
 use crate::http::Jpeg;
 use crate::http::text::{split_commas, trim_optional_text};
 use crate::pharmacies::Pharmacy;
+use crate::years::validate_year;
 
 pub const MAX_PAGES: u8 = 5;
 

@@ -6,40 +6,13 @@ use super::models::{
     CreatePrescriptionRequest, NOTE_LABEL, PrescriptionFilter, PrescriptionPage, TITLE_LABEL,
 };
 use super::status::{PrescriptionStatus, format_status_set};
-use crate::auth::{Patient, Pharmacist};
+use crate::auth::Patient;
 use crate::codes;
 use crate::error::{ApiError, ApiResult};
 use crate::http::TimeCursor;
 use crate::infra::database::check_inserted;
 use crate::infra::encryption::Cipher;
-
-/// Whose prescriptions a query may return.
-pub enum Scope {
-    Owner(Uuid),
-    Pharmacy(Uuid),
-}
-
-impl Scope {
-    /// Returns the owner id and the pharmacy id, of which one is set.
-    fn into_ids(self) -> (Option<Uuid>, Option<Uuid>) {
-        match self {
-            Self::Owner(owner_id) => (Some(owner_id), None),
-            Self::Pharmacy(pharmacy_id) => (None, Some(pharmacy_id)),
-        }
-    }
-}
-
-impl From<Patient> for Scope {
-    fn from(patient: Patient) -> Self {
-        Self::Owner(patient.user_id)
-    }
-}
-
-impl From<Pharmacist> for Scope {
-    fn from(pharmacist: Pharmacist) -> Self {
-        Self::Pharmacy(pharmacist.pharmacy_id)
-    }
-}
+use crate::scope::Scope;
 
 pub struct PrescriptionRow {
     pub id: Uuid,

@@ -16,24 +16,21 @@ pub async fn send_collection_reminders(state: AppState, now: DateTime<Utc>) -> A
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
 
-    for row in rows {
-        state
-            .database
-            .run_transaction(async |transaction| {
-                let claim = sqlx::query!(
-                    "UPDATE prescriptions SET is_pickup_reminded = TRUE
+    state
+        .database
+        .run_transaction_per_item(rows, async |transaction, row| {
+            let claim = sqlx::query!(
+                "UPDATE prescriptions SET is_pickup_reminded = TRUE
                      WHERE id = ? AND unreminded_ready_at IS NOT NULL",
-                    row.id,
-                );
-                if claim.execute(&mut **transaction).await?.rows_affected() == 0 {
-                    return Ok(());
-                }
-                let kind = NotificationKind::PrescriptionPickupReminder;
-                notify_user(transaction, row.owner_id, kind, row.id, now).await
-            })
-            .await?;
-    }
-    Ok(())
+                row.id,
+            );
+            if claim.execute(&mut **transaction).await?.rows_affected() == 0 {
+                return Ok(());
+            }
+            let kind = NotificationKind::PrescriptionPickupReminder;
+            notify_user(transaction, row.owner_id, kind, row.id, now).await
+        })
+        .await
 }
 
 pub async fn send_renewal_reminders(state: AppState, now: DateTime<Utc>) -> ApiResult<()> {
@@ -44,23 +41,20 @@ pub async fn send_renewal_reminders(state: AppState, now: DateTime<Utc>) -> ApiR
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
 
-    for row in rows {
-        state
-            .database
-            .run_transaction(async |transaction| {
-                let claim = sqlx::query!(
-                    "UPDATE prescriptions SET renewal_remind_at = NULL
+    state
+        .database
+        .run_transaction_per_item(rows, async |transaction, row| {
+            let claim = sqlx::query!(
+                "UPDATE prescriptions SET renewal_remind_at = NULL
                      WHERE id = ? AND renewal_remind_at <= ?",
-                    row.id,
-                    now,
-                );
-                if claim.execute(&mut **transaction).await?.rows_affected() == 0 {
-                    return Ok(());
-                }
-                let kind = NotificationKind::PrescriptionRenewal;
-                notify_user(transaction, row.owner_id, kind, row.id, now).await
-            })
-            .await?;
-    }
-    Ok(())
+                row.id,
+                now,
+            );
+            if claim.execute(&mut **transaction).await?.rows_affected() == 0 {
+                return Ok(());
+            }
+            let kind = NotificationKind::PrescriptionRenewal;
+            notify_user(transaction, row.owner_id, kind, row.id, now).await
+        })
+        .await
 }

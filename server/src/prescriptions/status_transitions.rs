@@ -3,7 +3,7 @@
 use chrono::{DateTime, Utc};
 
 use super::models::SendPrescriptionRequest;
-use super::queries::{self, PrescriptionRow, Scope};
+use super::queries::{self, PrescriptionRow};
 use super::status::PrescriptionStatus::{
     self, Cancelled, Collected, InPreparation, Ready, Received, Rejected, Sent, Stored,
 };
@@ -13,6 +13,7 @@ use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
 use crate::notifications::{self, NotificationKind};
 use crate::pharmacies;
+use crate::scope::Scope;
 
 /// `row` must be locked, so that no page is added after the pages were counted.
 pub async fn send_prescription(

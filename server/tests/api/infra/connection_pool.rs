@@ -1,12 +1,17 @@
 use std::num::NonZeroU32;
+use std::time::Duration;
 
-use arnica_server::infra::connection_pool::{ConnectionPool, PING_INTERVAL};
+use arnica_server::infra::connection_pool::{ConnectionPool, PING_INTERVAL, PoolSettings};
 
 use crate::support::*;
 
 async fn spawn_with_single_connection_pool() -> (TestApp, ConnectionPool) {
     let app = TestApp::spawn().await;
-    let pool = ConnectionPool::new(app.database.options.clone(), NonZeroU32::MIN);
+    let pool = ConnectionPool::new(PoolSettings {
+        connect_options: app.database.options.clone(),
+        size: NonZeroU32::MIN,
+        acquire_timeout: Duration::from_secs(3),
+    });
     (app, pool)
 }
 

@@ -8,6 +8,7 @@ use arnica_server::config::{Config, Limits};
 use arnica_server::error::ApiResult;
 use arnica_server::http::listener::HttpServer;
 use arnica_server::http::server::build_service;
+use arnica_server::infra::connection_pool::PoolSettings;
 use arnica_server::infra::scheduler::Scheduler;
 use arnica_server::jobs::list_workers;
 use arnica_server::state::AppState;
@@ -18,7 +19,7 @@ use tokio::net::TcpListener;
 
 use super::clock::TestClock;
 use super::mailer::TestMailer;
-use super::{TestClient, TestDatabase, wait_until};
+use super::{TestClient, TestDatabase, WAIT_TIMEOUT, wait_until};
 
 pub const ALLOWED_ORIGIN: &str = "https://preview.example.com";
 pub const POOL_SIZE: NonZeroU32 = NonZeroU32::new(4).unwrap();
@@ -133,8 +134,11 @@ fn build_config(database: &TestDatabase, media_directory: &TempDir) -> Config {
     Config {
         bind_address: "127.0.0.1:0".parse().unwrap(),
         allowed_origins: vec![ALLOWED_ORIGIN.parse().unwrap()],
-        database_options: database.options.clone(),
-        database_pool_size: POOL_SIZE,
+        database: PoolSettings {
+            connect_options: database.options.clone(),
+            size: POOL_SIZE,
+            acquire_timeout: WAIT_TIMEOUT,
+        },
         signing_key: JWT_SECRET.parse().unwrap(),
         cipher: ENCRYPTION_KEYS.parse().unwrap(),
         media_directory: media_directory.path().to_owned(),
