@@ -1,4 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { createFakeAppState } from '../../dev/fakes/deviceState';
+import { AdaptersContext } from '../../src/hooks/useAdapters';
 import useCountdown from '../../src/hooks/useCountdown';
 import useDebouncedValue from '../../src/hooks/useDebouncedValue';
 import useNow from '../../src/hooks/useNow';
@@ -24,8 +26,25 @@ it('useDebouncedValue restarts its delay at each change', () => {
   expect(result.current).toBe('Ly');
 });
 
+const renderNow = (appState = createFakeAppState()) =>
+  renderHook(useNow, {
+    wrapper: ({ children }) => (
+      <AdaptersContext value={{ appState }}>{children}</AdaptersContext>
+    ),
+  });
+
+it('useNow is current on return from the background', () => {
+  const appState = createFakeAppState();
+  const { result } = renderNow(appState);
+
+  jest.setSystemTime(new Date('2027-01-10T07:00Z'));
+  act(() => appState.setState('active'));
+
+  expect(result.current).toEqual(new Date('2027-01-10T07:00Z'));
+});
+
 it('useNow advances each minute', () => {
-  const { result } = renderHook(useNow);
+  const { result } = renderNow();
 
   advanceTime(60_000);
 

@@ -5,17 +5,15 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import SectionHeader from '../../../components/SectionHeader';
-import BottomSheet from '../../../components/sheets/BottomSheet';
 import useOpeningStatus from '../../../hooks/useOpeningStatus';
 import { formatOpeningStatus } from '../../../utils/openingStatus';
-import PhoneForm from './PhoneForm';
+import PhoneSheet from './PhoneSheet';
 
 const InformationSection = ({ pharmacy }) => {
   const { t } = useTranslation('pharmacies');
   const navigation = useNavigation();
   const status = useOpeningStatus(pharmacy);
   const [isEditingPhone, setIsEditingPhone] = useState(false);
-  const closePhoneSheet = () => setIsEditingPhone(false);
   const { openingHours, openingExceptions, phone } = pharmacy;
 
   return (
@@ -50,13 +48,11 @@ const InformationSection = ({ pharmacy }) => {
           onPress={() => setIsEditingPhone(true)}
         />
       </Card>
-      <BottomSheet
+      <PhoneSheet
         isVisible={isEditingPhone}
-        title={t('phone.title')}
-        onClose={closePhoneSheet}
-      >
-        <PhoneForm phone={phone} onSaved={closePhoneSheet} />
-      </BottomSheet>
+        phone={phone}
+        onClose={() => setIsEditingPhone(false)}
+      />
     </>
   );
 };

@@ -5,26 +5,32 @@ import { useUpdateStaffPharmacyMutation } from '../../../api/pharmacies';
 import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/ErrorBanner';
 import FormTextField from '../../../components/form/FormTextField';
+import BottomSheet from '../../../components/sheets/BottomSheet';
 import useFormSubmit from '../../../hooks/useFormSubmit';
 import { showSuccessToast } from '../../../utils/toasts';
 
-const PhoneForm = ({ phone, onSaved }) => {
+/** Closing the sheet keeps what was typed. */
+const PhoneSheet = ({ isVisible, phone, onClose }) => {
   const { t } = useTranslation('pharmacies');
   const [updatePharmacy] = useUpdateStaffPharmacyMutation();
-  const form = useForm({ defaultValues: { phone: phone ?? '' } });
+  const form = useForm({ values: { phone: phone ?? '' } });
 
   const { submitForm, isSubmitting, submitError } = useFormSubmit(
     form,
     async values => {
       await updatePharmacy({ body: { phone: values.phone.trim() } }).unwrap();
-      onSaved();
+      onClose();
       showSuccessToast(t('staff.saved'));
     },
   );
   const isPhoneInvalid = Boolean(submitError?.data?.fields?.phone);
 
   return (
-    <>
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('phone.title')}
+      onClose={onClose}
+    >
       <FormTextField
         control={form.control}
         name="phone"
@@ -41,8 +47,8 @@ const PhoneForm = ({ phone, onSaved }) => {
         isLoading={isSubmitting}
         onPress={submitForm}
       />
-    </>
+    </BottomSheet>
   );
 };
 
-export default PhoneForm;
+export default PhoneSheet;
