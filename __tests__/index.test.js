@@ -24,8 +24,8 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'fr' }],
 }));
 jest.mock('expo-screen-capture', () => ({
-  enableAppSwitcherProtectionAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  preventScreenCaptureAsync: jest.fn(async () => {}),
 }));
 jest.mock('react-native-config', () => ({
   API_URL: 'https://api.arnica.test',

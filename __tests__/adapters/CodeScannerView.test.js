@@ -30,3 +30,14 @@ it('is unavailable without a back camera', async () => {
 
   expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
+
+it('stays available after a frame that cannot be decoded', async () => {
+  const onUnavailable = jest.fn();
+  getDefaultCameraDevice.mockResolvedValue({});
+  await renderAsync(<CodeScannerView isActive onUnavailable={onUnavailable} />);
+  const [{ onError }] = useBarcodeScannerOutput.mock.lastCall;
+
+  onError(new Error('Failed to convert the frame'));
+
+  expect(onUnavailable).not.toHaveBeenCalled();
+});

@@ -7,8 +7,8 @@ import { Platform } from 'react-native';
 import { appSwitcher } from '../../src/adapters/appSwitcher';
 
 jest.mock('expo-screen-capture', () => ({
-  enableAppSwitcherProtectionAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  preventScreenCaptureAsync: jest.fn(async () => {}),
 }));
 
 it("calls only this platform's protection", () => {

@@ -3,7 +3,10 @@ import { render, screen } from '@testing-library/react-native';
 import { datePicker } from '../../src/adapters/datePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: {
+    open: jest.fn(),
+    dismiss: jest.fn(async () => true),
+  },
 }));
 
 const { DatePicker } = datePicker;
@@ -22,4 +25,14 @@ it('dismisses the dialog when unmounted', () => {
   screen.unmount();
 
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+});
+
+it('reports a dialog that fails to open as dismissed', () => {
+  const onDismiss = jest.fn();
+  render(<DatePicker value={null} onDismiss={onDismiss} />);
+  const [{ onError }] = DateTimePickerAndroid.open.mock.lastCall;
+
+  onError(new Error('No activity'));
+
+  expect(onDismiss).toHaveBeenCalledTimes(1);
 });

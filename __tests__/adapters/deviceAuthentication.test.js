@@ -1,6 +1,7 @@
 import {
   ERROR_CODE,
   getGenericPassword,
+  isPasscodeAuthAvailable,
   setGenericPassword,
 } from 'react-native-keychain';
 import { deviceAuthentication } from '../../src/adapters/deviceAuthentication';
@@ -13,6 +14,7 @@ jest.mock('react-native-keychain', () => ({
   ERROR_CODE: { AUTH_CANCELED: 'cancelled', BIOMETRIC_LOCKOUT: 'lockout' },
   STORAGE_TYPE: { AES_GCM: 'KeystoreAESGCM' },
   getGenericPassword: jest.fn(),
+  isPasscodeAuthAvailable: jest.fn(),
   resetGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }));
@@ -45,4 +47,10 @@ it('rejects on any other failure', async () => {
   getGenericPassword.mockRejectedValue(error);
 
   await expect(authenticateUser()).rejects.toBe(error);
+});
+
+it('is unavailable when the check fails', async () => {
+  isPasscodeAuthAvailable.mockRejectedValue(new Error('Keystore failure'));
+
+  expect(await deviceAuthentication.isAvailable()).toBe(false);
 });

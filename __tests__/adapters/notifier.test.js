@@ -118,3 +118,11 @@ it('runs a replacement between the cancellation of older reminders and a later `
 
   expect(calls).toEqual(['cancelTriggers', 'create', 'create', 'cancelAll']);
 });
+
+it('cannot schedule exactly when the settings cannot be read', async () => {
+  notifee.getNotificationSettings.mockRejectedValueOnce(
+    new Error('No context'),
+  );
+
+  expect(await notifier.canScheduleExactly()).toBe(false);
+});

@@ -1,5 +1,11 @@
 import { Platform } from 'react-native';
-import { check, request, requestNotifications } from 'react-native-permissions';
+import {
+  check,
+  openSettings,
+  request,
+  requestNotifications,
+} from 'react-native-permissions';
+import Toast from 'react-native-toast-message';
 import { permissions } from '../../src/adapters/permissions';
 
 jest.mock('react-native-permissions', () =>
@@ -43,4 +49,26 @@ it('requests notifications through their own call', async () => {
   requestNotifications.mockResolvedValue({ status: 'blocked', settings: {} });
 
   expect(await permissions.request('notifications')).toBe('blocked');
+});
+
+it.each([
+  ['check', 'camera', check],
+  ['request', 'camera', request],
+  ['request', 'notifications', requestNotifications],
+])(
+  'a failed %s of %s resolves denied',
+  async (methodName, name, nativeFunction) => {
+    nativeFunction.mockRejectedValueOnce(new Error('No activity'));
+
+    expect(await permissions[methodName](name)).toBe('denied');
+  },
+);
+
+it('shows an error when the settings do not open', async () => {
+  const showToast = jest.spyOn(Toast, 'show');
+  openSettings.mockRejectedValueOnce(new Error('No activity'));
+
+  await permissions.openSettings();
+
+  expect(showToast.mock.calls).toMatchObject([[{ type: 'error' }]]);
 });

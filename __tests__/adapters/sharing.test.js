@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { getSharingDirectory, sharing } from '../../src/adapters/sharing';
+import { sharing } from '../../src/adapters/sharing';
 import { temporaryFiles } from '../../src/adapters/temporaryFiles';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -11,44 +11,57 @@ const CALENDAR_FILE = {
   content: 'BEGIN:VCALENDAR',
 };
 
-const getTemporaryFile = () =>
-  new File(getSharingDirectory(), CALENDAR_FILE.name);
+const getSharedFile = () => new File(shareAsync.mock.calls[0][0]);
 
-it('shares a temporary file and then deletes it', async () => {
-  let sharedText;
-  shareAsync.mockImplementation(async uri => {
-    sharedText = await new File(uri).text();
-  });
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
 
+it('keeps the file for its receiver after the share sheet closes', async () => {
   await sharing.shareFile(CALENDAR_FILE);
 
-  expect(sharedText).toBe(CALENDAR_FILE.content);
-  expect(getTemporaryFile().exists).toBe(false);
+  jest.advanceTimersByTime(9 * 60_000);
+
+  expect(await getSharedFile().text()).toBe(CALENDAR_FILE.content);
 });
 
-it('deletes the file when sharing fails', async () => {
-  shareAsync.mockRejectedValue(new Error('No activity'));
+it('deletes the file ten minutes after sharing', async () => {
+  await sharing.shareFile(CALENDAR_FILE);
+
+  jest.advanceTimersByTime(10 * 60_000);
+
+  expect(getSharedFile().exists).toBe(false);
+});
+
+it('deletes the file at once when sharing fails', async () => {
+  shareAsync.mockRejectedValueOnce(new Error('No activity'));
 
   await expect(sharing.shareFile(CALENDAR_FILE)).rejects.toThrow('No activity');
 
-  expect(getTemporaryFile().exists).toBe(false);
+  expect(getSharedFile().exists).toBe(false);
 });
 
-it('removes the file of an interrupted share with the other temporary files', async () => {
-  getSharingDirectory().create({ intermediates: true, idempotent: true });
-  getTemporaryFile().write(CALENDAR_FILE.content);
+it('deletes the file with the other temporary files', async () => {
+  await sharing.shareFile(CALENDAR_FILE);
 
   await temporaryFiles.removeAll();
 
-  expect(getTemporaryFile().exists).toBe(false);
+  expect(getSharedFile().exists).toBe(false);
 });
 
-it('builds a file from its chunks, without the content of an earlier one', async () => {
-  sharing.createFile(CALENDAR_FILE).appendContent('earlier');
+it('does not overwrite an earlier file of the same name', async () => {
+  await sharing.shareFile(CALENDAR_FILE);
 
+  await sharing.shareFile({ ...CALENDAR_FILE, content: 'later' });
+
+  expect(await getSharedFile().text()).toBe(CALENDAR_FILE.content);
+});
+
+it('builds a file from its chunks', async () => {
   const file = sharing.createFile(CALENDAR_FILE);
-  file.appendContent(new Uint8Array([97]));
-  file.appendContent(new Uint8Array([98]));
+  file.appendContent(Uint8Array.of(97));
+  file.appendContent(Uint8Array.of(98));
 
-  expect(await getTemporaryFile().text()).toBe('ab');
+  await file.openShareSheet();
+
+  expect(await getSharedFile().text()).toBe('ab');
 });

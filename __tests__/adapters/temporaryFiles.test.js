@@ -56,3 +56,19 @@ it.each(['cache/font.ttf', 'document/accounts/first/page.jpg'])(
     expect(file.exists).toBe(true);
   },
 );
+
+it('removeAll continues after a file that cannot be deleted', async () => {
+  const lockedFile = createFile('cache/locked.jpg');
+  const otherFile = createFile('cache/other.jpg');
+  const deleteFile = File.prototype.delete;
+  jest.spyOn(File.prototype, 'delete').mockImplementation(function () {
+    if (this.uri === lockedFile.uri) {
+      throw new Error('Permission denied');
+    }
+    deleteFile.call(this);
+  });
+
+  await temporaryFiles.removeAll();
+
+  expect([lockedFile.exists, otherFile.exists]).toEqual([true, false]);
+});

@@ -4,7 +4,7 @@ import { buildPrescription } from '../support/builders/prescriptions';
 import { buildSession } from '../support/builders/users';
 import { buildErrorResponse, failConnection } from '../support/fakeApi';
 import { createPhone } from '../support/phone';
-import { startStore } from '../support/startStore';
+import { advanceTime, startStore } from '../support/startStore';
 
 const requestPrescription = (store, prescriptionId) =>
   store.dispatch(
@@ -54,4 +54,35 @@ it('ends the session when the server has revoked it', async () => {
   await requestPrescription(store, 'a');
 
   expect(selectUser(store.getState())).toBeNull();
+});
+
+it('reports a timeout when `fetch` rejects without the abort reason', async () => {
+  const phone = await createPhone();
+  const store = await startStore(phone);
+  phone.adapters.fetch = ({ signal }) =>
+    new Promise((_resolve, reject) =>
+      signal.addEventListener('abort', () =>
+        reject(new Error('fetch failed: Canceled')),
+      ),
+    );
+
+  const request = requestPrescription(store, 'a');
+  await advanceTime(12_000);
+
+  expect((await request).error.status).toBe('TIMEOUT_ERROR');
+});
+
+it('opens the socket once a failing keychain recovers', async () => {
+  const phone = await createPhone({
+    handlers: { refreshSession: failConnection },
+  });
+  await startStore(phone);
+  phone.api.setHandlers({ refreshSession: buildSession(phone.user) });
+  jest
+    .spyOn(phone.adapters.keychain, 'getItem')
+    .mockRejectedValueOnce(new Error('Interaction is not allowed'));
+
+  await advanceTime(30_000);
+
+  expect(phone.adapters.WebSocket.instances).not.toEqual([]);
 });

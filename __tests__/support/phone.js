@@ -29,7 +29,7 @@ export const createPhone = async ({
   const adapters = createFakeAdapters({ fetch: api.fetch, ...overrides });
   if (user) {
     await writeStoredSession(adapters.keychain, buildSession(user));
-    await writeLastActiveTime(adapters.preferenceStorage);
+    await writeLastActiveTime(adapters);
   }
   return { adapters, api, user };
 };

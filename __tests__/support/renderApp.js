@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { FIRST_CONNECTION_TIMEOUT_MS } from '../../src/sync/realtime/missedEvents';
 import { CONFIG, createPhone } from './phone';
 import { advanceTime } from './startStore';
 
@@ -18,7 +19,8 @@ export const runAndSettle = async (action = () => {}) => {
 export const renderApp = async ({ route, params, ...phoneOptions } = {}) => {
   const phone = await createPhone(phoneOptions);
   render(<App adapters={phone.adapters} config={CONFIG} />);
-  await runAndSettle();
+  await act(() => advanceTime());
+  await runAndSettle(() => advanceTime(FIRST_CONNECTION_TIMEOUT_MS));
   if (route) {
     await runAndSettle(() => navigationRef.navigate(route, params));
   }

@@ -5,7 +5,11 @@ import {
   setDeviceUnlock,
 } from '../../src/sync/deviceUnlock';
 import { signOut, startSession } from '../../src/sync/session';
-import { resumeAfterMinutes, shiftClock } from '../support/background';
+import {
+  resumeAfterMinutes,
+  shiftClock,
+  shiftWallClock,
+} from '../support/background';
 import {
   buildPatient,
   buildPharmacist,
@@ -56,13 +60,49 @@ describe.each([
   },
 );
 
-it('locks when the clock is set back to hide the time in the background', async () => {
-  const { phone, store } = await signIn();
-  phone.adapters.appState.setState('background');
-  await advanceTime(20 * 60_000);
+describe('when the wall clock is set back to hide a night asleep', () => {
+  const hideSleep = phone => {
+    phone.adapters.appState.setState('background');
+    shiftClock(480);
+    shiftWallClock(phone, -479);
+  };
 
-  shiftClock(-19);
-  phone.adapters.appState.setState('active');
+  it('locks on resume', async () => {
+    const { phone, store } = await signIn();
+    hideSleep(phone);
+
+    phone.adapters.appState.setState('active');
+
+    expect(selectIsLocked(store.getState())).toBe(true);
+  });
+
+  it('locks after a restart', async () => {
+    const { phone, store } = await signIn();
+
+    hideSleep(phone);
+
+    expect(selectIsLocked(await relaunchApp(phone, store))).toBe(true);
+  });
+
+  it('locks after a reboot that has reached a similar uptime', async () => {
+    const { phone, store } = await signIn();
+    const lastUptimeMs = phone.adapters.device.getUptimeMs();
+    hideSleep(phone);
+
+    phone.adapters.device.getUptimeMs = () => lastUptimeMs + 5 * 60_000;
+
+    expect(selectIsLocked(await relaunchApp(phone, store))).toBe(true);
+  });
+});
+
+it('locks when the stored time is a bare wall time, as version 1.0 wrote it', async () => {
+  const phone = await createPhone();
+  await phone.adapters.preferenceStorage.setItem(
+    'last-active-time',
+    String(Date.now()),
+  );
+
+  const store = await startStore(phone);
 
   expect(selectIsLocked(store.getState())).toBe(true);
 });

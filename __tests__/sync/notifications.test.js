@@ -20,3 +20,17 @@ it.each([
     );
   },
 );
+
+it('leaves a notification that failed to display to the email', async () => {
+  const phone = await createPhone();
+  phone.adapters.notifier.displayNotification = () =>
+    Promise.reject(new Error('No channel'));
+  const onMessage = jest.spyOn(phone.adapters.pushGateway, 'onMessage');
+  await startStore(phone);
+  const [receiveMessage] = onMessage.mock.lastCall;
+
+  await receiveMessage(buildNotification());
+  await advanceTime();
+
+  expect(phone.api.getRequests('acknowledgeNotification')).toEqual([]);
+});

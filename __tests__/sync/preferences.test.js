@@ -33,3 +33,15 @@ it('sends a language chosen offline at the next connection', async () => {
     [{ body: { language: 'fr' } }],
   ]);
 });
+
+it("starts in the phone's language when the preferences cannot be read", async () => {
+  const phone = await createPhone({ user: null });
+  phone.adapters.device.getLanguage = () => 'fr';
+  phone.adapters.preferenceStorage.getItem = () =>
+    Promise.reject(new Error('Database is locked'));
+  await i18n.changeLanguage('en');
+
+  await startStore(phone);
+
+  expect(i18n.resolvedLanguage).toBe('fr');
+});

@@ -29,7 +29,11 @@ export const createFakeAdapters = (overrides = {}) => {
     connectivity: createFakeConnectivity(),
     createPushGateway: () => pushGateway,
     datePicker: { DatePicker: FakeDatePicker, isDialog: false },
-    device: { getName: () => 'Test phone', getLanguage: () => 'en' },
+    device: {
+      getName: () => 'Test phone',
+      getLanguage: () => 'en',
+      getUptimeMs: () => Date.now(),
+    },
     deviceAuthentication: {
       isAvailable: async () => true,
       authenticateUser: async () => false,

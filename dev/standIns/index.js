@@ -30,6 +30,8 @@ export const browserAdapters = {
   device: {
     getName: () => 'Browser preview',
     getLanguage: () => new Intl.Locale(navigator.language).language,
+    // A page has no other clock that survives a reload.
+    getUptimeMs: () => Date.now(),
   },
   deviceAuthentication,
   encryptedFiles,

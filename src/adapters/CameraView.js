@@ -1,11 +1,13 @@
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle } from 'react';
 import { Camera, usePhotoOutput } from 'react-native-vision-camera';
 import { convertToFileUri } from './fileUris';
-import useBackCamera from './useBackCamera';
+import useCameraSession from './useCameraSession';
 
 const CameraView = ({ ref, isActive, isTorchOn, onUnavailable, style }) => {
-  const device = useBackCamera(onUnavailable);
-  const [isRunning, setIsRunning] = useState(false);
+  const { device, isRunning, sessionProps } = useCameraSession({
+    isActive,
+    onUnavailable,
+  });
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
 
   useImperativeHandle(ref, () => ({
@@ -14,13 +16,6 @@ const CameraView = ({ ref, isActive, isTorchOn, onUnavailable, style }) => {
       return { uri: convertToFileUri(filePath) };
     },
   }));
-
-  // Torch commands also fail through `onError`, and the camera still works then.
-  const handleError = () => {
-    if (isActive && !isRunning) {
-      onUnavailable();
-    }
-  };
 
   if (!device) {
     return null;
@@ -32,16 +27,14 @@ const CameraView = ({ ref, isActive, isTorchOn, onUnavailable, style }) => {
 
   return (
     <Camera
-      device={device}
+      {...sessionProps}
       outputs={[photoOutput]}
-      isActive={isActive}
+
       torchMode={canSetTorch ? torchMode : undefined}
       // The motion sensor cannot tell the orientation of a phone held flat above a page.
       orientationSource="interface"
       enableNativeTapToFocusGesture
-      onStarted={() => setIsRunning(true)}
-      onStopped={() => setIsRunning(false)}
-      onError={handleError}
+
       style={style}
     />
   );

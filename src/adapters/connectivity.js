@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { ignoreError } from '../utils/errors';
 import { appState } from './appState';
 
 // The default reachability check polls a third party. The app's own requests show whether the server answers.
@@ -13,7 +14,7 @@ export const connectivity = {
     // NetInfo misses changes that happen in the background.
     const unsubscribeFromAppState = appState.subscribe(state => {
       if (state === 'active') {
-        NetInfo.refresh();
+        NetInfo.refresh().catch(ignoreError);
       }
     });
 

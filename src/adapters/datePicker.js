@@ -7,6 +7,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import useTheme from '../styles/useTheme';
+import { ignoreError } from '../utils/errors';
+import { showErrorToast } from '../utils/toasts';
 
 // `parseISO` reads a date as local midnight; `new Date` would read it as UTC and shift the day.
 const parseDate = date => (date ? parseISO(date) : undefined);
@@ -44,13 +46,19 @@ const InlineDatePicker = props => {
 // The library's component reopens the dialog, and so resets the selection, on each render with new handlers.
 const DialogDatePicker = props => {
   const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open(buildPickerOptions(props)),
+    DateTimePickerAndroid.open({
+      ...buildPickerOptions(props),
+      onError: error => {
+        showErrorToast(error);
+        props.onDismiss();
+      },
+    }),
   );
 
   useEffect(() => {
     openDialog();
     return () => {
-      DateTimePickerAndroid.dismiss('date');
+      DateTimePickerAndroid.dismiss('date').catch(ignoreError);
     };
   }, []);
 

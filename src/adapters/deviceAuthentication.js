@@ -29,7 +29,7 @@ const accessProtectedEntry = async ({ title, cancelLabel }) => {
 };
 
 export const deviceAuthentication = {
-  isAvailable: isPasscodeAuthAvailable,
+  isAvailable: () => isPasscodeAuthAvailable().catch(() => false),
 
   authenticateUser: async labels => {
     try {

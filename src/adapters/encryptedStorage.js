@@ -1,20 +1,31 @@
 import { fromByteArray } from 'base64-js';
 import { getRandomValues } from 'expo-crypto';
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV } from 'react-native-mmkv';
 
 // MMKV takes the key as text of at most 32 bytes, which is 24 bytes in Base64.
 const KEY_BYTE_COUNT = 24;
+const ENCRYPTION_TYPE = 'AES-256';
 
+// A native instance lasts as long as the process: the library's AppState listeners keep calling it.
 const instancesByAccountId = new Map();
 
 const getStorageId = accountId => `account-${accountId}`;
 
-// `deleteMMKV` frees the native instance, so a later call through it would crash the app.
-const getInstance = accountId => {
-  if (!instancesByAccountId.has(accountId)) {
-    throw new Error(`The storage of account ${accountId} was destroyed`);
+const openInstance = (accountId, encryptionKey) => {
+  const existingInstance = instancesByAccountId.get(accountId);
+  if (existingInstance) {
+    // It still has the key of the previous session. An unchanged key has no effect.
+    existingInstance.encrypt(encryptionKey, ENCRYPTION_TYPE);
+    return existingInstance;
   }
-  return instancesByAccountId.get(accountId);
+
+  const instance = createMMKV({
+    id: getStorageId(accountId),
+    encryptionKey,
+    encryptionType: ENCRYPTION_TYPE,
+  });
+  instancesByAccountId.set(accountId, instance);
+  return instance;
 };
 
 export const encryptedStorage = {
@@ -22,27 +33,18 @@ export const encryptedStorage = {
     fromByteArray(getRandomValues(new Uint8Array(KEY_BYTE_COUNT))),
 
   open: (accountId, encryptionKey) => {
-    instancesByAccountId.set(
-      accountId,
-      createMMKV({
-        id: getStorageId(accountId),
-        encryptionKey,
-        encryptionType: 'AES-256',
-      }),
-    );
+    const instance = openInstance(accountId, encryptionKey);
 
     return {
-      getString: name => getInstance(accountId).getString(name) ?? null,
-      setString: (name, value) => getInstance(accountId).set(name, value),
+      getString: name => instance.getString(name) ?? null,
+      setString: (name, value) => instance.set(name, value),
       remove: name => {
-        getInstance(accountId).remove(name);
+        instance.remove(name);
       },
-      getAllNames: () => getInstance(accountId).getAllKeys(),
+      getAllNames: () => instance.getAllKeys(),
     };
   },
 
-  destroy: accountId => {
-    instancesByAccountId.delete(accountId);
-    deleteMMKV(getStorageId(accountId));
-  },
+  // `deleteMMKV` would free the instance, and the next return to the foreground would crash the app.
+  destroy: accountId => instancesByAccountId.get(accountId)?.clearAll(),
 };

@@ -6,6 +6,13 @@ export const deleteIfExists = fileOrDirectory => {
   }
 };
 
+/** Never throws: the next launch deletes a temporary file that remains. */
+export const deleteTemporaryEntry = fileOrDirectory => {
+  try {
+    deleteIfExists(fileOrDirectory);
+  } catch {}
+};
+
 export const listFiles = directory =>
   directory.exists
     ? directory.list().filter(entry => entry instanceof File)

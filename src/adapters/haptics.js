@@ -5,9 +5,9 @@ import {
   notificationAsync,
 } from 'expo-haptics';
 
-// No caller awaits the feedback, and an action succeeds without it.
-const ignoreError = () => {};
+import { ignoreError } from '../utils/errors';
 
+// No caller awaits the feedback, and an action succeeds without it.
 export const haptics = {
   notifySuccess: () =>
     notificationAsync(NotificationFeedbackType.Success).catch(ignoreError),

@@ -3,7 +3,7 @@
  *
  * @typedef {object} Adapters
  * @property {AppState} appState
- * @property {{hideContent: () => Promise<void>}} appSwitcher Keeps the app's screens out of the system's snapshots.
+ * @property {{hideContent: () => Promise<void>}} appSwitcher Keeps the app's screens out of the system's snapshots. Never rejects.
  * @property {{CameraView: React.ComponentType<CameraViewProps>}} camera
  * @property {{CodeScannerView: React.ComponentType<CodeScannerViewProps>}} codeScanner
  * @property {Connectivity} connectivity
@@ -110,13 +110,14 @@
  * @typedef {object} Device
  * @property {() => string} getName The model, such as "iPhone 15".
  * @property {() => string} getLanguage The preferred language's code, such as "fr".
+ * @property {() => number} getUptimeMs The time since boot, sleep included, which no setting changes.
  */
 
 /**
  * The phone's biometrics or passcode.
  *
  * @typedef {object} DeviceAuthentication
- * @property {() => Promise<boolean>} isAvailable False on a phone without a passcode.
+ * @property {() => Promise<boolean>} isAvailable False on a phone without a passcode, and when the check fails.
  * @property {(labels: {title: string, cancelLabel: string}) => Promise<boolean>} authenticateUser
  *   Resolves false when cancelled, and rejects on any other failure.
  */
@@ -142,7 +143,7 @@
  * @typedef {object} EncryptedStorage
  * @property {() => string} createKey
  * @property {(accountId: string, key: string) => AccountStorage} open
- * @property {(accountId: string) => void} destroy
+ * @property {(accountId: string) => void} destroy Erases a storage that has been opened.
  */
 
 /**
@@ -179,8 +180,8 @@
  * @property {(notification: {id: string, title: string, body: string, channelName: string, data: Record<string, string>}) => Promise<void>} displayNotification
  * @property {(reminders: {timestamp: number, title: string, body: string, data: Record<string, string>}[], channelName: string) => Promise<void>} replaceReminders
  *   Makes `reminders` the only scheduled notifications.
- * @property {() => Promise<boolean>} canScheduleExactly False on Android until the user allows alarms.
- * @property {() => Promise<void>} openAlarmSettings
+ * @property {() => Promise<boolean>} canScheduleExactly False on Android until the user allows alarms, and when the check fails.
+ * @property {() => Promise<void>} openAlarmSettings Shows a failure as a toast.
  * @property {() => Promise<void>} cancelAll Covers displayed and scheduled notifications.
  * @property {(listener: (data: Record<string, string>) => void) => Unsubscribe} onPress
  *   Also reports the press that launched the app.
@@ -191,6 +192,8 @@
 /** @typedef {'granted'|'denied'|'blocked'} PermissionStatus Only the system settings can change `blocked`. */
 
 /**
+ * No method rejects: a failed `check` or `request` resolves `denied`, and `openSettings` shows a toast.
+ *
  * @typedef {object} Permissions
  * @property {(name: PermissionName) => Promise<PermissionStatus>} check Never resolves `blocked` on Android.
  * @property {(name: PermissionName) => Promise<PermissionStatus>} request
@@ -206,7 +209,7 @@
 /**
  * @typedef {object} Sharing
  * @property {(file: {name: string, mimeType: string, content: string|Uint8Array}) => Promise<void>} shareFile
- *   Opens the share sheet on a temporary file, which is deleted when the sheet closes.
+ *   Opens the share sheet on a temporary file, and then removes it as `ShareableFile` does.
  * @property {(file: {name: string, mimeType: string}) => ShareableFile} createFile
  *   Creates an empty temporary file, for content that is too large for memory.
  */
@@ -215,13 +218,15 @@
  * @typedef {object} ShareableFile
  * @property {(content: string|Uint8Array) => void} appendContent
  * @property {() => Promise<void>} openShareSheet
- * @property {() => void} remove Accepts a file that is already gone.
+ * @property {() => void} remove Deletes a shared file after ten minutes, since its receiver may read it late, and any other at once.
  */
 
 /**
+ * A removal never rejects: the next `removeAll` deletes what it left.
+ *
  * @typedef {object} TemporaryFiles
  * @property {(uri: string) => Promise<Uint8Array>} readBytes
- * @property {(uri: string) => Promise<void>} remove Accepts a file that is already gone.
+ * @property {(uri: string) => Promise<void>} remove
  * @property {() => Promise<void>} removeAll
  */
 

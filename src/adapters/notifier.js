@@ -6,6 +6,9 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 
+import { ignoreError } from '../utils/errors';
+import { showErrorToast } from '../utils/toasts';
+
 const UPDATES_CHANNEL_ID = 'updates';
 const REMINDERS_CHANNEL_ID = 'reminders';
 // Notifee refuses a timestamp that is not in the future.
@@ -40,10 +43,11 @@ const prepareChannel = async (id, name) => {
 };
 
 // Notifee reports `ENABLED` on iOS and before Android 12.
-const canScheduleExactly = async () => {
-  const { android } = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.ENABLED;
-};
+const canScheduleExactly = () =>
+  notifee.getNotificationSettings().then(
+    ({ android }) => android.alarm === AndroidNotificationSetting.ENABLED,
+    () => false,
+  );
 
 const replaceReminders = async (reminders, channelName) => {
   const android = await prepareChannel(REMINDERS_CHANNEL_ID, channelName);
@@ -97,13 +101,14 @@ export const notifier = {
 
   canScheduleExactly,
 
-  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+  openAlarmSettings: () =>
+    notifee.openAlarmPermissionSettings().catch(showErrorToast),
 
   cancelAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),
 
   onPress: listener => {
     pressListeners.add(listener);
-    reportLaunchPress();
+    reportLaunchPress().catch(ignoreError);
     return () => {
       pressListeners.delete(listener);
     };

@@ -9,6 +9,8 @@ import {
   requestNotifications,
 } from 'react-native-permissions';
 
+import { showErrorToast } from '../utils/toasts';
+
 const NATIVE_PERMISSIONS = Platform.select({
   android: {
     camera: PERMISSIONS.ANDROID.CAMERA,
@@ -28,20 +30,24 @@ const STATUSES_BY_RESULT = {
   [RESULTS.UNAVAILABLE]: 'blocked',
 };
 
+const checkPermission = async name =>
+  name === 'notifications'
+    ? (await checkNotifications()).status
+    : check(NATIVE_PERMISSIONS[name]);
+
+const requestPermission = async name =>
+  name === 'notifications'
+    ? (await requestNotifications(['alert', 'sound'])).status
+    : request(NATIVE_PERMISSIONS[name]);
+
+const convertToStatus = resultPromise =>
+  resultPromise.then(
+    result => STATUSES_BY_RESULT[result],
+    () => 'denied',
+  );
+
 export const permissions = {
-  check: async name => {
-    const result =
-      name === 'notifications'
-        ? (await checkNotifications()).status
-        : await check(NATIVE_PERMISSIONS[name]);
-    return STATUSES_BY_RESULT[result];
-  },
-  request: async name => {
-    const result =
-      name === 'notifications'
-        ? (await requestNotifications(['alert', 'sound'])).status
-        : await request(NATIVE_PERMISSIONS[name]);
-    return STATUSES_BY_RESULT[result];
-  },
-  openSettings: () => openSettings('application'),
+  check: name => convertToStatus(checkPermission(name)),
+  request: name => convertToStatus(requestPermission(name)),
+  openSettings: () => openSettings('application').catch(showErrorToast),
 };

@@ -1,19 +1,36 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { deleteIfExists } from './fileSystem';
+import { nanoid } from 'nanoid';
+import { deleteTemporaryEntry } from './fileSystem';
+
+// Android reports the end of a share before its receiver has read the file.
+const SHARED_FILE_LIFETIME_MS = 10 * 60_000;
 
 export const getSharingDirectory = () => new Directory(Paths.cache, 'sharing');
 
 const createFile = ({ name, mimeType }) => {
-  const directory = getSharingDirectory();
-  directory.create({ intermediates: true, idempotent: true });
+  // A later file of the same `name` must not replace this one.
+  const directory = new Directory(getSharingDirectory(), nanoid());
+  directory.create({ intermediates: true });
   const file = new File(directory, name);
-  file.create({ overwrite: true });
+  file.create();
+  let isShared = false;
+
+  const deleteFile = () => deleteTemporaryEntry(directory);
 
   return {
     appendContent: content => file.write(content, { append: true }),
-    openShareSheet: () => shareAsync(file.uri, { mimeType }),
-    remove: () => deleteIfExists(file),
+    openShareSheet: async () => {
+      await shareAsync(file.uri, { mimeType });
+      isShared = true;
+    },
+    remove: () => {
+      if (isShared) {
+        setTimeout(deleteFile, SHARED_FILE_LIFETIME_MS);
+      } else {
+        deleteFile();
+      }
+    },
   };
 };
 

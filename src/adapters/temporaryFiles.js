@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { deleteIfExists, listFiles } from './fileSystem';
+import { deleteTemporaryEntry, listFiles } from './fileSystem';
 import { getSharingDirectory } from './sharing';
 
 // expo-print writes its PDF files there.
@@ -23,15 +23,17 @@ const getTemporaryDirectories = () => {
   ];
 };
 
+const removeImages = async directory =>
+  listFiles(directory)
+    .filter(file => IMAGE_NAME_PATTERN.test(file.name))
+    .forEach(deleteTemporaryEntry);
+
 export const temporaryFiles = {
   readBytes: async uri => new File(uri).bytes(),
-  remove: async uri => deleteIfExists(new File(uri)),
+  remove: async uri => deleteTemporaryEntry(new File(uri)),
   removeAll: async () => {
-    deleteIfExists(getSharingDirectory());
-    deleteIfExists(new Directory(Paths.cache, PRINTER_DIRECTORY_NAME));
-    getTemporaryDirectories()
-      .flatMap(listFiles)
-      .filter(file => IMAGE_NAME_PATTERN.test(file.name))
-      .forEach(deleteIfExists);
+    deleteTemporaryEntry(getSharingDirectory());
+    deleteTemporaryEntry(new Directory(Paths.cache, PRINTER_DIRECTORY_NAME));
+    await Promise.allSettled(getTemporaryDirectories().map(removeImages));
   },
 };

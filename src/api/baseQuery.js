@@ -15,6 +15,10 @@ const SESSION_ENDED_RESULT = {
 
 const getUserId = api => api.getState().session.user?.id;
 
+/** Expo's `fetch` rejects without the abort reason, so RTK Query reports its own timeout as a FETCH_ERROR. */
+const hasTimedOut = ({ error, meta }, api) =>
+  error && meta.request.signal?.aborted && !api.signal?.aborted;
+
 const sendRequest = async (request, api, options = {}) => {
   const { adapters, config } = api.extra;
   const { accessToken } = api.getState().session;
@@ -34,7 +38,9 @@ const sendRequest = async (request, api, options = {}) => {
   if (isSessionRejection(result.error?.data?.code)) {
     api.dispatch(sessionRejected(result.error.data.code));
   }
-  return result;
+  return hasTimedOut(result, api)
+    ? { error: { status: 'TIMEOUT_ERROR' } }
+    : result;
 };
 
 const requestAccessToken = async api => {
@@ -65,18 +71,20 @@ export const refreshAccessToken = () => (dispatch, getState, extra) => {
     dispatch,
     getState,
     extra,
-  }).finally(() => {
-    extra.pendingRefresh = null;
-  });
+  })
+    // The keychain can fail, for example on iOS before the first unlock.
+    .catch(error => ({
+      error: { status: 'CUSTOM_ERROR', error: String(error) },
+    }))
+    .finally(() => {
+      extra.pendingRefresh = null;
+    });
   return extra.pendingRefresh;
 };
 
 /** Sends a request with the access token, which it refreshes when missing or expired. */
-export const baseQuery = async (request, api, options) => {
+const sendAuthenticatedRequest = async (request, api, options) => {
   const { user, accessToken } = api.getState().session;
-  if (!user) {
-    return sendRequest(request, api, options);
-  }
 
   if (accessToken) {
     const result = await sendRequest(request, api, options);
@@ -94,5 +102,19 @@ export const baseQuery = async (request, api, options) => {
   }
   return getUserId(api) === user.id
     ? sendRequest(request, api, options)
+    : SESSION_ENDED_RESULT;
+};
+
+export const baseQuery = async (request, api, options) => {
+  const userId = getUserId(api);
+  if (!userId) {
+    return sendRequest(request, api, options);
+  }
+
+  if (api.type === 'query') {
+    await api.extra.pendingConnection;
+  }
+  return getUserId(api) === userId
+    ? sendAuthenticatedRequest(request, api, options)
     : SESSION_ENDED_RESULT;
 };

@@ -47,8 +47,9 @@ export const downloadInChunks =
         onChunk(value);
       }
     } catch (error) {
+      const hasStalled = controller.signal.aborted && !signal.aborted;
       abortRequest();
-      throw error;
+      throw hasStalled ? { status: 'TIMEOUT_ERROR' } : error;
     } finally {
       clearTimeout(timeoutId);
     }

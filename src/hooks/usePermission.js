@@ -8,14 +8,10 @@ const usePermission = name => {
   const [status, setStatus] = useState(null);
 
   useEffect(() => {
-    // A failed native call counts as a denial, so that no screen waits for ever.
-    const updateStatus = statusPromise =>
-      statusPromise.then(setStatus, () => setStatus('denied'));
-
-    updateStatus(permissions.request(name));
+    permissions.request(name).then(setStatus);
     return appState.subscribe(state => {
       if (state === 'active') {
-        updateStatus(permissions.check(name));
+        permissions.check(name).then(setStatus);
       }
     });
   }, [appState, name, permissions]);

@@ -51,7 +51,13 @@ const rootReducer = (state, action) => {
  * holds the account's services: `{ realtime, outbox, files, stop }`.
  */
 export const createStore = ({ adapters, config }) => {
-  const extra = { adapters, config, account: null, pendingRefresh: null };
+  const extra = {
+    adapters,
+    config,
+    account: null,
+    pendingConnection: null,
+    pendingRefresh: null,
+  };
 
   return configureStore({
     reducer: rootReducer,

@@ -8,6 +8,7 @@ import { createOutboxRunner } from './outbox/runner';
 import { sendLanguage } from './preferences';
 import { watchProfileDeletions } from './profiles';
 import { connectRealtime } from './realtime/connect';
+import { recoverMissedEvents } from './realtime/missedEvents';
 import { openAccountStorage } from './storage/accountStorage';
 import { createMemoryFiles } from './storage/memoryFiles';
 
@@ -20,6 +21,7 @@ const startServices =
     const stopFunctions = [
       realtime.stop,
       outbox.stop,
+      dispatch(recoverMissedEvents(realtime)),
       realtime.onReady(outbox.run),
       realtime.onReady(() => dispatch(sendLanguage())),
       dispatch(watchBackgroundTime()),

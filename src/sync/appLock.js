@@ -4,6 +4,7 @@ import {
   selectIsLocked,
 } from '../redux/slices/lockSlice';
 import {
+  readClocks,
   readLastActiveTime,
   removeLastActiveTime,
   writeLastActiveTime,
@@ -13,30 +14,45 @@ const LOCK_TIMEOUT_MS = 15 * 60_000;
 // An app that is killed in the foreground gets no event at which to record the time.
 const HEARTBEAT_INTERVAL_MS = 30_000;
 
-/** A negative `elapsedMs` means that the clock was set back. */
-const requiresLock = elapsedMs => elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS;
+// Allows for the system's own corrections of the wall clock.
+const MAX_CLOCK_DRIFT_MS = 10_000;
+
+/** The uptime restarts at each boot, so it counts only while the wall clock has advanced equally. */
+const isWithinLockTimeout = (start, device) => {
+  const now = readClocks(device);
+  const elapsedMs = now.uptimeMs - start.uptimeMs;
+  const driftMs = now.wallTimeMs - start.wallTimeMs - elapsedMs;
+  return (
+    elapsedMs >= 0 &&
+    elapsedMs < LOCK_TIMEOUT_MS &&
+    Math.abs(driftMs) <= MAX_CLOCK_DRIFT_MS
+  );
+};
 
 /** Removes the last active time, so that neither a restart nor a clock change undoes the lock. */
 const lockApp =
   () =>
   (dispatch, _getState, { adapters }) => {
     dispatch(lockChanged(true));
-    return removeLastActiveTime(adapters.preferenceStorage);
+    return removeLastActiveTime(adapters);
   };
 
 export const unlockApp =
   () =>
   (dispatch, _getState, { adapters }) => {
     dispatch(lockChanged(false));
-    return writeLastActiveTime(adapters.preferenceStorage);
+    return writeLastActiveTime(adapters);
   };
 
 /** The time is also missing after a reinstall, which on iOS leaves the session in the keychain. */
 export const restoreLock =
   () =>
   async (dispatch, _getState, { adapters }) => {
-    const lastActiveTime = await readLastActiveTime(adapters.preferenceStorage);
-    if (lastActiveTime === null || requiresLock(Date.now() - lastActiveTime)) {
+    const lastActiveTime = await readLastActiveTime(adapters);
+    if (
+      !lastActiveTime ||
+      !isWithinLockTimeout(lastActiveTime, adapters.device)
+    ) {
       await dispatch(lockApp());
     }
   };
@@ -49,27 +65,18 @@ export const watchBackgroundTime =
 
     const recordActivity = () => {
       if (!backgroundStart && !selectIsLocked(getState())) {
-        writeLastActiveTime(adapters.preferenceStorage);
+        writeLastActiveTime(adapters);
       }
     };
 
     const enterBackground = () => {
       recordActivity();
-      backgroundStart = {
-        wallTime: Date.now(),
-        monotonicTime: globalThis.performance.now(),
-      };
+      backgroundStart = readClocks(adapters.device);
       dispatch(backgroundChanged(true));
     };
 
     const leaveBackground = () => {
-      // The wall clock can be changed, and the monotonic clock stops while the phone sleeps.
-      if (
-        requiresLock(Date.now() - backgroundStart.wallTime) ||
-        requiresLock(
-          globalThis.performance.now() - backgroundStart.monotonicTime,
-        )
-      ) {
+      if (!isWithinLockTimeout(backgroundStart, adapters.device)) {
         dispatch(lockApp());
       }
       backgroundStart = null;

@@ -3,6 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { notificationsApi } from '../api/notifications';
 import i18n from '../i18n';
 import { selectVisibleThreadId } from '../redux/slices/visibleThreadSlice';
+import { ignoreError } from '../utils/errors';
 
 const { acknowledgeNotification, markNotificationRead } =
   notificationsApi.endpoints;
@@ -13,32 +14,41 @@ export const notificationPressed = createAction('notifications/pressed');
 export const markAsRead = notificationId =>
   markNotificationRead.initiate({ notificationId }, { track: false });
 
-/** Shows each message of the push gateway as a system notification. Returns the stop function. */
+const displayNotification =
+  ({ id, kind, targetId, text }) =>
+  async (dispatch, getState, { adapters }) => {
+    if (targetId && targetId === selectVisibleThreadId(getState())) {
+      return;
+    }
+    await adapters.notifier.displayNotification({
+      id,
+      title: i18n.t('appName'),
+      body: text,
+      channelName: i18n.t('account:notificationChannel'),
+      data: { id, kind, targetId },
+    });
+    // Without the permission nothing was shown.
+    if ((await adapters.permissions.check('notifications')) === 'granted') {
+      dispatch(
+        acknowledgeNotification.initiate(
+          { notificationId: id },
+          { track: false },
+        ),
+      );
+    }
+  };
+
+/**
+ * Shows each message of the push gateway as a system notification. After a failure the message
+ * stays unacknowledged, so the server emails it. Returns the stop function.
+ */
 export const displayNotifications =
   realtime =>
-  (dispatch, getState, { adapters }) => {
+  (dispatch, _getState, { adapters }) => {
     const pushGateway = adapters.createPushGateway(realtime);
-    pushGateway.register();
+    pushGateway.register().catch(ignoreError);
 
-    return pushGateway.onMessage(async ({ id, kind, targetId, text }) => {
-      if (targetId && targetId === selectVisibleThreadId(getState())) {
-        return;
-      }
-      await adapters.notifier.displayNotification({
-        id,
-        title: i18n.t('appName'),
-        body: text,
-        channelName: i18n.t('account:notificationChannel'),
-        data: { id, kind, targetId },
-      });
-      // Without the permission nothing was shown, so the fallback email must still go out.
-      if ((await adapters.permissions.check('notifications')) === 'granted') {
-        dispatch(
-          acknowledgeNotification.initiate(
-            { notificationId: id },
-            { track: false },
-          ),
-        );
-      }
-    });
+    return pushGateway.onMessage(notification =>
+      dispatch(displayNotification(notification)).catch(ignoreError),
+    );
   };

@@ -6,6 +6,8 @@ import {
   selectPreferences,
 } from '../redux/slices/preferencesSlice';
 import { selectAccessToken, selectUser } from '../redux/slices/sessionSlice';
+import { ignoreError } from '../utils/errors';
+import { showErrorToast } from '../utils/toasts';
 
 const STORAGE_KEY = 'preferences';
 
@@ -18,11 +20,15 @@ const applyLanguage =
     );
   };
 
+/** Unreadable preferences leave the defaults in place. */
 export const loadPreferences =
   () =>
   async (dispatch, _getState, { adapters }) => {
-    const json = await adapters.preferenceStorage.getItem(STORAGE_KEY);
-    dispatch(preferencesChanged(JSON.parse(json)));
+    const preferences = await adapters.preferenceStorage
+      .getItem(STORAGE_KEY)
+      .then(JSON.parse)
+      .catch(ignoreError);
+    dispatch(preferencesChanged(preferences));
     dispatch(applyLanguage());
   };
 
@@ -31,7 +37,9 @@ export const savePreferences =
   (dispatch, getState, { adapters }) => {
     dispatch(preferencesChanged(changes));
     const json = JSON.stringify(selectPreferences(getState()));
-    return adapters.preferenceStorage.setItem(STORAGE_KEY, json);
+    return adapters.preferenceStorage
+      .setItem(STORAGE_KEY, json)
+      .catch(showErrorToast);
   };
 
 /** Gives the account the app's language, for its emails and notifications. Repeated at each connection. */

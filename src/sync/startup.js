@@ -21,7 +21,7 @@ export const startApp = () => (dispatch, _getState, extra) => {
     dispatch(connectionChanged(isOnline)),
   );
   // No screen is drawn until the session is restored, so none appears in another language or theme.
-  dispatch(loadPreferences()).finally(() => dispatch(restoreSession()));
+  dispatch(loadPreferences()).then(() => dispatch(restoreSession()));
 
   return () => {
     removeListener();

@@ -24,3 +24,6 @@ export const getErrorMessage = error =>
     ns: i18n.options.ns,
     replace: error?.data?.details,
   });
+
+/** The rejection handler of a call whose failure needs no response. */
+export const ignoreError = () => {};

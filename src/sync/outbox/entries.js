@@ -33,7 +33,7 @@ export const retryEntry =
     account.outbox.run();
   };
 
-/** Removes an entry and its files. */
+/** Removes an entry and its files. `removeOrphanedFiles` later deletes a file whose removal fails. */
 export const removeEntry =
   entryId =>
   async (dispatch, getState, { account }) => {
@@ -42,7 +42,7 @@ export const removeEntry =
       return;
     }
     dispatch(entryRemoved(entryId));
-    await Promise.all(
+    await Promise.allSettled(
       getEntryFileNames(entry).map(fileName => account.files.remove(fileName)),
     );
   };

@@ -1,4 +1,4 @@
-import { baseApi, TAG_TYPES } from '../../api/baseApi';
+import { baseApi } from '../../api/baseApi';
 import { refreshAccessToken } from '../../api/baseQuery';
 import { isSessionRejection, sessionRejected } from '../../api/sessionActions';
 import { connectionChanged } from '../../redux/slices/connectionSlice';
@@ -35,10 +35,7 @@ export const connectRealtime =
       getToken,
       onUnauthorized,
     });
-    client.onReady(() => {
-      dispatch(connectionChanged(true));
-      dispatch(baseApi.util.invalidateTags(TAG_TYPES));
-    });
+    client.onReady(() => dispatch(connectionChanged(true)));
     client.onEvent(event => {
       const getTags = EVENT_TAGS[event.type];
       if (getTags) {

@@ -76,9 +76,12 @@ export const openAccountStorage = async (adapters, userId) => {
   };
 };
 
+/** The steps are independent, so that a file that cannot be deleted does not keep its key. */
 export const destroyAccountStorage = async (adapters, userId) => {
-  await adapters.encryptedStorage.destroy(userId);
-  await adapters.encryptedFiles.destroy(userId);
-  await adapters.keychain.removeItem(getKeychainKey(userId));
-  await removeOutboxIndex(adapters.preferenceStorage, userId);
+  await Promise.all([
+    adapters.keychain.removeItem(getKeychainKey(userId)),
+    adapters.encryptedFiles.destroy(userId),
+    removeOutboxIndex(adapters.preferenceStorage, userId),
+    adapters.encryptedStorage.destroy(userId),
+  ]);
 };

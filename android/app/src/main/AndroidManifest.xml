@@ -17,6 +17,7 @@
 
   <uses-feature android:name="android.hardware.camera" android:required="false" />
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
+  <uses-feature android:name="android.hardware.location" android:required="false" />
 
   <application
       android:name=".MainApplication"
