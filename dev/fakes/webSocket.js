@@ -1,5 +1,3 @@
-import { EventEmitter } from 'node:events';
-
 const NORMAL_CLOSURE = 1000;
 const ABNORMAL_CLOSURE = 1006;
 
@@ -8,31 +6,20 @@ export const createFakeWebSocketClass = () =>
   class FakeWebSocket {
     static CONNECTING = 0;
     static OPEN = 1;
-    static CLOSING = 2;
     static CLOSED = 3;
     static instances = [];
 
     readyState = FakeWebSocket.CONNECTING;
     /** The frames that the client sent, parsed from JSON. */
     sentFrames = [];
-    emitter = new EventEmitter();
 
     constructor(url) {
       this.url = url;
       FakeWebSocket.instances.push(this);
     }
 
-    addEventListener(type, listener) {
-      this.emitter.on(type, listener);
-    }
-
-    removeEventListener(type, listener) {
-      this.emitter.off(type, listener);
-    }
-
     dispatchEvent(event) {
       this[`on${event.type}`]?.(event);
-      this.emitter.emit(event.type, event);
     }
 
     send(data) {

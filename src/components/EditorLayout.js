@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Button from './Button';
+import ButtonRow from './ButtonRow';
 import ErrorBanner from './ErrorBanner';
 import ScrollScreen from './ScrollScreen';
 import DiscardGuard from './sheets/DiscardGuard';
@@ -14,6 +15,8 @@ import useFormSubmit from '../hooks/useFormSubmit';
 const EditorLayout = ({
   form,
   isClosing = false,
+  submitLabel,
+  secondaryAction,
   onSubmit,
   children,
   ...screenProps
@@ -28,7 +31,13 @@ const EditorLayout = ({
       footer={
         <>
           <ErrorBanner error={submitError} />
-          <Button label={t('actions.save')} onPress={submitForm} />
+          <ButtonRow>
+            {secondaryAction}
+            <Button
+              label={submitLabel ?? t('actions.save')}
+              onPress={submitForm}
+            />
+          </ButtonRow>
         </>
       }
     >

@@ -1,9 +1,7 @@
-import { HOME_RECORD_KEY, useGetHomeSummaryQuery } from '../api/home';
-import useOfflineQuery from './useOfflineQuery';
+import useHomeSummaryQuery from './useHomeSummaryQuery';
 
 /** The patient's favourite pharmacy, also offline, or null. */
 const useFavouritePharmacy = () =>
-  useOfflineQuery(useGetHomeSummaryQuery(), HOME_RECORD_KEY).currentData
-    ?.favouritePharmacy ?? null;
+  useHomeSummaryQuery().currentData?.favouritePharmacy ?? null;
 
 export default useFavouritePharmacy;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import useIsScreenVisible from '../../hooks/useIsScreenVisible';
+import usePendingAction from '../../hooks/usePendingAction';
 import AppText from '../AppText';
 import FramingGuide from '../FramingGuide';
 import IconButton from '../IconButton';
@@ -26,14 +27,11 @@ const Viewfinder = ({
   const isVisible = useIsScreenVisible();
   const cameraRef = useRef(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isCapturing, setIsCapturing] = useState(false);
 
-  const capturePage = async () => {
-    setIsCapturing(true);
+  const [capturePage, isCapturing] = usePendingAction(() => {
     haptics.notifyImpact();
-    await onCapture(cameraRef.current);
-    setIsCapturing(false);
-  };
+    return onCapture(cameraRef.current);
+  });
 
   return (
     <>

@@ -1,18 +1,6 @@
-import { useController } from 'react-hook-form';
 import Checkbox from './Checkbox';
+import FormField from './FormField';
 
-const FormCheckbox = ({ control, name, rules, ...fieldProps }) => {
-  const { field, fieldState } = useController({ control, name, rules });
-
-  return (
-    <Checkbox
-      ref={field.ref}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
-  );
-};
+const FormCheckbox = props => <FormField Field={Checkbox} {...props} />;
 
 export default FormCheckbox;

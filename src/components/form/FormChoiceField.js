@@ -1,17 +1,6 @@
-import { useController } from 'react-hook-form';
 import ChoiceField from './ChoiceField';
+import FormField from './FormField';
 
-const FormChoiceField = ({ control, name, rules, ...fieldProps }) => {
-  const { field, fieldState } = useController({ control, name, rules });
-
-  return (
-    <ChoiceField
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
-  );
-};
+const FormChoiceField = props => <FormField Field={ChoiceField} {...props} />;
 
 export default FormChoiceField;

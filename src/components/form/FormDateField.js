@@ -1,17 +1,6 @@
-import { useController } from 'react-hook-form';
 import DateField from './DateField';
+import FormField from './FormField';
 
-const FormDateField = ({ control, name, rules, ...fieldProps }) => {
-  const { field, fieldState } = useController({ control, name, rules });
-
-  return (
-    <DateField
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
-  );
-};
+const FormDateField = props => <FormField Field={DateField} {...props} />;
 
 export default FormDateField;

@@ -1,11 +1,18 @@
 import { useController } from 'react-hook-form';
 import TextField from './TextField';
 
-const FormTextField = ({ control, name, rules, ...fieldProps }) => {
+/** A `FormField` for a `Field` that reports through `onChangeText`. */
+const FormTextField = ({
+  Field = TextField,
+  control,
+  name,
+  rules,
+  ...fieldProps
+}) => {
   const { field, fieldState } = useController({ control, name, rules });
 
   return (
-    <TextField
+    <Field
       ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}

@@ -1,35 +1,21 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseTimeOfDay } from '../../utils/timeOfDay';
+import FormField from './FormField';
 import TimeField from './TimeField';
 
 /** A required time. `validate(time, formValues)` adds a rule, which runs on valid times only. */
-const FormTimeField = ({
-  control,
-  name,
-  validate,
-  allowsEndOfDay,
-  ...fieldProps
-}) => {
+const FormTimeField = ({ validate, allowsEndOfDay, ...fieldProps }) => {
   const { t } = useTranslation();
   const validateTime = (value, formValues) =>
     parseTimeOfDay(value, { allowsEndOfDay })
       ? validate?.(value, formValues)
       : t('validation.timeInvalid');
-  const { field, fieldState } = useController({
-    control,
-    name,
-    rules: { validate: validateTime },
-  });
 
   return (
-    <TimeField
-      ref={field.ref}
-      value={field.value}
-      onChange={field.onChange}
-      onBlur={field.onBlur}
+    <FormField
+      Field={TimeField}
+      rules={{ validate: validateTime }}
       allowsEndOfDay={allowsEndOfDay}
-      error={fieldState.error?.message}
       {...fieldProps}
     />
   );

@@ -8,7 +8,7 @@ import {
 } from '../../utils/profiles';
 import FormChoiceField from '../form/FormChoiceField';
 import FormDateField from '../form/FormDateField';
-import FormTextField from '../form/FormTextField';
+import FormLimitedTextField from '../form/FormLimitedTextField';
 
 /** The fields of a profile form. The `self` profile has no relationship to choose. */
 const ProfileFields = ({ form, isSelf }) => {
@@ -21,12 +21,11 @@ const ProfileFields = ({ form, isSelf }) => {
     autoCapitalize: 'words',
     autoCorrect: false,
     maxLength: MAX_NAME_LENGTH,
-    rules: { validate: name => name.trim() !== '' || required },
   };
 
   return (
     <>
-      <FormTextField
+      <FormLimitedTextField
         {...nameProps}
         name="firstName"
         label={t('fields.firstName')}
@@ -35,7 +34,7 @@ const ProfileFields = ({ form, isSelf }) => {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('lastName')}
       />
-      <FormTextField
+      <FormLimitedTextField
         {...nameProps}
         name="lastName"
         label={t('fields.lastName')}

@@ -5,7 +5,7 @@ import { showErrorToast } from '../../utils/toasts';
 import AppText from '../AppText';
 import Button from '../Button';
 import ChipGroup from '../ChipGroup';
-import FormTextField from '../form/FormTextField';
+import FormLimitedTextField from '../form/FormLimitedTextField';
 import BottomSheet from './BottomSheet';
 
 /**
@@ -48,15 +48,13 @@ const ReasonSheet = ({
           setValue('reason', reason, { shouldValidate: true })
         }
       />
-      <FormTextField
+      <FormLimitedTextField
         control={control}
         name="reason"
         label={t('reason')}
         maxLength={maxLength}
         multiline
-        rules={{
-          validate: reason => reason.trim() !== '' || t('reasonRequired'),
-        }}
+        requiredMessage={t('reasonRequired')}
       />
       <Button variant="danger" label={t('confirm')} onPress={submitReason} />
     </BottomSheet>

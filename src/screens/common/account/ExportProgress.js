@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import EmptyState from '../../../components/EmptyState';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
+import ProgressBar from '../../../components/ProgressBar';
 import useAnnouncement from '../../../hooks/useAnnouncement';
-import { radii, spacing } from '../../../styles/metrics';
-import useTheme from '../../../styles/useTheme';
+import { spacing } from '../../../styles/metrics';
 
 const ExportProgress = ({ percent }) => {
   const { t } = useTranslation('privacy');
-  const { colors } = useTheme();
   const title = t('export.progressTitle');
   useAnnouncement(title);
 
@@ -29,11 +28,7 @@ const ExportProgress = ({ percent }) => {
         aria-valuenow={percent}
         style={styles.progress}
       >
-        <View style={[styles.track, { backgroundColor: colors.border }]}>
-          <View
-            style={{ width: `${percent}%`, backgroundColor: colors.primary }}
-          />
-        </View>
+        <ProgressBar percent={percent} />
         <AppText variant="bodyStrong" align="center">
           {t('export.percent', { percent })}
         </AppText>
@@ -44,12 +39,6 @@ const ExportProgress = ({ percent }) => {
 
 const styles = StyleSheet.create({
   progress: { alignSelf: 'stretch', gap: spacing.sm },
-  track: {
-    height: 8,
-    flexDirection: 'row',
-    borderRadius: radii.pill,
-    overflow: 'hidden',
-  },
 });
 
 export default ExportProgress;

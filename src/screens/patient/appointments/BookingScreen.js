@@ -33,7 +33,10 @@ const BookingScreen = ({ navigation, route }) => {
     { refetchOnMountOrArgChange: true },
   );
   const services = servicesQuery.currentData ?? [];
-  const service = services.find(({ id }) => id === serviceId);
+  const service =
+    services.length === 1 && !serviceId
+      ? services[0]
+      : services.find(({ id }) => id === serviceId);
   const selection = useSlotSelection(pharmacyId, service?.id);
 
   const [selectedProfileId, setSelectedProfileId] = useState(null);

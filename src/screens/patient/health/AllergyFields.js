@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import FormChoiceField from '../../../components/form/FormChoiceField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import {
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
   SEVERITIES,
 } from '../../../utils/healthRecords';
-import RecordTextField from './RecordTextField';
 
 const AllergyFields = ({ form: { control } }) => {
   const { t } = useTranslation('health');
 
   return (
     <>
-      <RecordTextField
+      <FormLimitedTextField
         control={control}
         name="substance"
         label={t('allergy.substance')}
@@ -32,7 +32,7 @@ const AllergyFields = ({ form: { control } }) => {
         }))}
         rules={{ required: t('allergy.severityRequired') }}
       />
-      <RecordTextField
+      <FormLimitedTextField
         control={control}
         name="notes"
         label={t('allergy.notes')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import FormChoiceField from '../../../components/form/FormChoiceField';
 import FormDateField from '../../../components/form/FormDateField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import FormTimeField from '../../../components/form/FormTimeField';
 import { getTodayDate } from '../../../utils/dates';
 import { MAX_TEXT_LENGTH, MIN_DATE } from '../../../utils/healthRecords';
@@ -12,7 +13,6 @@ import {
   isNumericKind,
 } from '../../../utils/measurements';
 import MeasurementField from './MeasurementField';
-import RecordTextField from './RecordTextField';
 
 const HealthEntryFields = ({ form: { control } }) => {
   const { t } = useTranslation('health');
@@ -38,7 +38,7 @@ const HealthEntryFields = ({ form: { control } }) => {
         />
       ))}
       {!isNumericKind(kind) && (
-        <RecordTextField
+        <FormLimitedTextField
           control={control}
           name="text"
           label={t(`healthEntry.textLabels.${kind}`)}

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import FormDateField from '../../../components/form/FormDateField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import {
   MAX_DATE,
@@ -9,7 +10,6 @@ import {
   MAX_NAME_LENGTH,
   MIN_DATE,
 } from '../../../utils/healthRecords';
-import RecordTextField from './RecordTextField';
 import ReminderFields from './ReminderFields';
 
 const TreatmentFields = ({ form: { control, setFocus } }) => {
@@ -21,7 +21,7 @@ const TreatmentFields = ({ form: { control, setFocus } }) => {
 
   return (
     <>
-      <RecordTextField
+      <FormLimitedTextField
         control={control}
         name="name"
         label={t('treatment.name')}
@@ -32,7 +32,7 @@ const TreatmentFields = ({ form: { control, setFocus } }) => {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('dosage')}
       />
-      <RecordTextField
+      <FormLimitedTextField
         control={control}
         name="dosage"
         label={t('treatment.dosage')}

@@ -1,10 +1,9 @@
-import { useGetHomeSummaryQuery, HOME_RECORD_KEY } from '../../../api/home';
 import ListSkeleton from '../../../components/ListSkeleton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import ProfileInvitation from '../../../components/profiles/ProfileInvitation';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
-import useOfflineQuery from '../../../hooks/useOfflineQuery';
+import useHomeSummaryQuery from '../../../hooks/useHomeSummaryQuery';
 import useSavedAppointments from '../../../hooks/useSavedAppointments';
 import ActivePrescriptions from './ActivePrescriptions';
 import DueDoses from './DueDoses';
@@ -20,7 +19,7 @@ import ScanCallToAction from './ScanCallToAction';
 import UnreadMessagesRow from './UnreadMessagesRow';
 
 const HomeScreen = () => {
-  const query = useOfflineQuery(useGetHomeSummaryQuery(), HOME_RECORD_KEY);
+  const query = useHomeSummaryQuery();
   const [nextAppointment] = useSavedAppointments().appointments;
 
   return (

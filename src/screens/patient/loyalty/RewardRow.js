@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
-import createThemedStyles from '../../../styles/createThemedStyles';
-import { radii, spacing } from '../../../styles/metrics';
+import ProgressBar from '../../../components/ProgressBar';
+import { spacing } from '../../../styles/metrics';
 
 const RewardRow = ({ reward: { title, costPoints }, points, onRedeem }) => {
   const { t } = useTranslation('loyalty');
-  const styles = useStyles();
   const cost = t('points', { count: costPoints });
 
   if (points >= costPoints) {
@@ -41,26 +40,13 @@ const RewardRow = ({ reward: { title, costPoints }, points, onRedeem }) => {
           missingPoints: costPoints - points,
         })}
       />
-      <View aria-hidden style={styles.track}>
-        <View
-          style={[
-            styles.progress,
-            { width: `${(100 * Math.max(points, 0)) / costPoints}%` },
-          ]}
-        />
-      </View>
+      <ProgressBar percent={(100 * Math.max(points, 0)) / costPoints} />
     </View>
   );
 };
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingBottom: spacing.xs },
-  track: {
-    overflow: 'hidden',
-    borderRadius: radii.badge,
-    backgroundColor: colors.border,
-  },
-  progress: { height: 6, backgroundColor: colors.primary },
-}));
+});
 
 export default RewardRow;

@@ -20,6 +20,7 @@ import {
   formatReadyBy,
   formatRenewalDue,
 } from '../../../utils/prescriptionTexts';
+import SendButton from './SendButton';
 import ValidityBadge from './ValidityBadge';
 
 const getThumbnail = ({ id, firstPageId, draft }) => {
@@ -85,21 +86,11 @@ const PrescriptionCard = ({ prescription }) => {
         {validUntil && <ValidityBadge validUntil={validUntil} />}
       </Touchable>
       {status === 'stored' && pageCount > 0 && (
-        <Button
+        <SendButton
+          prescription={prescription}
+          pageCount={pageCount}
           variant="tinted"
           size="compact"
-          icon="send-outline"
-          label={t('sendToPharmacy')}
-          onPress={() =>
-            navigation.navigate('PharmacyPicker', {
-              submission: {
-                origin: 'stored',
-                prescriptionId,
-                profileId,
-                pageCount,
-              },
-            })
-          }
         />
       )}
       {status === 'waiting' && (

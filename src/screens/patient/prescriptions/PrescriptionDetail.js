@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   getPageSource,
-  getPrescriptionRecordKey,
   useDeletePrescriptionMutation,
-  useGetPrescriptionQuery,
 } from '../../../api/prescriptions';
 import Banner from '../../../components/Banner';
 import ButtonRow from '../../../components/ButtonRow';
@@ -18,7 +16,7 @@ import SendAgainButton from '../../../components/prescriptions/SendAgainButton';
 import StatusTimeline from '../../../components/prescriptions/StatusTimeline';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
-import useOfflineQuery from '../../../hooks/useOfflineQuery';
+import usePrescriptionQuery from '../../../hooks/usePrescriptionQuery';
 import useRealtimeRoom from '../../../hooks/useRealtimeRoom';
 import {
   buildPageSources,
@@ -39,7 +37,12 @@ import StatusCard from './StatusCard';
 
 const renderFooter = prescription => {
   if (prescription?.status === 'stored' && prescription.pages.length > 0) {
-    return <SendButton prescription={prescription} />;
+    return (
+      <SendButton
+        prescription={prescription}
+        pageCount={prescription.pages.length}
+      />
+    );
   }
   return (
     prescription?.pharmacy && (
@@ -63,10 +66,7 @@ const renderFooter = prescription => {
 const PrescriptionDetail = ({ prescriptionId }) => {
   const { t } = useTranslation('prescriptions');
   const navigation = useNavigation();
-  const query = useOfflineQuery(
-    useGetPrescriptionQuery({ prescriptionId }),
-    getPrescriptionRecordKey({ prescriptionId }),
-  );
+  const query = usePrescriptionQuery(prescriptionId);
   const [deletePrescription] = useDeletePrescriptionMutation();
   useRealtimeRoom(`prescription:${prescriptionId}`);
   const prescription = query.currentData;

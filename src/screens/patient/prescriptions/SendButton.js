@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 
-const SendButton = ({ prescription }) => {
+const SendButton = ({ prescription, pageCount, ...buttonProps }) => {
   const { t } = useTranslation('prescriptions');
   const navigation = useNavigation();
   const submission = {
     origin: 'stored',
     prescriptionId: prescription.id,
     profileId: prescription.profileId,
-    pageCount: prescription.pages.length,
+    pageCount,
   };
 
   return (
@@ -18,6 +18,7 @@ const SendButton = ({ prescription }) => {
       icon="send-outline"
       label={t('sendToPharmacy')}
       onPress={() => navigation.navigate('PharmacyPicker', { submission })}
+      {...buttonProps}
     />
   );
 };

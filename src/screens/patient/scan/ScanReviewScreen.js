@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
-import FormTextField from '../../../components/form/FormTextField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import BringOriginalBanner from '../../../components/prescriptions/BringOriginalBanner';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
@@ -107,18 +107,20 @@ const ScanReviewScreen = ({ navigation }) => {
       <PageGrid pages={pages} />
       <SectionHeader title={t('review.profile')} />
       <ProfileSelector control={control} />
-      <FormTextField
+      <FormLimitedTextField
         control={control}
         name="title"
         label={t('review.titleField')}
         maxLength={MAX_TITLE_LENGTH}
+        isOptional
         returnKeyType="done"
       />
-      <FormTextField
+      <FormLimitedTextField
         control={control}
         name="note"
         label={t('review.noteField')}
         maxLength={MAX_NOTE_LENGTH}
+        isOptional
         multiline
       />
       <BringOriginalBanner />

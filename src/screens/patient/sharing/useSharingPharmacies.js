@@ -1,5 +1,4 @@
-import { HOME_RECORD_KEY, useGetHomeSummaryQuery } from '../../../api/home';
-import useOfflineQuery from '../../../hooks/useOfflineQuery';
+import useHomeSummaryQuery from '../../../hooks/useHomeSummaryQuery';
 import { upsertById } from '../../../utils/collections';
 
 const getPharmacy = ({ pharmacyId, pharmacyName }) => ({
@@ -9,10 +8,7 @@ const getPharmacy = ({ pharmacyId, pharmacyName }) => ({
 
 /** Returns, once each: `chosenPharmacy`, the favourite, those with a prescription in progress, and those with a consent. */
 const useSharingPharmacies = (chosenPharmacy, consents = []) => {
-  const summary = useOfflineQuery(
-    useGetHomeSummaryQuery(),
-    HOME_RECORD_KEY,
-  ).currentData;
+  const summary = useHomeSummaryQuery().currentData;
   const pharmacies = [
     chosenPharmacy,
     summary?.favouritePharmacy,

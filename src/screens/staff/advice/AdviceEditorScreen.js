@@ -5,14 +5,9 @@ import {
   useDeleteAdviceMutation,
   useSaveAdviceMutation,
 } from '../../../api/advice';
-import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import DeleteButton from '../../../components/DeleteButton';
-import ErrorBanner from '../../../components/ErrorBanner';
+import EditorLayout from '../../../components/EditorLayout';
 import ScreenHeader from '../../../components/ScreenHeader';
-import ScrollScreen from '../../../components/ScrollScreen';
-import DiscardGuard from '../../../components/sheets/DiscardGuard';
-import useFormSubmit from '../../../hooks/useFormSubmit';
 import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
 import AdviceFields from './AdviceFields';
@@ -37,16 +32,13 @@ const AdviceEditorScreen = ({ navigation, route }) => {
     showSuccessToast(message);
   };
 
-  const { submitForm, isSubmitting, submitError } = useFormSubmit(
-    form,
-    async values => {
-      const { status } = await saveAdvice({
-        adviceId,
-        body: buildRequestBody(values),
-      }).unwrap();
-      closeEditor(t(`editor.saved.${status}`));
-    },
-  );
+  const submitAdvice = async values => {
+    const { status } = await saveAdvice({
+      adviceId,
+      body: buildRequestBody(values),
+    }).unwrap();
+    closeEditor(t(`editor.saved.${status}`));
+  };
 
   const submitDeletion = async () => {
     await deleteAdvice({ adviceId }).unwrap();
@@ -54,7 +46,8 @@ const AdviceEditorScreen = ({ navigation, route }) => {
   };
 
   return (
-    <ScrollScreen
+    <EditorLayout
+      form={form}
       header={
         <ScreenHeader
           title={t(advice ? 'editor.edit' : 'editor.new')}
@@ -70,23 +63,12 @@ const AdviceEditorScreen = ({ navigation, route }) => {
           }
         />
       }
-      footer={
-        <>
-          <ErrorBanner error={submitError} />
-          <ButtonRow>
-            <PreviewButton form={form} advice={advice} />
-            <Button
-              label={advice ? t('common:actions.save') : publishLabel}
-              isLoading={isSubmitting}
-              onPress={submitForm}
-            />
-          </ButtonRow>
-        </>
-      }
+      submitLabel={advice ? undefined : publishLabel}
+      secondaryAction={<PreviewButton form={form} advice={advice} />}
+      onSubmit={submitAdvice}
     >
       <AdviceFields control={form.control} advice={advice} />
-      <DiscardGuard isDirty={form.formState.isDirty} />
-    </ScrollScreen>
+    </EditorLayout>
   );
 };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Card from '../../../components/Card';
-import FormTextField from '../../../components/form/FormTextField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import { getPublishedAt } from './adviceForm';
 import InstantFields from './InstantFields';
 
@@ -14,31 +14,22 @@ const MAX_BODY_LENGTH = 10_000;
 const AdviceFields = ({ control, advice }) => {
   const { t } = useTranslation('advice');
 
-  // A rule, not the input's `maxLength`, which would silently cut a pasted text.
-  const buildTextRules = maxLength => ({
-    validate: text => text.trim() !== '' || t('common:validation.required'),
-    maxLength: {
-      value: maxLength,
-      message: t('common:validation.maxLength', { count: maxLength }),
-    },
-  });
-
   return (
     <>
       <Card>
-        <FormTextField
+        <FormLimitedTextField
           control={control}
           name="title"
           label={t('editor.titleField')}
-          rules={buildTextRules(MAX_TITLE_LENGTH)}
+          maxLength={MAX_TITLE_LENGTH}
         />
-        <FormTextField
+        <FormLimitedTextField
           control={control}
           name="body"
           label={t('editor.bodyField')}
           hint={t('editor.bodyHint')}
           multiline
-          rules={buildTextRules(MAX_BODY_LENGTH)}
+          maxLength={MAX_BODY_LENGTH}
           inputStyle={styles.body}
         />
       </Card>

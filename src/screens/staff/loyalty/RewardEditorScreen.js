@@ -9,7 +9,7 @@ import Card from '../../../components/Card';
 import DeleteButton from '../../../components/DeleteButton';
 import EditorLayout from '../../../components/EditorLayout';
 import FormIntegerField from '../../../components/form/FormIntegerField';
-import FormTextField from '../../../components/form/FormTextField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
@@ -69,7 +69,7 @@ const RewardEditorScreen = ({ navigation, route }) => {
       onSubmit={submitReward}
     >
       <Card>
-        <FormTextField
+        <FormLimitedTextField
           control={form.control}
           name="title"
           label={t('editor.title')}
@@ -77,10 +77,6 @@ const RewardEditorScreen = ({ navigation, route }) => {
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('cost')}
-          rules={{
-            validate: title =>
-              title.trim() !== '' || t('common:validation.required'),
-          }}
         />
         <FormIntegerField
           control={form.control}

@@ -7,7 +7,7 @@ import {
 } from '../../../api/messaging';
 import DeleteButton from '../../../components/DeleteButton';
 import EditorLayout from '../../../components/EditorLayout';
-import FormTextField from '../../../components/form/FormTextField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRecordId from '../../../hooks/useRecordId';
 import { MAX_SAVED_REPLY_LENGTH } from '../../../utils/messages';
@@ -51,17 +51,13 @@ const SavedReplyFormScreen = ({ navigation, route }) => {
       }
       onSubmit={submitReply}
     >
-      <FormTextField
+      <FormLimitedTextField
         control={form.control}
         name="text"
         label={t('savedReplies.field')}
         hint={t('savedReplies.hint')}
         maxLength={MAX_SAVED_REPLY_LENGTH}
         multiline
-        rules={{
-          validate: text =>
-            text.trim() !== '' || t('common:validation.required'),
-        }}
       />
     </EditorLayout>
   );

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import Card from '../../../components/Card';
 import FormDateField from '../../../components/form/FormDateField';
-import FormTextField from '../../../components/form/FormTextField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import { getCalendarDate, getTodayDate } from '../../../utils/dates';
 import IntervalFields from './IntervalFields';
 
@@ -58,12 +58,13 @@ const ExceptionFields = ({ form: { control, getValues, setValue } }) => {
           maximumDate={maximumDate}
           rules={{ required, validate: validateEndDate }}
         />
-        <FormTextField
+        <FormLimitedTextField
           control={control}
           name="label"
           label={t('exceptions.label')}
           hint={t('exceptions.labelHint')}
           maxLength={MAX_LABEL_LENGTH}
+          isOptional
         />
       </Card>
       <Card>

@@ -8,8 +8,8 @@ import EditorLayout from '../../../components/EditorLayout';
 import FormAmountField from '../../../components/form/FormAmountField';
 import FormChoiceField from '../../../components/form/FormChoiceField';
 import FormIntegerField from '../../../components/form/FormIntegerField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
-import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRecordId from '../../../hooks/useRecordId';
 import { formatAmount, parseAmount } from '../../../utils/money';
@@ -59,7 +59,7 @@ const ProductEditorScreen = ({ navigation, route }) => {
       onSubmit={submitProduct}
     >
       <Card>
-        <FormTextField
+        <FormLimitedTextField
           control={control}
           name="name"
           label={t('editor.name')}
@@ -67,10 +67,6 @@ const ProductEditorScreen = ({ navigation, route }) => {
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('price')}
-          rules={{
-            validate: name =>
-              name.trim() !== '' || t('common:validation.required'),
-          }}
         />
         <FormAmountField
           control={control}
@@ -85,11 +81,12 @@ const ProductEditorScreen = ({ navigation, route }) => {
             range={{ min: 0, max: MAX_STOCK }}
           />
         )}
-        <FormTextField
+        <FormLimitedTextField
           control={control}
           name="description"
           label={t('editor.description')}
           maxLength={MAX_DESCRIPTION_LENGTH}
+          isOptional
           multiline
         />
       </Card>

@@ -6,8 +6,8 @@ import Card from '../../../components/Card';
 import EditorLayout from '../../../components/EditorLayout';
 import FormChoiceField from '../../../components/form/FormChoiceField';
 import FormIntegerField from '../../../components/form/FormIntegerField';
+import FormLimitedTextField from '../../../components/form/FormLimitedTextField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
-import FormTextField from '../../../components/form/FormTextField';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRecordId from '../../../hooks/useRecordId';
 import { SERVICE_ICONS } from '../../../utils/appointments';
@@ -55,14 +55,12 @@ const ServiceEditorScreen = ({ navigation, route }) => {
       onSubmit={submitService}
     >
       <Card>
-        <FormTextField
+        <FormLimitedTextField
           control={control}
           name="name"
           label={t('service.name')}
           maxLength={MAX_NAME_LENGTH}
-          rules={{
-            validate: name => name.trim() !== '' || t('service.nameRequired'),
-          }}
+          requiredMessage={t('service.nameRequired')}
         />
         <FormChoiceField
           control={control}
@@ -80,12 +78,13 @@ const ServiceEditorScreen = ({ navigation, route }) => {
           label={t('service.duration')}
           range={DURATION_RANGE}
         />
-        <FormTextField
+        <FormLimitedTextField
           control={control}
           name="preparationNotes"
           label={t('service.notes')}
           hint={t('service.notesHint')}
           maxLength={MAX_NOTES_LENGTH}
+          isOptional
           multiline
         />
       </Card>
