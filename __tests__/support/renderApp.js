@@ -32,5 +32,11 @@ export const pressControl = (role, name) =>
 
 export const pressButton = name => pressControl('button', name);
 
+/** Like `pressButton`, for an action whose request the test has yet to complete. */
+export const pressButtonWithoutWaiting = name =>
+  runAndSettle(() => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });
+
 export const typeText = (label, text) =>
   runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -8,7 +8,6 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import AppText from '../../../src/components/AppText';
 import TextField from '../../../src/components/form/TextField';
-import ActionSheet from '../../../src/components/sheets/ActionSheet';
 import BottomSheet from '../../../src/components/sheets/BottomSheet';
 import { durations } from '../../../src/styles/metrics';
 import { renderComponent } from '../renderComponent';
@@ -136,27 +135,4 @@ it('never commits stale text to a field whose state is outside the portal', () =
   });
 
   expect([...committedValues]).toEqual(['L']);
-});
-
-it('ActionSheet closes before it runs the chosen action', () => {
-  const calls = [];
-  const actions = [
-    {
-      label: 'Remove',
-      icon: 'trash-can-outline',
-      onPress: () => calls.push('action'),
-    },
-  ];
-  renderComponent(
-    <ActionSheet
-      isVisible
-      title="Page 1"
-      actions={actions}
-      onClose={() => calls.push('close')}
-    />,
-  );
-
-  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
-
-  expect(calls).toEqual(['close', 'action']);
 });

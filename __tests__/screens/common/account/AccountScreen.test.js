@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { darkColors } from '../../../../src/styles/colors';
 import { resumeAfterMinutes } from '../../../support/background';
 import { buildPharmacist } from '../../../support/builders/users';
 import { buildErrorResponse } from '../../../support/fakeApi';
@@ -62,4 +63,22 @@ it('keeps the new password when the current one is wrong', async () => {
   expect(screen.getByLabelText('New password')).toHaveDisplayValue(
     'a long password',
   );
+});
+
+it('offers a pharmacist the export but not the deletion', async () => {
+  await renderApp({ user: buildPharmacist(), route: 'Account' });
+
+  expect(screen.getByText('Export my data')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete my account')).toBeNull();
+});
+
+it('applies the picked theme at once', async () => {
+  await renderApp({ route: 'Account' });
+  await pressButton(/Theme/);
+
+  await pressControl('radio', 'Dark');
+
+  expect(screen.getByRole('heading', { name: 'Account' })).toHaveStyle({
+    color: darkColors.text,
+  });
 });

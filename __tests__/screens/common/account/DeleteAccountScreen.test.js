@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { readStoredSession } from '../../../../src/api/storedSession';
 import { buildErrorResponse, failConnection } from '../../../support/fakeApi';
-import { pressButtonWithoutWaiting } from '../../../support/pendingPress';
 import { acceptSocket } from '../../../support/phone';
 import {
   pressButton,
+  pressButtonWithoutWaiting,
   renderApp,
   runAndSettle,
   typeText,

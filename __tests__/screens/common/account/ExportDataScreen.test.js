@@ -1,10 +1,9 @@
 import { ReadableStream } from 'node:stream/web';
 import { screen } from '@testing-library/react-native';
-import { buildPharmacist } from '../../../support/builders/users';
 import { buildErrorResponse } from '../../../support/fakeApi';
-import { pressButtonWithoutWaiting } from '../../../support/pendingPress';
 import {
   pressButton,
+  pressButtonWithoutWaiting,
   renderApp,
   runAndSettle,
   typeText,
@@ -127,11 +126,4 @@ it('refreshes an expired access token and then exports', async () => {
   const { sharing } = await submitPassword(exportAccount);
 
   expect(sharing.sharedFiles).toMatchObject([{ content: '{"account":[]}' }]);
-});
-
-it('offers a pharmacist the export but not the deletion', async () => {
-  await renderApp({ user: buildPharmacist(), route: 'Account' });
-
-  expect(screen.getByText('Export my data')).toBeOnTheScreen();
-  expect(screen.queryByText('Delete my account')).toBeNull();
 });

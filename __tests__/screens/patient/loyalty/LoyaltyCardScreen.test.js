@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildLoyaltyCard, buildReward } from '../../../support/builders/shop';
-import { buildPage } from '../../../support/fakeApi';
+import { buildPage, failConnection } from '../../../support/fakeApi';
 import { renderApp } from '../../../support/renderApp';
 
 const openCard = points => {
@@ -27,4 +27,21 @@ it('shows the missing points instead of Redeem', async () => {
 
   expect(screen.getByText('100 points · 1 to go')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Redeem/ })).toBeNull();
+});
+
+it('shows the member code after an offline restart', async () => {
+  const card = buildLoyaltyCard({ memberCode: '4TR9WHC3' });
+  const { adapters, user } = await renderApp({
+    handlers: { listLoyaltyCards: buildPage([card]) },
+  });
+  screen.unmount();
+
+  await renderApp({
+    user,
+    adapters: { ...adapters, fetch: failConnection },
+    route: 'LoyaltyCard',
+    params: { pharmacyId: card.pharmacyId },
+  });
+
+  expect(screen.getByText('4TR9 WHC3')).toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildHomeSummary } from '../../../support/builders/home';
 import {
   buildAdvice,
   buildOpeningException,
   buildOpeningStatus,
+  buildPharmacy,
   buildPharmacyDetail,
 } from '../../../support/builders/pharmacies';
 import { buildErrorResponse, buildPage } from '../../../support/fakeApi';
@@ -87,4 +89,22 @@ it('hides an article that expired after the list was loaded', async () => {
   await pressButton(/Getting through winter/);
 
   expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+});
+
+it('removes the favourite', async () => {
+  const favouritePharmacy = buildPharmacy();
+  const { api } = await renderDetail(favouritePharmacy, {
+    getHomeSummary: buildHomeSummary({ favouritePharmacy }),
+  });
+  api.setHandlers({
+    clearFavouritePharmacy: () => undefined,
+    getHomeSummary: buildHomeSummary(),
+  });
+
+  await pressButton('Remove favourite');
+
+  expect(api.getRequests('clearFavouritePharmacy')).toHaveLength(1);
+  expect(
+    screen.getByRole('button', { name: 'Set as favourite' }),
+  ).toBeEnabled();
 });

@@ -5,7 +5,7 @@ import { buildPharmacist } from '../../../support/builders/users';
 import { buildPage } from '../../../support/fakeApi';
 import { pressButton, renderApp, typeText } from '../../../support/renderApp';
 
-const saveCost = async text => {
+const openEditor = async () => {
   const reward = buildReward();
   const phone = await renderApp({
     user: buildPharmacist(),
@@ -13,6 +13,11 @@ const saveCost = async text => {
     handlers: { listRewards: buildPage([reward]), saveReward: reward },
   });
   await pressButton(/Lip balm/);
+  return phone;
+};
+
+const saveCost = async text => {
+  const phone = await openEditor();
   await typeText('Cost in points', text);
   await pressButton('Save');
   return phone;
@@ -31,4 +36,32 @@ it('refuses a cost of zero', async () => {
   await saveCost('0');
 
   expect(screen.getByText(/whole number from 1/)).toBeOnTheScreen();
+});
+
+it('returns to the list without a deleted reward', async () => {
+  const { api } = await openEditor();
+  api.setHandlers({
+    deleteReward: () => undefined,
+    listRewards: buildPage([]),
+  });
+
+  await pressButton('Delete reward');
+  await pressButton('Delete');
+
+  expect(api.getRequests('deleteReward')).toMatchObject([
+    { params: { rewardId: buildReward().id } },
+  ]);
+  expect(
+    screen.getByRole('heading', { name: /^No rewards/ }),
+  ).toBeOnTheScreen();
+});
+
+it('refuses a long title instead of cutting it', async () => {
+  const { api } = await openEditor();
+  await typeText('Reward', 'a'.repeat(121));
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/120 characters/);
+  expect(api.getRequests('saveReward')).toEqual([]);
 });

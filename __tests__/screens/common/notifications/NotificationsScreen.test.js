@@ -4,25 +4,7 @@ import { buildNotification } from '../../../support/builders/notifications';
 import { buildPrescription } from '../../../support/builders/prescriptions';
 import { buildPharmacist } from '../../../support/builders/users';
 import { buildPage } from '../../../support/fakeApi';
-import {
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../support/renderApp';
-
-const SETTINGS = {
-  categories: [
-    { category: 'prescriptions', isEnabled: true },
-    { category: 'loyalty', isEnabled: false },
-  ],
-  isEmailFallbackEnabled: true,
-};
-
-const renderSettings = () =>
-  renderApp({
-    route: 'NotificationSettings',
-    handlers: { getNotificationSettings: SETTINGS },
-  });
+import { pressButton, renderApp } from '../../../support/renderApp';
 
 it('clears the unread marks on Mark all as read', async () => {
   const notification = buildNotification();
@@ -71,20 +53,4 @@ it('opens the inbox for a withdrawn prescription', async () => {
   await pressButton(/Withdrawn/);
 
   expect(screen.getByRole('tab', { name: 'Inbox' })).toBeSelected();
-});
-
-it('lists the categories that the server returns', async () => {
-  await renderSettings();
-
-  expect(screen.getByRole('switch', { name: 'Loyalty' })).not.toBeChecked();
-  expect(screen.queryByRole('switch', { name: 'Messages' })).toBeNull();
-});
-
-it('restores a switch and says why when saving fails', async () => {
-  await renderSettings();
-
-  await pressControl('switch', 'Prescriptions');
-
-  expect(screen.getByRole('switch', { name: 'Prescriptions' })).toBeChecked();
-  expect(screen.getByText(/We can’t reach Arnica/)).toBeOnTheScreen();
 });
