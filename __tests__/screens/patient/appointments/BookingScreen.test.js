@@ -131,3 +131,13 @@ it('offers Retry when the slots fail to load', async () => {
 
   expect(getRadio('09:00')).toBeOnTheScreen();
 });
+
+it('asks to send notifications after a booking', async () => {
+  const { adapters } = await renderBooking();
+  const requestPermission = jest.spyOn(adapters.permissions, 'request');
+  await pressControl('radio', '09:00');
+
+  await pressButton(CONFIRM_LABEL);
+
+  expect(requestPermission).toHaveBeenCalledWith('notifications');
+});

@@ -189,3 +189,12 @@ it('has no composer when the pharmacy does not offer the app', async () => {
   expect(screen.getByText(/Call them instead/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Write a message')).toBeNull();
 });
+
+it('asks to send notifications after a message', async () => {
+  const { adapters } = await renderThread();
+  const requestPermission = jest.spyOn(adapters.permissions, 'request');
+
+  await sendText('Is it ready?');
+
+  expect(requestPermission).toHaveBeenCalledWith('notifications');
+});

@@ -106,3 +106,14 @@ it('asks for the missing self profile before reserving', async () => {
   expect(screen.getByLabelText('First name')).toBeOnTheScreen();
   expect(api.getRequests('createReservation')).toEqual([]);
 });
+
+it('asks to send notifications after a reservation', async () => {
+  const { adapters } = await openCart({
+    createReservation: buildReservation(),
+  });
+  const requestPermission = jest.spyOn(adapters.permissions, 'request');
+
+  await pressButton('Confirm reservation');
+
+  expect(requestPermission).toHaveBeenCalledWith('notifications');
+});

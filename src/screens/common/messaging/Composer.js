@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import FieldMessage from '../../../components/form/FieldMessage';
 import IconButton from '../../../components/IconButton';
+import useAdapters from '../../../hooks/useAdapters';
 import usePendingAction from '../../../hooks/usePendingAction';
 import {
   messageDraftChanged,
@@ -30,6 +31,7 @@ const Composer = ({ conversation, children }) => {
   const navigation = useNavigation();
   const { image, reference } = useRoute().params;
   const dispatch = useDispatch();
+  const { permissions } = useAdapters();
   const styles = useStyles();
   const key = getConversationKey(conversation);
   const draft = useSelector(state => selectMessageDraft(state, key));
@@ -51,6 +53,7 @@ const Composer = ({ conversation, children }) => {
     }
     dispatch(messageDraftSent({ key, text: draft }));
     navigation.setParams({ image: undefined, reference: undefined });
+    permissions.request('notifications');
   });
 
   return (

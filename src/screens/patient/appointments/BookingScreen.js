@@ -23,7 +23,7 @@ import useSlotSelection from './useSlotSelection';
 const BookingScreen = ({ navigation, route }) => {
   const { pharmacyId, pharmacyName } = route.params;
   const { t } = useTranslation('appointments');
-  const { haptics } = useAdapters();
+  const { haptics, permissions } = useAdapters();
   const appointmentId = useRecordId();
   const [bookAppointment] = useBookAppointmentMutation();
 
@@ -59,6 +59,7 @@ const BookingScreen = ({ navigation, route }) => {
     haptics.notifySuccess();
     navigation.replace('AppointmentDetail', { appointmentId });
     showSuccessToast(t('booking.success'));
+    await permissions.request('notifications');
   };
 
   return (

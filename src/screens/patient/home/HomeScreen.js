@@ -1,3 +1,6 @@
+import { useSelector } from 'react-redux';
+
+import { LOYALTY_CARDS_RECORD_KEY } from '../../../api/loyalty';
 import ListSkeleton from '../../../components/ListSkeleton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import ProfileInvitation from '../../../components/profiles/ProfileInvitation';
@@ -5,6 +8,7 @@ import QueryBoundary from '../../../components/QueryBoundary';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useHomeSummaryQuery from '../../../hooks/useHomeSummaryQuery';
 import useSavedAppointments from '../../../hooks/useSavedAppointments';
+import { selectOfflineRecord } from '../../../redux/slices/offlineRecordsSlice';
 import ActivePrescriptions from './ActivePrescriptions';
 import DueDoses from './DueDoses';
 import DueRenewals from './DueRenewals';
@@ -21,6 +25,11 @@ import UnreadMessagesRow from './UnreadMessagesRow';
 const HomeScreen = () => {
   const query = useHomeSummaryQuery();
   const [nextAppointment] = useSavedAppointments().appointments;
+  const firstCard = useSelector(
+    state => selectOfflineRecord(state, LOYALTY_CARDS_RECORD_KEY)?.data[0],
+  );
+  // The summary holds only the card of the favourite pharmacy.
+  const loyaltyCard = query.currentData?.loyaltyCard ?? firstCard;
 
   return (
     <ScrollScreen header={<HomeHeader />} onRefresh={query.refetch}>
@@ -43,9 +52,7 @@ const HomeScreen = () => {
               {nextAppointment && (
                 <NextAppointmentTile appointment={nextAppointment} />
               )}
-              {summary.loyaltyCard && (
-                <LoyaltyTile card={summary.loyaltyCard} />
-              )}
+              {loyaltyCard && <LoyaltyTile card={loyaltyCard} />}
             </HomeTiles>
             <FavouritePharmacyCard />
           </>

@@ -56,21 +56,19 @@ const ConfirmSendScreen = ({ navigation, route }) => {
     <ScrollScreen
       header={<ScreenHeader title={t('confirm.title')} />}
       footer={
-        <Button
-          icon="send-outline"
-          label={t('confirm.action')}
-          onPress={confirmSubmission}
-        />
+        <>
+          <ErrorBanner error={submitError} />
+          <Button
+            icon="send-outline"
+            label={t('confirm.action')}
+            onPress={confirmSubmission}
+          />
+        </>
       }
     >
-      <ErrorBanner error={submitError} />
       <View style={styles.introduction}>
-        <AppText variant="title" align="center">
-          {t('confirm.heading')}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {t('confirm.message')}
-        </AppText>
+        <AppText variant="title">{t('confirm.heading')}</AppText>
+        <AppText color="textMuted">{t('confirm.message')}</AppText>
       </View>
       {profile && (
         <Card>
@@ -90,7 +88,6 @@ const ConfirmSendScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   introduction: {
-    alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },

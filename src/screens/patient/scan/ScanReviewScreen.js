@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
@@ -33,6 +34,8 @@ const ScanReviewScreen = ({ navigation }) => {
   const pages = useSelector(selectScanPages);
   const profiles = useSelector(selectProfiles);
   const prescriptionId = useRecordId();
+  const scrollViewRef = useRef(null);
+  const profileOffsetRef = useRef(0);
   // With several profiles none is preselected, so that a scan never goes under the wrong name by default.
   const { control, handleSubmit } = useForm({
     defaultValues: {
@@ -55,6 +58,13 @@ const ScanReviewScreen = ({ navigation }) => {
     note: note.trim() || null,
   });
 
+  // Under two rows of pages, a small phone does not show the profile's error.
+  const revealProfileError = errors => {
+    if (errors.profileId) {
+      scrollViewRef.current.scrollTo({ y: profileOffsetRef.current });
+    }
+  };
+
   const storeScan = handleSubmit(async fields => {
     try {
       await dispatch(saveDraft({ ...buildScan(fields), pharmacy: null }));
@@ -65,20 +75,23 @@ const ScanReviewScreen = ({ navigation }) => {
     haptics.notifySuccess();
     navigation.popTo('PatientTabs', { screen: 'Prescriptions', params: {} });
     showSuccessToast(t('review.saved'));
-  });
+  }, revealProfileError);
 
-  const choosePharmacy = handleSubmit(fields =>
-    navigation.navigate('PharmacyPicker', {
-      submission: {
-        origin: 'scan',
-        ...buildScan(fields),
-        pageCount: pages.length,
-      },
-    }),
+  const choosePharmacy = handleSubmit(
+    fields =>
+      navigation.navigate('PharmacyPicker', {
+        submission: {
+          origin: 'scan',
+          ...buildScan(fields),
+          pageCount: pages.length,
+        },
+      }),
+    revealProfileError,
   );
 
   return (
     <ScrollScreen
+      ref={scrollViewRef}
       background="surface"
       header={<ScreenHeader title={t('review.title')} />}
       footer={
@@ -105,7 +118,13 @@ const ScanReviewScreen = ({ navigation }) => {
         })}
       />
       <PageGrid pages={pages} />
-      <SectionHeader title={t('review.profile')} />
+      <View
+        onLayout={({ nativeEvent }) => {
+          profileOffsetRef.current = nativeEvent.layout.y;
+        }}
+      >
+        <SectionHeader title={t('review.profile')} />
+      </View>
       <ProfileSelector control={control} />
       <FormLimitedTextField
         control={control}

@@ -10,7 +10,7 @@ import { cartSubmitted, selectCart } from '../../../redux/slices/cartsSlice';
 
 /** Submits the cart, and opens its reservation once it exists, even if the response was lost. */
 const useCartSubmission = pharmacyId => {
-  const { haptics } = useAdapters();
+  const { haptics, permissions } = useAdapters();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const cart = useSelector(state => selectCart(state, pharmacyId));
@@ -26,8 +26,9 @@ const useCartSubmission = pharmacyId => {
     if (isReserved) {
       haptics.notifySuccess();
       navigation.replace('Reservation', { reservationId });
+      permissions.request('notifications');
     }
-  }, [haptics, isReserved, navigation, reservationId]);
+  }, [haptics, isReserved, navigation, permissions, reservationId]);
 
   const submitCart = () => {
     const lines = cart.lines.map(({ id, qty }) => ({ productId: id, qty }));

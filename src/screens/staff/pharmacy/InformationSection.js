@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
-import SectionHeader from '../../../components/SectionHeader';
+import RowGroup from '../../../components/RowGroup';
 import useOpeningStatus from '../../../hooks/useOpeningStatus';
 import { formatOpeningStatus } from '../../../utils/openingStatus';
 import PhoneSheet from './PhoneSheet';
@@ -18,8 +17,7 @@ const InformationSection = ({ pharmacy }) => {
 
   return (
     <>
-      <SectionHeader title={t('staff.information')} />
-      <Card>
+      <RowGroup title={t('staff.information')}>
         <ListRow
           icon="clock-outline"
           tone="primary"
@@ -47,7 +45,7 @@ const InformationSection = ({ pharmacy }) => {
           subtitle={phone ?? t('phone.missing')}
           onPress={() => setIsEditingPhone(true)}
         />
-      </Card>
+      </RowGroup>
       <PhoneSheet
         isVisible={isEditingPhone}
         phone={phone}

@@ -12,7 +12,7 @@ import PatientNote from './PatientNote';
 import RepeatBadge from './RepeatBadge';
 import WaitingTimeBadge from './WaitingTimeBadge';
 
-const InboxCard = ({ prescription }) => {
+const InboxCard = ({ prescription, isSearchResult = false }) => {
   const {
     id: prescriptionId,
     status,
@@ -51,7 +51,7 @@ const InboxCard = ({ prescription }) => {
           handlerName && t('handledBy', { name: handlerName }),
         ]}
         badge={
-          isInProgress(status) ? (
+          isInProgress(status) && !isSearchResult ? (
             <WaitingTimeBadge prescription={prescription} />
           ) : (
             <StatusBadge status={status} />

@@ -18,7 +18,10 @@ import TabHeader from '../../../components/TabHeader';
 import UnderlineTabs from '../../../components/UnderlineTabs';
 import useAdapters from '../../../hooks/useAdapters';
 import { selectUser } from '../../../redux/slices/sessionSlice';
-import { CLOSED_STATUSES } from '../../../utils/prescriptions';
+import {
+  CLOSED_STATUSES,
+  IN_PROGRESS_STATUSES,
+} from '../../../utils/prescriptions';
 import InboxCard from './InboxCard';
 
 const TAB_STATUSES = {
@@ -29,17 +32,30 @@ const TAB_STATUSES = {
   past: CLOSED_STATUSES,
 };
 
+// A customer at the counter gives a name, not a status.
+const SEARCH_TAB_STATUSES = {
+  inProgress: IN_PROGRESS_STATUSES,
+  past: CLOSED_STATUSES,
+};
+
 const renderCard = ({ item }) => <InboxCard prescription={item} />;
+
+const renderSearchResult = ({ item }) => (
+  <InboxCard prescription={item} isSearchResult />
+);
 
 const StaffInboxScreen = () => {
   const { t } = useTranslation('staffPrescriptions');
   const { permissions } = useAdapters();
   const { pharmacyName } = useSelector(selectUser);
-  const [tab, setTab] = useState('sent');
+  const [selectedTab, setSelectedTab] = useState('sent');
   const [search, setSearch] = useState('');
+  const statusesByTab = search ? SEARCH_TAB_STATUSES : TAB_STATUSES;
+  const tabs = Object.keys(statusesByTab);
+  const tab = tabs.includes(selectedTab) ? selectedTab : tabs[0];
   const { data: counts } = useCountStaffPrescriptionsQuery();
   const query = usePageStaffPrescriptionsInfiniteQuery({
-    status: TAB_STATUSES[tab].join(','),
+    status: statusesByTab[tab].join(','),
     search,
   });
   const emptyKey = search ? 'inbox.noMatch' : `inbox.empty.${tab}`;
@@ -62,20 +78,20 @@ const StaffInboxScreen = () => {
           }
         >
           <UnderlineTabs
-            options={Object.keys(TAB_STATUSES).map(value => ({
+            options={tabs.map(value => ({
               value,
               label: t(`inbox.tabs.${value}`),
               count: counts?.[value],
             }))}
             value={tab}
-            onChange={setTab}
+            onChange={setSelectedTab}
           />
         </TabHeader>
       }
     >
       <PagedList
         query={query}
-        renderItem={renderCard}
+        renderItem={search ? renderSearchResult : renderCard}
         header={
           <>
             <DebouncedSearchField

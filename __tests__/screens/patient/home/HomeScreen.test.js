@@ -6,6 +6,8 @@ import {
   buildPrescription,
   buildSummary,
 } from '../../../support/builders/prescriptions';
+import { buildLoyaltyCard } from '../../../support/builders/shop';
+import { buildPage } from '../../../support/fakeApi';
 import { renderApp } from '../../../support/renderApp';
 
 const renderHome = (summary, handlers) =>
@@ -49,4 +51,13 @@ it('lists a ready prescription first, with the closing time', async () => {
   );
 
   expect(screen.getByText('Collect today until 19:30')).toBeOnTheScreen();
+});
+
+it('shows the loyalty balance without a favourite pharmacy', async () => {
+  await renderHome(
+    {},
+    { listLoyaltyCards: buildPage([buildLoyaltyCard({ points: 150 })]) },
+  );
+
+  expect(screen.getByText('150 points')).toBeOnTheScreen();
 });
