@@ -8,6 +8,7 @@ import {
   readAllergies,
 } from './support/healthRecord';
 import { relaunchApp, submitSignIn } from './support/phone';
+import { readOfflineRecord } from './support/storage';
 
 const SEEDS = (process.env.ARNICA_E2E_SEEDS ?? '1,2').split(',');
 const STEP_COUNT = 30;
@@ -81,6 +82,12 @@ const editRandomRecord = async (page, pickItem, expected, newSubstance) => {
   return editAllergy(page, substance, expected[substance]);
 };
 
+/** Resolves the phone's estimate of the server's time, with which it dates an edit. */
+const readEditTime = async page => {
+  const { clockOffsetMs } = await readOfflineRecord(page, 'healthRecords');
+  return clockOffsetMs + (await page.evaluate(() => Date.now()));
+};
+
 const readServerAllergies = async patient => {
   const { items } = await patient.api.get('/allergies?limit=100');
   return Object.fromEntries(items.map(item => [item.substance, item.severity]));
@@ -97,8 +104,15 @@ for (const seed of SEEDS) {
       CLOCK_SKEWS_MS.map(skewMs => openPhone(openApp, patient, skewMs)),
     );
     const expected = {};
+    let lastEditTime = 0;
+    // An estimate can be off by a request's duration, so two edits that are closer than that have no defined order.
+    const editInOrder = async (page, newSubstance) => {
+      await expect.poll(() => readEditTime(page)).toBeGreaterThan(lastEditTime);
+      await editRandomRecord(page, pickItem, expected, newSubstance);
+      lastEditTime = await readEditTime(page);
+    };
     for (let index = 0; index < MAX_RECORD_COUNT; index += 1) {
-      await editRandomRecord(pages[0], pickItem, expected, `Initial${index}x`);
+      await editInOrder(pages[0], `Initial${index}x`);
     }
     await expect.poll(() => readAllergies(pages[1])).toEqual(expected);
     await Promise.all(pages.map(page => page.context().setOffline(true)));
@@ -114,10 +128,14 @@ for (const seed of SEEDS) {
         await dropNextResponse(page);
       }
       await (action === 'edit'
-        ? editRandomRecord(page, pickItem, expected, `Added${step}x`)
+        ? editInOrder(page, `Added${step}x`)
         : connectBriefly(page));
     }
-    await Promise.all(pages.map(page => page.context().setOffline(false)));
+    for (const page of pages) {
+      // Unused drops could exhaust the outbox's three retries.
+      await page.unrouteAll({ behavior: 'wait' });
+      await page.context().setOffline(false);
+    }
 
     await expect.poll(() => readServerAllergies(patient)).toEqual(expected);
     for (const page of pages) {

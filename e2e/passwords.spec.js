@@ -1,3 +1,4 @@
+import { invitePharmacist } from '../dev/factories/accounts';
 import { expect, test } from './support/fixtures';
 import {
   fillField,
@@ -70,4 +71,27 @@ test('a password change signs the other phone out', async ({
 
   await expect(getHeading(page, 'Account')).toBeVisible();
   await expect(getButton(otherPage, 'Create an account')).toBeVisible();
+});
+
+test('an invited pharmacist sets a first password and reaches the inbox', async ({
+  backend,
+  openApp,
+  pharmacy,
+  readEmailedCode,
+}) => {
+  const email = await invitePharmacist(backend, { pharmacy });
+  const page = await openApp();
+
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Forgot password?');
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Verification code', await readEmailedCode(email));
+  await fillField(page, 'New password', NEW_PASSWORD);
+  await pressButton(page, 'Save password');
+  await pressButton(page, 'Sign in');
+  await fillField(page, 'Password', NEW_PASSWORD);
+  await pressButton(page, 'Sign in');
+
+  await expect(page.getByText(pharmacy.name)).toBeVisible();
 });

@@ -62,8 +62,8 @@ const createPatient = async (
   };
 };
 
-/** Invites a pharmacist to `pharmacy` and sets their password as the invitation tells them to. */
-const createPharmacist = async (
+/** Invites a pharmacist to `pharmacy`, and resolves their email address. */
+const invitePharmacist = async (
   backend,
   {
     pharmacy,
@@ -80,6 +80,12 @@ const createPharmacist = async (
     `--first-name=${firstName}`,
     `--last-name=${lastName}`,
   ]);
+  return email;
+};
+
+/** Invites a pharmacist and sets their password as the invitation tells them to. */
+const createPharmacist = async (backend, options) => {
+  const email = await invitePharmacist(backend, options);
   const api = createApiClient(backend);
   await api.post('/auth/forgot', { email });
   const code = await readEmailedCode(backend, email);
@@ -91,6 +97,7 @@ module.exports = {
   createPatient,
   createPharmacist,
   createUniqueEmail,
+  invitePharmacist,
   PASSWORD,
   signIn,
 };

@@ -4,6 +4,9 @@ import { fillField, getButton, openTab, pressButton } from './locators';
 export const openAllergies = async page => {
   await openTab(page, 'Health');
   await openTab(page, 'Allergies');
+  await expect(
+    page.getByRole('tab', { name: 'Allergies', selected: true }),
+  ).toBeVisible();
 };
 
 const waitForList = page => expect(getButton(page, 'Save')).toBeHidden();

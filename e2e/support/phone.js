@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { getEnvironment } from './environment';
+import { getPreviewFilePath } from './preview';
 import { createTranslator } from './translations';
 
 export const launchApp = async (page, permissions) => {
@@ -36,8 +37,8 @@ export const submitSignIn = async (
 /** Kills and restarts the app, with its storage intact. */
 export const relaunchApp = async page => {
   // A phone has the app installed, so its files must load while the context is offline.
-  await page.route(`${getEnvironment().previewUrl}/**`, async route =>
-    route.fulfill({ response: await route.fetch() }),
+  await page.route(`${getEnvironment().previewUrl}/**`, route =>
+    route.fulfill({ path: getPreviewFilePath(route.request().url()) }),
   );
   // Chromium treats a page served by a route as a public site, which needs this permission to call the API.
   await page.context().grantPermissions(['local-network-access']);

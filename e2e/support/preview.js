@@ -60,6 +60,15 @@ export const exportPreview = async () => {
   fs.writeFileSync(MANIFEST_PATH, manifest);
 };
 
+/** Returns the path of the exported file that `url` names. */
+export const getPreviewFilePath = url => {
+  const { pathname } = new URL(url);
+  return path.join(
+    OUTPUT_DIRECTORY,
+    pathname === '/' ? 'index.html' : decodeURIComponent(pathname),
+  );
+};
+
 export const servePreview = async () => {
   const serveFile = serveStatic(OUTPUT_DIRECTORY);
   const server = http
