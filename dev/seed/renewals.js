@@ -1,13 +1,11 @@
 const { randomUUID } = require('node:crypto');
-const { addDays, addMinutes, format } = require('date-fns');
+const { addMinutes } = require('date-fns');
+const { getDateInDays } = require('../factories/appointments');
 
 const findPrescription = async (patient, predicate) => {
   const { items } = await patient.api.get('/prescriptions');
   return items.find(predicate);
 };
-
-const getFutureDate = dayCount =>
-  format(addDays(new Date(), dayCount), 'yyyy-MM-dd');
 
 const seedRenewals = async ({
   patients: { camille, henri, malik, marie },
@@ -29,10 +27,10 @@ const seedRenewals = async ({
   };
 
   await setRenewal('Blood pressure', {
-    validUntil: getFutureDate(92),
+    validUntil: getDateInDays(92),
     renewalWeeks: 12,
   });
-  await setRenewal('Asthma renewal', { validUntil: getFutureDate(12) });
+  await setRenewal('Asthma renewal', { validUntil: getDateInDays(12) });
   await henri.api.post(`${await findRoute(henri, 'collected')}/repeat`, {
     id: randomUUID(),
   });

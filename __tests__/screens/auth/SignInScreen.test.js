@@ -3,6 +3,7 @@ import { buildPatient, buildSession } from '../../support/builders/users';
 import { buildErrorResponse, failConnection } from '../../support/fakeApi';
 import {
   pressButton,
+  pressButtonWithoutWaiting,
   renderApp,
   runAndSettle,
   typeText,
@@ -123,10 +124,7 @@ it('shows an error within 15 s and keeps the input when the API does not answer'
     new Promise((_resolve, reject) =>
       signal.addEventListener('abort', () => reject(signal.reason)),
     );
-  // `pressButton` would await the request, which ends only once the time advances.
-  await runAndSettle(() => {
-    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  });
+  await pressButtonWithoutWaiting('Sign in');
 
   await runAndSettle(() => advanceTime(14_000));
 

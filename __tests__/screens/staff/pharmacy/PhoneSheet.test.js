@@ -29,10 +29,7 @@ it('saves the number without its outer spaces', async () => {
 
 it('shows a refusal beside the field', async () => {
   const body = { code: 'validation_failed', fields: { phone: 'invalid' } };
-  await typeNumber(
-    '12',
-    () => new Response(JSON.stringify(body), { status: 422 }),
-  );
+  await typeNumber('12', () => Response.json(body, { status: 422 }));
 
   await pressButton('Save');
 
