@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { FIRST_CONNECTION_TIMEOUT_MS } from '../../src/sync/realtime/missedEvents';
 import { CONFIG, createPhone } from './phone';
 import { advanceTime } from './startStore';
 
@@ -18,7 +19,8 @@ export const runAndSettle = async (action = () => {}) => {
 export const renderApp = async ({ route, params, ...phoneOptions } = {}) => {
   const phone = await createPhone(phoneOptions);
   render(<App adapters={phone.adapters} config={CONFIG} />);
-  await runAndSettle();
+  await act(() => advanceTime());
+  await runAndSettle(() => advanceTime(FIRST_CONNECTION_TIMEOUT_MS));
   if (route) {
     await runAndSettle(() => navigationRef.navigate(route, params));
   }
@@ -29,6 +31,12 @@ export const pressControl = (role, name) =>
   runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
 
 export const pressButton = name => pressControl('button', name);
+
+/** Like `pressButton`, for an action whose request the test has yet to complete. */
+export const pressButtonWithoutWaiting = name =>
+  runAndSettle(() => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });
 
 export const typeText = (label, text) =>
   runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -23,7 +23,7 @@ import useSlotSelection from './useSlotSelection';
 const BookingScreen = ({ navigation, route }) => {
   const { pharmacyId, pharmacyName } = route.params;
   const { t } = useTranslation('appointments');
-  const { haptics } = useAdapters();
+  const { haptics, permissions } = useAdapters();
   const appointmentId = useRecordId();
   const [bookAppointment] = useBookAppointmentMutation();
 
@@ -33,7 +33,10 @@ const BookingScreen = ({ navigation, route }) => {
     { refetchOnMountOrArgChange: true },
   );
   const services = servicesQuery.currentData ?? [];
-  const service = services.find(({ id }) => id === serviceId);
+  const service =
+    services.length === 1 && !serviceId
+      ? services[0]
+      : services.find(({ id }) => id === serviceId);
   const selection = useSlotSelection(pharmacyId, service?.id);
 
   const [selectedProfileId, setSelectedProfileId] = useState(null);
@@ -56,6 +59,7 @@ const BookingScreen = ({ navigation, route }) => {
     haptics.notifySuccess();
     navigation.replace('AppointmentDetail', { appointmentId });
     showSuccessToast(t('booking.success'));
+    await permissions.request('notifications');
   };
 
   return (

@@ -2,26 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
-import SectionHeader from '../../../components/SectionHeader';
-import BottomSheet from '../../../components/sheets/BottomSheet';
+import RowGroup from '../../../components/RowGroup';
 import useOpeningStatus from '../../../hooks/useOpeningStatus';
 import { formatOpeningStatus } from '../../../utils/openingStatus';
-import PhoneForm from './PhoneForm';
+import PhoneSheet from './PhoneSheet';
 
 const InformationSection = ({ pharmacy }) => {
   const { t } = useTranslation('pharmacies');
   const navigation = useNavigation();
   const status = useOpeningStatus(pharmacy);
   const [isEditingPhone, setIsEditingPhone] = useState(false);
-  const closePhoneSheet = () => setIsEditingPhone(false);
   const { openingHours, openingExceptions, phone } = pharmacy;
 
   return (
     <>
-      <SectionHeader title={t('staff.information')} />
-      <Card>
+      <RowGroup title={t('staff.information')}>
         <ListRow
           icon="clock-outline"
           tone="primary"
@@ -49,14 +45,12 @@ const InformationSection = ({ pharmacy }) => {
           subtitle={phone ?? t('phone.missing')}
           onPress={() => setIsEditingPhone(true)}
         />
-      </Card>
-      <BottomSheet
+      </RowGroup>
+      <PhoneSheet
         isVisible={isEditingPhone}
-        title={t('phone.title')}
-        onClose={closePhoneSheet}
-      >
-        <PhoneForm phone={phone} onSaved={closePhoneSheet} />
-      </BottomSheet>
+        phone={phone}
+        onClose={() => setIsEditingPhone(false)}
+      />
     </>
   );
 };
