@@ -54,6 +54,12 @@ it('destroys the values without freeing the native instance', () => {
   expect(deleteMMKV).not.toHaveBeenCalled();
 });
 
+it('deletes the file of a storage that was not opened since launch', () => {
+  encryptedStorage.destroy(accountId);
+
+  expect(deleteMMKV).toHaveBeenCalledWith(`account-${accountId}`);
+});
+
 it('gives a reopened instance the new key', () => {
   encryptedStorage.open(accountId, 'key');
   encryptedStorage.destroy(accountId);

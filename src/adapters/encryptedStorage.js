@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { getRandomValues } from 'expo-crypto';
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV } from 'react-native-mmkv';
 
 // MMKV takes the key as text of at most 32 bytes, which is 24 bytes in Base64.
 const KEY_BYTE_COUNT = 24;
@@ -45,6 +45,13 @@ export const encryptedStorage = {
     };
   },
 
-  // `deleteMMKV` would free the instance, and the next return to the foreground would crash the app.
-  destroy: accountId => instancesByAccountId.get(accountId)?.clearAll(),
+  destroy: accountId => {
+    const instance = instancesByAccountId.get(accountId);
+    if (instance) {
+      // `deleteMMKV` would free the instance, and the next return to the foreground would crash the app.
+      instance.clearAll();
+    } else {
+      deleteMMKV(getStorageId(accountId));
+    }
+  },
 };
