@@ -24,17 +24,12 @@ pub async fn erase_due_accounts(state: AppState, now: DateTime<Utc>) -> ApiResul
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
 
-    let mut job_result = Ok(());
-    for user_id in user_ids {
-        let result = state
-            .database
-            .run_transaction(async |transaction| {
-                erase_account(transaction, &state, user_id, now).await
-            })
-            .await;
-        job_result = job_result.and(result);
-    }
-    job_result
+    state
+        .database
+        .run_transaction_per_item(user_ids, async |transaction, &user_id| {
+            erase_account(transaction, &state, user_id, now).await
+        })
+        .await
 }
 
 pub async fn count_overdue_erasures(

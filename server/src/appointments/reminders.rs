@@ -22,15 +22,12 @@ pub async fn send_due_reminders(state: AppState, now: DateTime<Utc>) -> ApiResul
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
 
-    let mut job_result = Ok(());
-    for reminder in reminders {
-        let result = state
-            .database
-            .run_transaction(async |transaction| send_reminder(transaction, &reminder, now).await)
-            .await;
-        job_result = job_result.and(result);
-    }
-    job_result
+    state
+        .database
+        .run_transaction_per_item(reminders, async |transaction, reminder| {
+            send_reminder(transaction, reminder, now).await
+        })
+        .await
 }
 
 /// After downtime, a reminder whose appointment has started is dropped.

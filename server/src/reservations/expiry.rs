@@ -20,29 +20,23 @@ pub async fn expire_reservations(state: AppState, now: DateTime<Utc>) -> ApiResu
     .map(|row| (row.id, row.user_id))
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
-    let mut job_result = Ok(());
-    for (id, user_id) in candidates {
-        let result = state
-            .database
-            .run_transaction(async |transaction| {
-                let update = sqlx::query!(
-                    "UPDATE reservations SET status = 'expired', updated_at = ?
+    state
+        .database
+        .run_transaction_per_item(candidates, async |transaction, &(id, user_id)| {
+            let update = sqlx::query!(
+                "UPDATE reservations SET status = 'expired', updated_at = ?
                      WHERE id = ? AND status = 'ready'",
-                    now,
-                    id,
-                );
-                if update.execute(&mut **transaction).await?.rows_affected() == 0 {
-                    return Ok(());
-                }
-                notify_user(transaction, user_id, NotificationKind::ReservationStatus, id, now)
-                    .await?;
-                let row = queries::get_row(transaction, Patient { user_id }, id, now).await?;
-                apply_status_effects(transaction, &row).await
-            })
-            .await;
-        job_result = job_result.and(result);
-    }
-    job_result
+                now,
+                id,
+            );
+            if update.execute(&mut **transaction).await?.rows_affected() == 0 {
+                return Ok(());
+            }
+            notify_user(transaction, user_id, NotificationKind::ReservationStatus, id, now).await?;
+            let row = queries::get_row(transaction, Patient { user_id }, id, now).await?;
+            apply_status_effects(transaction, &row).await
+        })
+        .await
 }
 
 /// Notifies, once, the customer of each ready reservation that is in its last day.

@@ -24,25 +24,20 @@ pub async fn cancel_unprepared_reservations(state: AppState, now: DateTime<Utc>)
     .map(|row| (row.id, Patient { user_id: row.user_id }, row.language))
     .fetch_all(&mut *state.database.acquire().await?)
     .await?;
-    let mut job_result = Ok(());
-    for (id, patient, language) in candidates {
-        let reason = build_reason(language);
-        let reason = state.cipher.encrypt_optional_text(CANCEL_REASON_LABEL, id, Some(&reason));
-        let result = state
-            .database
-            .run_transaction(async |transaction| {
-                let mut row = queries::lock_row(transaction, patient, id, now).await?;
-                if !row.status.is_open() || row.status == ReservationStatus::Ready {
-                    return Ok(());
-                }
-                row.cancel_reason.clone_from(&reason);
-                change_status_as_pharmacy(transaction, &mut row, ReservationStatus::Cancelled, now)
-                    .await
-            })
-            .await;
-        job_result = job_result.and(result);
-    }
-    job_result
+    state
+        .database
+        .run_transaction_per_item(candidates, async |transaction, &(id, patient, language)| {
+            let mut row = queries::lock_row(transaction, patient, id, now).await?;
+            if !row.status.is_open() || row.status == ReservationStatus::Ready {
+                return Ok(());
+            }
+            let reason = build_reason(language);
+            row.cancel_reason =
+                state.cipher.encrypt_optional_text(CANCEL_REASON_LABEL, id, Some(&reason));
+            change_status_as_pharmacy(transaction, &mut row, ReservationStatus::Cancelled, now)
+                .await
+        })
+        .await
 }
 
 fn build_reason(language: Language) -> String {

@@ -39,24 +39,19 @@ pub async fn lock_schedule_shared(
     Ok(())
 }
 
-/// The job that extends every pharmacy's slots. A failure at one pharmacy does not stop the others.
+/// The job that extends every pharmacy's slots.
 pub async fn generate_slots(state: AppState, now: DateTime<Utc>) -> ApiResult<()> {
     let pharmacy_ids = {
         let mut connection = state.database.acquire().await?;
         queries::list_pharmacy_ids_with_services(&mut connection).await?
     };
-    let mut job_result = Ok(());
-    for pharmacy_id in pharmacy_ids {
-        let result = state
-            .database
-            .run_transaction(async |transaction| {
-                let schedule = lock_schedule(transaction, pharmacy_id).await?;
-                sync_slots(transaction, pharmacy_id, &schedule, now).await
-            })
-            .await;
-        job_result = job_result.and(result);
-    }
-    job_result
+    state
+        .database
+        .run_transaction_per_item(pharmacy_ids, async |transaction, &pharmacy_id| {
+            let schedule = lock_schedule(transaction, pharmacy_id).await?;
+            sync_slots(transaction, pharmacy_id, &schedule, now).await
+        })
+        .await
 }
 
 /// The caller must hold the exclusive lock on the pharmacy's row.
