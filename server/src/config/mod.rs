@@ -54,7 +54,7 @@ impl Config {
 pub fn read_pool_settings() -> Result<PoolSettings> {
     Ok(PoolSettings {
         connect_options: read_database_options()?,
-        size: read_with_default("ARNICA_DATABASE_POOL_SIZE", "32")?,
+        size: read_with_default("ARNICA_DATABASE_POOL_SIZE", "48")?,
         acquire_timeout: limits::read_seconds("ARNICA_DATABASE_TIMEOUT_SECONDS", "2")?,
     })
 }

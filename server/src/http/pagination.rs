@@ -44,6 +44,10 @@ impl TimeCursor {
     pub fn new(time: DateTime<Utc>, id: Uuid) -> Self {
         Self { time: time.naive_utc(), id }
     }
+
+    pub fn is_past_every_row(self) -> bool {
+        self.time.and_utc() >= MAX_TIME
+    }
 }
 
 #[derive(Serialize, ToSchema)]

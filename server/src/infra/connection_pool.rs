@@ -18,13 +18,21 @@ pub struct PoolSettings {
     pub acquire_timeout: Duration,
 }
 
+#[derive(Clone, Copy)]
+pub enum CommitMode {
+    /// Each statement commits by itself.
+    Automatic,
+    /// The first statement starts a transaction, which saves the round trip of `BEGIN`.
+    Explicit,
+}
+
 #[derive(Clone)]
 pub struct ConnectionPool(Pool<ConnectionManager>);
 
 impl ConnectionPool {
-    pub fn new(settings: PoolSettings) -> Self {
+    pub fn new(settings: PoolSettings, commit_mode: CommitMode) -> Self {
         let size = settings.size.get() as usize;
-        let builder = Pool::builder(ConnectionManager { settings })
+        let builder = Pool::builder(ConnectionManager { settings, commit_mode })
             .max_size(size)
             // Under light load, the same few connections keep their prepared statements in use.
             .queue_mode(QueueMode::Lifo);
@@ -85,6 +93,7 @@ struct PoolEntry {
 
 struct ConnectionManager {
     settings: PoolSettings,
+    commit_mode: CommitMode,
 }
 
 impl Manager for ConnectionManager {
@@ -95,6 +104,11 @@ impl Manager for ConnectionManager {
         // Unboxed, the handshake's state would enlarge the future of every request and socket.
         let mut connection = Box::pin(self.settings.connect_options.connect()).await?;
         connection.execute("SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED").await?;
+        let commit_statement = match self.commit_mode {
+            CommitMode::Automatic => "SET autocommit = ON",
+            CommitMode::Explicit => "SET autocommit = OFF",
+        };
+        connection.execute(commit_statement).await?;
         Ok(PoolEntry { connection, pinged_at: Instant::now() })
     }
 

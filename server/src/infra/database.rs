@@ -1,4 +1,6 @@
-//! The MySQL pool, and what a commit notifies.
+//! The MySQL pools, and what a commit notifies.
+
+use std::num::NonZeroU32;
 
 use anyhow::{Context, anyhow};
 use sqlx::migrate::MigrateDatabase;
@@ -6,31 +8,43 @@ use sqlx::mysql::MySqlConnectOptions;
 use sqlx::{ConnectOptions, Connection, MySql};
 use tokio::sync::watch;
 
-use super::connection_pool::{ConnectionPool, PoolSettings, PooledConnection};
+use super::connection_pool::{CommitMode, ConnectionPool, PoolSettings, PooledConnection};
 use super::event_bus::EventBus;
 use super::transaction::{Transaction, is_deadlock};
 use crate::error::{ApiError, ApiResult};
 
+const POOL_COUNT: NonZeroU32 = NonZeroU32::new(2).unwrap();
 const MAX_TRANSACTION_ATTEMPTS: u32 = 4;
 
 #[derive(Clone)]
 pub struct Database {
-    pub(super) pool: ConnectionPool,
+    pub(super) statement_pool: ConnectionPool,
+    /// Separate, so that transactions which wait for a lock or the disk delay no read.
+    transaction_pool: ConnectionPool,
     pub event_bus: EventBus,
     pub(super) worker_signal: watch::Sender<()>,
 }
 
 impl Database {
     pub async fn connect(settings: PoolSettings) -> anyhow::Result<Self> {
-        let pool = ConnectionPool::new(settings.clone());
-        pool.acquire().await.with_context(|| describe_failure(&settings.connect_options))?;
-        Ok(Self { pool, event_bus: EventBus::default(), worker_signal: watch::Sender::new(()) })
+        let settings = PoolSettings { size: settings.size.div_ceil(POOL_COUNT), ..settings };
+        let statement_pool = ConnectionPool::new(settings.clone(), CommitMode::Automatic);
+        statement_pool
+            .acquire()
+            .await
+            .with_context(|| describe_failure(&settings.connect_options))?;
+        Ok(Self {
+            statement_pool,
+            transaction_pool: ConnectionPool::new(settings, CommitMode::Explicit),
+            event_bus: EventBus::default(),
+            worker_signal: watch::Sender::new(()),
+        })
     }
 
     /// Returns a connection. Drop it before slow work and before `run_transaction`, so that a
     /// request never waits for a second connection while it holds one.
     pub async fn acquire(&self) -> sqlx::Result<PooledConnection> {
-        self.pool.acquire().await
+        self.statement_pool.acquire().await
     }
 
     /// Commits what `operation` did if it returns `Ok`, and rolls it back otherwise.
@@ -42,7 +56,7 @@ impl Database {
     ) -> ApiResult<T> {
         let mut attempt_count = 1;
         loop {
-            let mut transaction = Transaction::begin(self.acquire().await?).await?;
+            let mut transaction = Transaction::new(self.transaction_pool.acquire().await?);
             match operation.clone()(&mut transaction).await {
                 Ok(value) => {
                     transaction.commit(self).await?;
@@ -78,7 +92,8 @@ impl Database {
     }
 
     pub async fn close(&self) {
-        self.pool.close().await;
+        self.statement_pool.close().await;
+        self.transaction_pool.close().await;
     }
 }
 

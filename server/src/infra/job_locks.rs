@@ -2,7 +2,7 @@
 
 use std::num::NonZeroU32;
 
-use super::connection_pool::{ConnectionPool, PoolSettings};
+use super::connection_pool::{CommitMode, ConnectionPool, PoolSettings};
 use super::database::Database;
 
 /// A named lock belongs to its connection and ends with it, so all of them share one connection
@@ -12,8 +12,11 @@ pub struct JobLocks(ConnectionPool);
 
 impl JobLocks {
     pub fn new(database: &Database) -> Self {
-        let settings = database.pool.get_settings().clone();
-        Self(ConnectionPool::new(PoolSettings { size: NonZeroU32::MIN, ..settings }))
+        let settings = PoolSettings {
+            size: NonZeroU32::MIN,
+            ..database.statement_pool.get_settings().clone()
+        };
+        Self(ConnectionPool::new(settings, CommitMode::Automatic))
     }
 
     /// Returns `false` at once if another instance holds the lock.

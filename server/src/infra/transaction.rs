@@ -13,7 +13,6 @@ const DEADLOCK_SQLSTATE: &str = "40001";
 
 /// An open transaction, from `Database::run_transaction`. Query functions accept it as their
 /// `&mut MySqlConnection`.
-// SQLx's own `begin` is not cancel-safe: it can return a connection to the pool in a transaction.
 pub struct Transaction {
     /// After a cancellation or a panic, the guard closes the connection and MySQL rolls back.
     connection: ScopeGuard<PooledConnection, fn(PooledConnection)>,
@@ -37,14 +36,13 @@ impl Transaction {
         self.wakes_workers = true;
     }
 
-    pub(super) async fn begin(connection: PooledConnection) -> sqlx::Result<Self> {
-        let mut transaction = Self {
+    /// `connection` must have `CommitMode::Explicit`.
+    pub(super) fn new(connection: PooledConnection) -> Self {
+        Self {
             connection: scopeguard::guard(connection, PooledConnection::discard),
             events: Vec::new(),
             wakes_workers: false,
-        };
-        transaction.connection.execute("BEGIN").await?;
-        Ok(transaction)
+        }
     }
 
     pub(super) async fn commit(mut self, database: &Database) -> sqlx::Result<()> {

@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::email_fallback::ACKNOWLEDGEMENT_TIMEOUT;
 use super::models::Notification;
-use super::queries::{self, NotificationRow};
+use super::queries::{self, NotificationRow, Recipient};
 use super::{NotificationKind, events};
 use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
@@ -15,7 +15,18 @@ pub async fn notify_user(
     target_id: Uuid,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    deliver_notification(transaction, user_id, NotificationRow::new(kind, target_id, now)).await
+    deliver_to_user(transaction, user_id, NotificationRow::new(kind, target_id, now)).await
+}
+
+/// Like `notify_user`, for a caller that has already read `recipient` for the category of `kind`.
+pub async fn notify_recipient(
+    transaction: &mut Transaction,
+    recipient: Recipient,
+    kind: NotificationKind,
+    target_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    deliver_to_recipient(transaction, recipient, NotificationRow::new(kind, target_id, now)).await
 }
 
 /// Notifies a user of their own action. The notification is already read, and is never emailed.
@@ -27,7 +38,7 @@ pub async fn notify_acting_user(
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     let row = NotificationRow { is_read: true, ..NotificationRow::new(kind, target_id, now) };
-    deliver_notification(transaction, user_id, row).await
+    deliver_to_user(transaction, user_id, row).await
 }
 
 pub async fn notify_pharmacy_staff(
@@ -66,20 +77,27 @@ pub async fn mark_target_read(
     Ok(())
 }
 
-async fn deliver_notification(
+async fn deliver_to_user(
     transaction: &mut Transaction,
     user_id: Uuid,
     row: NotificationRow,
 ) -> ApiResult<()> {
-    let recipient = queries::get_recipient(transaction, user_id, row.kind.get_category()).await?;
-    if recipient.is_frozen {
-        return Ok(());
+    match queries::find_recipient(transaction, user_id, row.kind.get_category()).await? {
+        Some(recipient) => deliver_to_recipient(transaction, recipient, row).await,
+        None => Ok(()),
     }
-    let needs_acknowledgement = !recipient.is_muted && !row.is_read;
+}
+
+async fn deliver_to_recipient(
+    transaction: &mut Transaction,
+    Recipient { user_id, language, is_muted }: Recipient,
+    row: NotificationRow,
+) -> ApiResult<()> {
+    let needs_acknowledgement = !is_muted && !row.is_read;
     let email_due_at = needs_acknowledgement.then_some(row.created_at + ACKNOWLEDGEMENT_TIMEOUT);
     queries::insert_notification(transaction, user_id, &row, email_due_at).await?;
-    if recipient.is_muted {
+    if is_muted {
         return events::queue_updated_event(transaction, user_id);
     }
-    events::queue_new_event(transaction, user_id, Notification::from_row(row, recipient.language))
+    events::queue_new_event(transaction, user_id, Notification::from_row(row, language))
 }

@@ -20,30 +20,33 @@ impl NotificationRow {
     }
 }
 
+#[derive(Clone, Copy)]
 pub struct Recipient {
+    pub user_id: Uuid,
     pub language: Language,
+    /// Applies to the category for which the recipient was read.
     pub is_muted: bool,
-    pub is_frozen: bool,
 }
 
-pub async fn get_recipient(
+/// Returns `None` for a user who has requested deletion.
+pub async fn find_recipient(
     connection: &mut MySqlConnection,
     user_id: Uuid,
     category: NotificationCategory,
-) -> sqlx::Result<Recipient> {
+) -> sqlx::Result<Option<Recipient>> {
     sqlx::query_as!(
         Recipient,
-        "SELECT language AS `language: Language`, muted.user_id IS NOT NULL AS `is_muted!: bool`,
-                deletion_requests.user_id IS NOT NULL AS `is_frozen!: bool`
+        "SELECT users.id AS user_id, language AS `language: Language`,
+                muted.user_id IS NOT NULL AS `is_muted!: bool`
          FROM users
          LEFT JOIN deletion_requests ON deletion_requests.user_id = users.id
          LEFT JOIN muted_notification_categories muted
                 ON muted.user_id = users.id AND muted.category = ?
-         WHERE users.id = ?",
+         WHERE users.id = ? AND deletion_requests.user_id IS NULL",
         category,
         user_id,
     )
-    .fetch_one(connection)
+    .fetch_optional(connection)
     .await
 }
 

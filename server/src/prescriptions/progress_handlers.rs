@@ -42,7 +42,7 @@ pub async fn set_prescription_ready_by(
                 row.ready_by = Some(ready_by);
                 save_progress(transaction, &row, now).await?;
             }
-            views::load_staff_detail(transaction, &state.cipher, row).await
+            views::build_staff_detail(&state.cipher, row)
         })
         .await
         .map(Json)
@@ -77,7 +77,7 @@ pub async fn add_prescription_notice(
                 row.ready_by = None;
                 save_progress(transaction, &row, now).await?;
             }
-            views::load_staff_detail(transaction, &state.cipher, row).await
+            views::build_staff_detail(&state.cipher, row)
         })
         .await
         .map(Json)

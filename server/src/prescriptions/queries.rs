@@ -5,13 +5,17 @@ use uuid::Uuid;
 use super::models::{
     CreatePrescriptionRequest, NOTE_LABEL, PrescriptionFilter, PrescriptionPage, TITLE_LABEL,
 };
+use super::staff_models::PatientIdentity;
 use super::status::{PrescriptionStatus, format_status_set};
+use crate::account::format_staff_name;
 use crate::auth::Patient;
 use crate::codes;
 use crate::error::{ApiError, ApiResult};
 use crate::http::TimeCursor;
 use crate::infra::database::check_inserted;
 use crate::infra::encryption::Cipher;
+use crate::infra::language::Language;
+use crate::notifications::{NotificationKind, Recipient};
 use crate::scope::Scope;
 
 pub struct PrescriptionRow {
@@ -20,6 +24,9 @@ pub struct PrescriptionRow {
     pub profile_id: Uuid,
     pub pharmacy_id: Option<Uuid>,
     pub handler_id: Option<Uuid>,
+    pub handler_name: Option<String>,
+    pub patient: PatientIdentity,
+    pub owner: Recipient,
     pub status: PrescriptionStatus,
     pub title: Option<Vec<u8>>,
     pub note: Option<Vec<u8>>,
@@ -69,16 +76,27 @@ pub async fn get_prescription(
 ) -> ApiResult<PrescriptionRow> {
     let (owner_id, pharmacy_id) = scope.into().into_ids();
     let rows = sqlx::query!(
-        "SELECT p.id, owner_id, profile_id, pharmacy_id, handler_id,
-                status AS `status: PrescriptionStatus`, title, note, reject_reason, created_at,
+        "SELECT p.id, p.owner_id, profile_id, p.pharmacy_id, handler_id,
+                status AS `status: PrescriptionStatus`, title, note, reject_reason, p.created_at,
                 ready_by, item_on_order_at, question_at, pickup_code, is_repeat, valid_until,
                 renewal_weeks, renewal_due_at,
-                sent_at, received_at, in_preparation_at, ready_at, closed_at, updated_at,
+                sent_at, received_at, in_preparation_at, ready_at, closed_at, p.updated_at,
+                profiles.first_name, profiles.last_name, profiles.birth_date,
+                staff.first_name AS handler_first_name, staff.last_name AS handler_last_name,
+                owners.language AS `language: Language`,
+                muted.user_id IS NOT NULL AS `is_muted!: bool`,
                 pages.id AS `page_id?`, page_order AS `order?`, media_file_id AS `media_file_id?`
          FROM prescriptions p
+         JOIN profiles ON profiles.id = p.profile_id
+         JOIN users owners ON owners.id = p.owner_id
+         LEFT JOIN users staff ON staff.id = p.handler_id
+         LEFT JOIN muted_notification_categories muted
+                ON muted.user_id = p.owner_id AND muted.category = ?
+         LEFT JOIN deletion_requests ON deletion_requests.user_id = p.owner_id
          LEFT JOIN prescription_pages pages ON pages.prescription_id = p.id
-         LEFT JOIN deletion_requests ON deletion_requests.user_id = owner_id
-         WHERE p.id = ? AND (owner_id = ? OR pharmacy_id = ?) AND deletion_requests.user_id IS NULL",
+         WHERE p.id = ? AND (p.owner_id = ? OR p.pharmacy_id = ?)
+           AND deletion_requests.user_id IS NULL",
+        NotificationKind::PrescriptionStatus.get_category(),
         prescription_id,
         owner_id,
         pharmacy_id,
@@ -101,6 +119,13 @@ pub async fn get_prescription(
         profile_id: row.profile_id,
         pharmacy_id: row.pharmacy_id,
         handler_id: row.handler_id,
+        handler_name: format_staff_name(row.handler_first_name, row.handler_last_name),
+        patient: PatientIdentity {
+            first_name: row.first_name,
+            last_name: row.last_name,
+            birth_date: row.birth_date,
+        },
+        owner: Recipient { user_id: row.owner_id, language: row.language, is_muted: row.is_muted },
         status: row.status,
         title: row.title,
         note: row.note,
@@ -151,7 +176,8 @@ pub async fn list_prescriptions(
     row_limit: u32,
 ) -> sqlx::Result<Vec<SummaryRow>> {
     let status_set = format_status_set(&filter.status);
-    // With `FORCE INDEX`, MySQL skips estimating the rows of each candidate index.
+    // With `FORCE INDEX`, MySQL skips estimating the rows of each candidate index. The first page
+    // skips the cursor's condition, since planning a range costs an eighth of this statement.
     sqlx::query_as!(
         SummaryRow,
         "SELECT p.id, p.profile_id, p.pharmacy_id, pharmacies.name AS `pharmacy_name?`,
@@ -163,7 +189,7 @@ pub async fn list_prescriptions(
          WHERE p.owner_id = ?
            AND (? IS NULL OR p.profile_id = ?)
            AND (? IS NULL OR FIND_IN_SET(p.status, ?))
-           AND p.created_at <= ? AND (p.created_at < ? OR p.id < ?)
+           AND (? OR p.created_at <= ? AND (p.created_at < ? OR p.id < ?))
          ORDER BY p.created_at DESC, p.id DESC
          LIMIT ?",
         patient.user_id,
@@ -171,6 +197,7 @@ pub async fn list_prescriptions(
         filter.profile_id,
         status_set,
         status_set,
+        cursor.is_past_every_row(),
         cursor.time,
         cursor.time,
         cursor.id,

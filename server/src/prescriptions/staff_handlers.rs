@@ -68,7 +68,7 @@ pub async fn get_staff_prescription(
 ) -> ApiResult<Json<StaffPrescriptionDetail>> {
     let mut connection = state.database.acquire().await?;
     let row = queries::get_prescription(&mut connection, pharmacist, prescription_id).await?;
-    let detail = views::load_staff_detail(&mut connection, &state.cipher, row).await?;
+    let detail = views::build_staff_detail(&state.cipher, row)?;
     Ok(Json(detail))
 }
 
@@ -105,7 +105,7 @@ pub async fn update_prescription_status(
                 now,
             )
             .await?;
-            views::load_staff_detail(transaction, &state.cipher, row).await
+            views::build_staff_detail(&state.cipher, row)
         })
         .await
         .map(Json)

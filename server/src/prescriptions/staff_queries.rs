@@ -5,6 +5,7 @@ use uuid::Uuid;
 use super::queries::PrescriptionRow;
 use super::staff_models::{StaffPrescriptionCounts, StaffPrescriptionFilter};
 use super::status::{PrescriptionStatus, format_status_set};
+use crate::account::format_staff_name;
 use crate::auth::Pharmacist;
 use crate::http::{SortOrder, TimeCursor};
 use crate::infra::search::build_like_pattern;
@@ -18,15 +19,6 @@ pub struct StaffSummaryRow {
     pub is_repeat: bool,
     pub sent_at: DateTime<Utc>,
     pub updated_at: DateTime<Utc>,
-    pub first_name: String,
-    pub last_name: String,
-    pub birth_date: NaiveDate,
-    pub handler_first_name: Option<String>,
-    pub handler_last_name: Option<String>,
-}
-
-/// The patient and the handling pharmacist of one prescription.
-pub struct ParticipantsRow {
     pub first_name: String,
     pub last_name: String,
     pub birth_date: NaiveDate,
@@ -124,22 +116,14 @@ pub async fn count_prescriptions(
     .await
 }
 
-pub async fn get_participants(
+pub async fn get_staff_name(
     connection: &mut MySqlConnection,
-    row: &PrescriptionRow,
-) -> sqlx::Result<ParticipantsRow> {
-    sqlx::query_as!(
-        ParticipantsRow,
-        "SELECT profiles.first_name, profiles.last_name, profiles.birth_date,
-                users.first_name AS handler_first_name, users.last_name AS handler_last_name
-         FROM profiles
-         LEFT JOIN users ON users.id = ?
-         WHERE profiles.id = ?",
-        row.handler_id,
-        row.profile_id,
-    )
-    .fetch_one(connection)
-    .await
+    pharmacist: Pharmacist,
+) -> sqlx::Result<Option<String>> {
+    sqlx::query!("SELECT first_name, last_name FROM users WHERE id = ?", pharmacist.user_id)
+        .map(|user| format_staff_name(user.first_name, user.last_name))
+        .fetch_one(connection)
+        .await
 }
 
 /// Writes the ready-by time and the notices. `row` must be locked.

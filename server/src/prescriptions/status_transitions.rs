@@ -7,7 +7,7 @@ use super::queries::{self, PrescriptionRow};
 use super::status::PrescriptionStatus::{
     self, Cancelled, Collected, InPreparation, Ready, Received, Rejected, Sent, Stored,
 };
-use super::{PrescriptionError, events, pickup_codes};
+use super::{PrescriptionError, events, pickup_codes, staff_queries};
 use crate::auth::Pharmacist;
 use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
@@ -67,7 +67,10 @@ pub async fn set_staff_status(
     if !row.status.get_staff_transitions().contains(&status) {
         return Err(PrescriptionError::StatusConflict(row.status).into());
     }
-    row.handler_id = Some(pharmacist.user_id);
+    if row.handler_id != Some(pharmacist.user_id) {
+        row.handler_id = Some(pharmacist.user_id);
+        row.handler_name = staff_queries::get_staff_name(transaction, pharmacist).await?;
+    }
     if status == Rejected {
         row.reject_reason = encrypted_reason.map(Vec::from);
     }
@@ -117,6 +120,6 @@ async fn notify_owner(
     if is_own_action {
         notifications::notify_acting_user(transaction, row.owner_id, kind, row.id, now).await
     } else {
-        notifications::notify_user(transaction, row.owner_id, kind, row.id, now).await
+        notifications::notify_recipient(transaction, row.owner, kind, row.id, now).await
     }
 }

@@ -11,7 +11,7 @@ use super::models::{
 use super::queries::{self, PrescriptionRow, SummaryRow};
 use super::renewal_queries;
 use super::staff_models::{PatientIdentity, StaffPrescriptionDetail, StaffPrescriptionSummary};
-use super::staff_queries::{self, StaffSummaryRow};
+use super::staff_queries::StaffSummaryRow;
 use super::status::PrescriptionStatus;
 use crate::account::format_staff_name;
 use crate::auth::Patient;
@@ -136,12 +136,10 @@ pub fn build_staff_summaries(
     rows.into_iter().map(build_summary).collect()
 }
 
-pub async fn load_staff_detail(
-    connection: &mut MySqlConnection,
+pub fn build_staff_detail(
     cipher: &Cipher,
     row: PrescriptionRow,
 ) -> ApiResult<StaffPrescriptionDetail> {
-    let participants = staff_queries::get_participants(connection, &row).await?;
     let pages = if row.status.shows_pages_to_staff() { row.pages.clone() } else { Vec::new() };
     let mut events = build_timeline(&row);
     events.retain(|event| event.status != PrescriptionStatus::Stored);
@@ -151,11 +149,7 @@ pub async fn load_staff_detail(
         notices: list_notices(&row),
         ready_by: row.ready_by.filter(|_| row.status.is_awaiting_preparation()),
         is_repeat: row.is_repeat,
-        patient: PatientIdentity {
-            first_name: participants.first_name,
-            last_name: participants.last_name,
-            birth_date: participants.birth_date,
-        },
+        patient: row.patient,
         note: cipher.decrypt_optional_text(NOTE_LABEL, row.id, row.note)?,
         reject_reason: cipher.decrypt_optional_text(
             REJECT_REASON_LABEL,
@@ -164,10 +158,7 @@ pub async fn load_staff_detail(
         )?,
         pages,
         events,
-        handler_name: format_staff_name(
-            participants.handler_first_name,
-            participants.handler_last_name,
-        ),
+        handler_name: row.handler_name,
         allowed_statuses: row.status.get_staff_transitions().to_vec(),
         sent_at: row.sent_at.context("a prescription with a pharmacy has no sent_at")?,
         updated_at: row.updated_at,

@@ -1,18 +1,20 @@
 use std::num::NonZeroU32;
 use std::time::Duration;
 
-use arnica_server::infra::connection_pool::{ConnectionPool, PING_INTERVAL, PoolSettings};
+use arnica_server::infra::connection_pool::{
+    CommitMode, ConnectionPool, PING_INTERVAL, PoolSettings,
+};
 
 use crate::support::*;
 
 async fn spawn_with_single_connection_pool() -> (TestApp, ConnectionPool) {
     let app = TestApp::spawn().await;
-    let pool = ConnectionPool::new(PoolSettings {
+    let settings = PoolSettings {
         connect_options: app.database.options.clone(),
         size: NonZeroU32::MIN,
         acquire_timeout: Duration::from_secs(3),
-    });
-    (app, pool)
+    };
+    (app, ConnectionPool::new(settings, CommitMode::Automatic))
 }
 
 async fn get_connection_id(pool: &ConnectionPool) -> sqlx::Result<u64> {
