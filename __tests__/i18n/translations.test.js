@@ -14,7 +14,7 @@ const getPlaceholdersByKey = resources =>
   Object.fromEntries(
     flattenTexts(resources).map(([key, text]) => [
       key,
-      new Set(text.match(/{{.+?}}/g)),
+      new Set(text.match(/{{\w+/g)),
     ]),
   );
 
@@ -32,6 +32,22 @@ it('uses the French singular for a count of 0', () => {
   expect(
     i18n.t('labelWithCount', { lng: 'fr', label: 'Messages', count: 0 }),
   ).toBe('Messages, 0 nouveauté');
+});
+
+it.each([
+  ['hier', 'Publié hier'],
+  ['14 déc.', 'Publié le 14 déc.'],
+])('writes the French day %s as "%s"', (day, expected) => {
+  expect(i18n.t('advice:published', { lng: 'fr', day })).toBe(expected);
+});
+
+it.each([
+  ['Léo', 'Ordonnance de Léo'],
+  ['Éléonore', 'Ordonnance d’Éléonore'],
+])('writes the French possessive of %s as "%s"', (name, expected) => {
+  expect(i18n.t('prescriptions:name.dependant', { lng: 'fr', name })).toBe(
+    expected,
+  );
 });
 
 it.each([

@@ -5,6 +5,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import en from './en';
 import fr from './fr';
+import { addDateArticle, addPossessivePreposition } from './frenchGrammar';
 
 const resources = { en, fr };
 
@@ -25,5 +26,7 @@ i18n.use(initReactI18next).init({
 i18n.services.formatter.add('minutes', seconds =>
   Math.ceil(seconds / secondsInMinute),
 );
+i18n.services.formatter.add('dateArticle', addDateArticle);
+i18n.services.formatter.add('possessive', addPossessivePreposition);
 
 export default i18n;

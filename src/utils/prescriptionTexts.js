@@ -16,14 +16,7 @@ export const formatPrescriptionName = profile => {
   if (profile.relationship === 'self') {
     return i18n.t('prescriptions:name.self');
   }
-  // French elides "de" before a vowel: "Ordonnance d’Odile".
-  const context = /^[aeiouàâéèêîïô]/i.test(profile.firstName)
-    ? 'vowel'
-    : undefined;
-  return i18n.t('prescriptions:name.dependant', {
-    name: profile.firstName,
-    context,
-  });
+  return i18n.t('prescriptions:name.dependant', { name: profile.firstName });
 };
 
 /** For example "Started today, 09:37". */
