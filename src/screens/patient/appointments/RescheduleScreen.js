@@ -12,6 +12,7 @@ import DeadlineNote from './DeadlineNote';
 import SelectedServiceCard from './SelectedServiceCard';
 import SlotPicker from './SlotPicker';
 import useSlotSelection from './useSlotSelection';
+import useAdapters from '../../../hooks/useAdapters';
 
 const RescheduleScreen = ({ navigation, route }) => {
   const {
@@ -22,6 +23,7 @@ const RescheduleScreen = ({ navigation, route }) => {
     startsAt,
   } = route.params.appointment;
   const { t } = useTranslation('appointments');
+  const { haptics } = useAdapters();
   const [rescheduleAppointment] = useRescheduleAppointmentMutation();
   const selection = useSlotSelection(pharmacy.id, service.id);
 
@@ -31,6 +33,7 @@ const RescheduleScreen = ({ navigation, route }) => {
       body: { slotId: slot.id },
     }).unwrap();
     navigation.popTo('AppointmentDetail', { appointmentId });
+    haptics.notifySuccess();
     showSuccessToast(t('reschedule.success'));
   };
 

@@ -7,9 +7,11 @@ import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import useRequestId from '../../../hooks/useRequestId';
 import { showErrorToast } from '../../../utils/toasts';
 import RewardRow from './RewardRow';
+import useAdapters from '../../../hooks/useAdapters';
 
 const RedeemableReward = ({ reward, points }) => {
   const { t } = useTranslation('loyalty');
+  const { haptics } = useAdapters();
   const navigation = useNavigation();
   const [redeemReward] = useRedeemRewardMutation();
   const [voucherId, renewVoucherId] = useRequestId();
@@ -26,6 +28,7 @@ const RedeemableReward = ({ reward, points }) => {
       showErrorToast(error);
       return;
     }
+    haptics.notifySuccess();
     renewVoucherId();
     navigation.navigate('Voucher', { pharmacyId, voucherId });
   };

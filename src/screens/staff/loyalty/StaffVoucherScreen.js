@@ -17,10 +17,12 @@ import useAnnouncement from '../../../hooks/useAnnouncement';
 import useRequestId from '../../../hooks/useRequestId';
 import { formatDayAndTime } from '../../../utils/dates';
 import MemberIdentity from './MemberIdentity';
+import useAdapters from '../../../hooks/useAdapters';
 
 const StaffVoucherScreen = ({ navigation, route }) => {
   const { voucherId } = route.params;
   const { t } = useTranslation('loyalty');
+  const { haptics } = useAdapters();
   const [requestId] = useRequestId();
   const [markUsed, { error }] = useMarkVoucherUsedMutation();
   const query = useGetStaffVoucherQuery({ voucherId });
@@ -28,6 +30,13 @@ const StaffVoucherScreen = ({ navigation, route }) => {
   const usedMessage =
     usedAt && t('voucher.usedAt', { time: formatDayAndTime(usedAt) });
   useAnnouncement(usedMessage);
+
+  const markVoucherUsed = async () => {
+    const result = await markUsed({ voucherId, body: { requestId } });
+    if (!result.error) {
+      haptics.notifySuccess();
+    }
+  };
 
   return (
     <ScrollScreen
@@ -46,7 +55,7 @@ const StaffVoucherScreen = ({ navigation, route }) => {
               <Button
                 icon="check"
                 label={t('voucher.markUsed')}
-                onPress={() => markUsed({ voucherId, body: { requestId } })}
+                onPress={markVoucherUsed}
               />
             )}
           </>
