@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
+import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
 import App from '../App';
 import packageJson from '../package.json';
 import { navigationRef } from '../src/navigation/navigationRef';
@@ -24,8 +25,9 @@ const config = {
   appVersion: packageJson.version,
 };
 
-// The screenshot run opens each route through this.
+// The screenshot run opens each route and emulates large text through these.
 window.navigationRef = navigationRef;
+window.reactNative = { Dimensions, StyleSheet, Text, TextInput };
 
 const Preview = () => (
   <>

@@ -14,5 +14,11 @@ module.exports = defineConfig(e2eConfig, {
       metadata: { colorSchemes: ['light'] },
       use: { locale: 'fr-FR', viewport: { width: 320, height: 568 } },
     },
+    {
+      name: 'fr-large',
+      grep: /@fr/,
+      metadata: { colorSchemes: ['light'] },
+      use: { locale: 'fr-FR', fontScale: 2 },
+    },
   ],
 });

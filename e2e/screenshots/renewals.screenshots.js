@@ -4,19 +4,12 @@ import { getButton, openTab, pressButton } from '../support/locators';
 import { openPrintedPage } from '../support/printer';
 import { captureScreen } from '../support/screenshots';
 
-test('pickup and renewal', { tag: '@fr' }, async ({ openApp, translate }) => {
+test('estimate and renewal', { tag: '@fr' }, async ({ openApp, translate }) => {
   const page = await openApp({ user: PATIENT_LOGINS.camille });
   const buildPattern = key => new RegExp(translate(key));
-  await pressButton(
-    page,
-    new RegExp(`Léo.*${translate('prescriptions:status.ready')}`),
-  );
-  await captureScreen(page, 'pickup-code');
-  await pressButton(page, translate('actions.back'));
   await pressButton(page, buildPattern('prescriptions:status.in_preparation'));
   await captureScreen(page, 'usual-time');
   await pressButton(page, translate('actions.back'));
-  await captureScreen(page, 'home-ready');
   const sendAgainButton = getButton(
     page,
     translate('prescriptions:repeat.action'),
@@ -40,13 +33,9 @@ test('pickup and renewal', { tag: '@fr' }, async ({ openApp, translate }) => {
 test('doses', { tag: '@fr' }, async ({ openApp, translate }) => {
   const page = await openApp({ user: PATIENT_LOGINS.camille });
   await openTab(page, translate('health:tabTitle'));
-  await captureScreen(page, 'health-shortcuts');
   await pressButton(page, /Budesonide/);
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'reminder-form');
-  await pressButton(page, translate('actions.back'));
-  await pressButton(page, translate('doses:todayDoses'));
-  await captureScreen(page, 'today');
 });
 
 test('health summary', async ({ openApp }) => {

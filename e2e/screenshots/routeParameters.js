@@ -23,6 +23,10 @@ const passFavourite = async api => {
   return { pharmacyId: id, pharmacyName: name };
 };
 
+/** A route that shows one record has no empty state. */
+export const needsRecord = getParams =>
+  getParams !== noParameters && getParams !== passFavourite;
+
 /** Also passes the id of the first item of the favourite pharmacy's `collection`. */
 const passFavouriteItemId = (name, collection) => async api => {
   const params = await passFavourite(api);

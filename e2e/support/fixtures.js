@@ -10,12 +10,15 @@ import { createProfile } from '../../dev/factories/profiles';
 import { connectToDatabase } from '../../dev/services/database';
 import { readEmailedCode } from '../../dev/services/mailInbox';
 import { getEnvironment } from './environment';
+import { emulateFontScale } from './fontScale';
 import { launchApp, submitSignIn } from './phone';
 import { createTranslator } from './translations';
 
 export { expect };
 
 export const test = baseTest.extend({
+  fontScale: [1, { option: true }],
+
   backend: [
     ({}, provide) => provide(getEnvironment().backend),
     { scope: 'worker' },
@@ -54,7 +57,7 @@ export const test = baseTest.extend({
 
   translate: ({ locale }, provide) => provide(createTranslator(locale)),
 
-  openApp: async ({ browser, locale: defaultLocale }, provide) => {
+  openApp: async ({ browser, fontScale, locale: defaultLocale }, provide) => {
     const contexts = [];
     const pageErrors = [];
 
@@ -77,6 +80,9 @@ export const test = baseTest.extend({
             pageErrors.push(message.text());
           }
         });
+        if (fontScale !== 1) {
+          await emulateFontScale(page, fontScale);
+        }
         await launchApp(page, permissions);
         if (user) {
           await submitSignIn(page, user, locale);

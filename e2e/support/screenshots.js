@@ -1,6 +1,9 @@
 import path from 'node:path';
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/services/settings';
+import { listSeriousViolations } from './accessibility';
+import { listTextLayoutFaults } from './textLayout';
+import { listTexts } from './translations';
 
 /** Resolves once the DOM has been still for 200 ms, or after 1.5 s for a screen that keeps moving, as a skeleton does. */
 const waitForStableScreen = page =>
@@ -20,7 +23,10 @@ const waitForStableScreen = page =>
       }),
   );
 
-/** Writes `screenshots/<feature>/<name>.<project>.<colour scheme>.png` for each of `colorSchemes`. */
+/**
+ * Writes `screenshots/<feature>/<name>.<project>.<colour scheme>.png` for each of `colorSchemes`.
+ * A serious axe violation or a text that does not fit fails the test, which still runs to its end.
+ */
 export const captureScreen = async (
   page,
   name,
@@ -44,6 +50,13 @@ export const captureScreen = async (
         `${name}.${project.name}.${colorScheme}.png`,
       ),
     });
+    expect
+      .soft(await listSeriousViolations(page), `axe on ${name}, ${colorScheme}`)
+      .toEqual([]);
   }
+  const labels = listTexts(project.use.locale);
+  expect
+    .soft(await listTextLayoutFaults(page, labels), `text layout of ${name}`)
+    .toEqual([]);
   await page.emulateMedia({ colorScheme: 'light' });
 };

@@ -16,6 +16,13 @@ const readNamespaces = language => {
   );
 };
 
+const listStrings = value =>
+  typeof value === 'string' ? value : Object.values(value).flatMap(listStrings);
+
+/** Returns every text of the app in the language of `locale`. */
+export const listTexts = locale =>
+  listStrings(readNamespaces(new Intl.Locale(locale).language));
+
 /** Returns a function from `namespace:key` to the app's text in the language of `locale`. */
 export const createTranslator = locale => {
   const { language } = new Intl.Locale(locale);
