@@ -1,5 +1,9 @@
 import { Text } from 'react-native';
-import { MAX_FONT_SCALE, typography } from '../styles/typography';
+import {
+  MAX_DISPLAY_FONT_SCALE,
+  MAX_FONT_SCALE,
+  typography,
+} from '../styles/typography';
 import useTheme from '../styles/useTheme';
 
 /** `variant` names a text style and `color` a colour token. */
@@ -14,7 +18,9 @@ const AppText = ({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import createThemedStyles from '../styles/createThemedStyles';
-import { radii, sizes, spacing } from '../styles/metrics';
+import { durations, radii, sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import IconTile from './IconTile';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const ToastCard = ({ icon, tone, text1, isVisible }) => {
   const styles = useStyles();
@@ -28,10 +29,15 @@ const toastConfig = {
 /** The host of `utils/toasts`. Toasts sit below the header, so they never cover its buttons. */
 const AppToast = () => {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Toast
       config={toastConfig}
+      animationConfig={{
+        type: 'timing',
+        duration: isMotionReduced ? 0 : durations.medium,
+      }}
       topOffset={insets.top + sizes.header + spacing.xs}
     />
   );

@@ -4,16 +4,18 @@ import { toneTokens } from '../styles/themes';
 import useTheme from '../styles/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
+import useFontScale from '../hooks/useFontScale';
 
 const Badge = ({ tone = 'neutral', icon, label, style }) => {
   const { tones } = useTheme();
+  const { fontScale } = useFontScale();
   const { foreground } = toneTokens[tone];
 
   // The outer row keeps the badge at its content's width inside a column.
   return (
     <View style={[styles.row, style]}>
       <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
-        {icon && <Icon name={icon} size={14} color={foreground} />}
+        {icon && <Icon name={icon} size={14 * fontScale} color={foreground} />}
         <AppText
           variant="captionStrong"
           color={foreground}

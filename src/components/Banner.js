@@ -5,6 +5,10 @@ import useTheme from '../styles/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import TextLink from './TextLink';
+import useFontScale from '../hooks/useFontScale';
+
+// Equals the line height, so the icon is centred on the first line.
+const ICON_SIZE = 20;
 
 const DEFAULT_ICONS = {
   neutral: 'information-outline',
@@ -25,6 +29,7 @@ const Banner = ({
   ...viewProps
 }) => {
   const { tones } = useTheme();
+  const { fontScale } = useFontScale();
   const { foreground } = toneTokens[tone];
 
   return (
@@ -36,7 +41,12 @@ const Banner = ({
       ]}
       {...viewProps}
     >
-      <Icon name={icon} size={20} color={foreground} />
+      <Icon
+        name={icon}
+        size={ICON_SIZE}
+        color={foreground}
+        style={{ marginTop: (ICON_SIZE * (fontScale - 1)) / 2 }}
+      />
       <View style={styles.content}>
         {title ? (
           <AppText variant="secondaryStrong" color={foreground}>

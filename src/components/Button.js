@@ -5,6 +5,7 @@ import useTheme from '../styles/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import useFontScale from '../hooks/useFontScale';
 
 const VARIANT_TOKENS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -36,6 +37,7 @@ const Button = ({
   ...touchableProps
 }) => {
   const { colors } = useTheme();
+  const { isLargeText } = useFontScale();
   const [handlePress, isPending] = usePendingAction(onPress);
   const isBusy = isLoading || isPending;
   const tokens = VARIANT_TOKENS[variant];
@@ -66,7 +68,9 @@ const Button = ({
           isBusy && styles.hidden,
         ]}
       >
-        {icon && <Icon name={icon} size={20} color={foreground} />}
+        {icon && !isLargeText && (
+          <Icon name={icon} size={20} color={foreground} />
+        )}
         <AppText
           variant="bodyStrong"
           color={foreground}

@@ -4,6 +4,11 @@ import { radii, sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import useFontScale from '../hooks/useFontScale';
+
+const MAX_LABEL_WIDTH = 180;
+// Seven compact chips fit one line of a card on a 390-point phone.
+const COMPACT_WIDTH = 46;
 
 /** A toggle by default; one of a set of exclusive choices takes `role="radio"`. */
 const Chip = ({
@@ -11,9 +16,11 @@ const Chip = ({
   icon,
   isSelected = false,
   role = 'checkbox',
+  isCompact = false,
   onPress,
 }) => {
   const styles = useStyles();
+  const { fontScale } = useFontScale();
   const color = isSelected ? 'surface' : 'text';
 
   return (
@@ -21,11 +28,26 @@ const Chip = ({
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[
+        styles.target,
+        isCompact && { width: COMPACT_WIDTH * fontScale },
+        isCompact && styles.compactTarget,
+      ]}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="secondaryStrong" color={color} style={styles.label}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compactChip,
+          isSelected && styles.selectedChip,
+        ]}
+      >
+        {icon && <Icon name={icon} size={18 * fontScale} color={color} />}
+        <AppText
+          variant="secondaryStrong"
+          color={color}
+          numberOfLines={1}
+          style={[styles.label, { maxWidth: MAX_LABEL_WIDTH * fontScale }]}
+        >
           {label}
         </AppText>
       </View>
@@ -51,6 +73,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compactTarget: { paddingHorizontal: 2 },
+  compactChip: { paddingHorizontal: 0 },
   selectedChip: { borderColor: colors.text, backgroundColor: colors.text },
   label: { flexShrink: 1 },
 }));

@@ -23,6 +23,7 @@ const ErrorState = ({ error, onRetry }) => {
       action={
         onRetry && {
           label: t('actions.retry'),
+          variant: 'secondary',
           icon: 'refresh',
           onPress: onRetry,
         }

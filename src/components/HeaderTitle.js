@@ -1,30 +1,34 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
 import AppText from './AppText';
+import ClampedText from './ClampedText';
 
-// A header does not scroll, so larger text would leave too little room for the content.
-const MAX_HEADER_FONT_SCALE = 1.4;
-
-const HeaderTitle = ({ title, subtitle, variant }) => (
-  <View style={styles.titles}>
+/** Its text grows less than the content's, so iOS enlarges the title on a long press. */
+const HeaderTitle = ({ title, subtitle, variant, style }) => (
+  <View
+    accessibilityShowsLargeContentViewer={Boolean(title)}
+    accessibilityLargeContentTitle={title}
+    style={[styles.titles, style]}
+  >
     {title ? (
       <AppText
         role="heading"
         variant={variant}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {title}
       </AppText>
     ) : null}
     {subtitle ? (
-      <AppText
+      <ClampedText
         variant="caption"
         color="textMuted"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        lineCount={1}
       >
         {subtitle}
-      </AppText>
+      </ClampedText>
     ) : null}
   </View>
 );

@@ -21,6 +21,8 @@ const IconButton = ({
       aria-label={
         badgeCount ? t('labelWithCount', { label, count: badgeCount }) : label
       }
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       disabled={disabled}
       style={[styles.button, disabled && styles.disabled, style]}
       {...touchableProps}

@@ -4,7 +4,10 @@ import Banner from './Banner';
 import ListSkeleton from './ListSkeleton';
 
 /** A `QueryFallback` of the size of one card, for a query that feeds only a part of a screen. */
-const InlineQueryFallback = ({ query }) => {
+const InlineQueryFallback = ({
+  query,
+  skeleton = <ListSkeleton rowCount={1} />,
+}) => {
   const { t } = useTranslation();
 
   return query.error ? (
@@ -15,7 +18,7 @@ const InlineQueryFallback = ({ query }) => {
       action={{ label: t('actions.retry'), onPress: query.refetch }}
     />
   ) : (
-    <ListSkeleton rowCount={1} />
+    skeleton
   );
 };
 

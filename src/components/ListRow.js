@@ -1,14 +1,19 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+import ClampedText from './ClampedText';
+import useFontScale from '../hooks/useFontScale';
 
 // `trailing` moves under the texts when it would leave them less than this.
 const MIN_TEXT_WIDTH = 136;
 
-/** A row of a card or a sheet. With `onPress` and no `trailing`, it ends in a chevron. */
+/**
+ * A row of a card or a sheet. `accessory` stays at its end, and is a chevron by default with
+ * `onPress` and no `trailing`. `isClamped` shortens texts that another screen shows whole.
+ */
 const ListRow = ({
   leading,
   icon,
@@ -17,32 +22,35 @@ const ListRow = ({
   titleColor,
   subtitle,
   trailing,
+  accessory,
+  isClamped = false,
   style,
   ...containerProps
 }) => {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, isLargeText } = useFontScale();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
+  const RowText = isClamped ? ClampedText : AppText;
+  const hasChevron = isPressable && trailing === undefined && !accessory;
 
   return (
     <Container style={[styles.row, style]} {...containerProps}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? !isLargeText && <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText variant="bodyStrong" color={titleColor}>
+          <RowText variant="bodyStrong" color={titleColor}>
             {title}
-          </AppText>
+          </RowText>
           {subtitle ? (
-            <AppText variant="secondary" color="textMuted">
+            <RowText variant="secondary" color="textMuted">
               {subtitle}
-            </AppText>
+            </RowText>
           ) : null}
         </View>
         {trailing}
       </View>
-      {isPressable && trailing === undefined && (
-        <Icon name="chevron-right" size={22} color="textMuted" />
-      )}
+      {accessory}
+      {hasChevron && <Icon name="chevron-right" size={22} color="textMuted" />}
     </Container>
   );
 };

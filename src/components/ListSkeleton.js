@@ -1,18 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../styles/metrics';
+import { spacing } from '../styles/metrics';
 import Card from './Card';
-import Skeleton from './Skeleton';
+import RowSkeleton from './skeletons/RowSkeleton';
 
-const ListSkeleton = ({ rowCount = 4 }) => (
+/** One card a row. Other props go to RowSkeleton. */
+const ListSkeleton = ({ rowCount = 4, ...rowProps }) => (
   <View style={styles.list}>
     {Array.from({ length: rowCount }, (_, index) => (
-      <Card key={index} style={styles.row}>
-        <Skeleton width={44} height={44} radius={radii.card} />
-        <View style={styles.lines}>
-          <Skeleton width="60%" />
-          <Skeleton width="85%" height={12} />
-        </View>
-        <Skeleton width={56} height={24} />
+      <Card key={index}>
+        <RowSkeleton {...rowProps} />
       </Card>
     ))}
   </View>
@@ -20,8 +16,6 @@ const ListSkeleton = ({ rowCount = 4 }) => (
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  lines: { flex: 1, gap: spacing.sm },
 });
 
 export default ListSkeleton;

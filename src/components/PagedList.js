@@ -7,6 +7,8 @@ import AppRefreshControl from './AppRefreshControl';
 import Banner from './Banner';
 import ListSkeleton from './ListSkeleton';
 import QueryFallback from './QueryFallback';
+import GroupedRow from './GroupedRow';
+import InlineQueryFallback from './InlineQueryFallback';
 
 const PagedListFooter = ({ query }) => {
   const { t } = useTranslation();
@@ -36,9 +38,21 @@ const PagedListFooter = ({ query }) => {
 
 /**
  * A virtualised list over an RTK infinite `query`. `items` replaces the rows
- * of its pages, and `header` stays mounted in every state.
+ * of its pages, and `header` stays mounted in every state. `isGrouped` puts
+ * all rows on one card. `isSecondary` keeps an error small, for a list under
+ * the screen's main content.
  */
-const PagedList = ({ query, items, header, empty, skeleton, ...listProps }) => {
+const PagedList = ({
+  query,
+  items,
+  header,
+  empty,
+  skeleton,
+  isGrouped = false,
+  isSecondary = false,
+  renderItem,
+  ...listProps
+}) => {
   const { currentData } = query;
   const rows = useMemo(
     () => items ?? currentData?.pages.flatMap(page => page.items) ?? [],
@@ -46,19 +60,36 @@ const PagedList = ({ query, items, header, empty, skeleton, ...listProps }) => {
   );
   const handleEndReached = useNextPageRequest(query);
 
+  const Fallback = isSecondary ? InlineQueryFallback : QueryFallback;
+
+  const renderRow = row =>
+    isGrouped ? (
+      <GroupedRow
+        isFirst={row.index === 0}
+        isLast={row.index === rows.length - 1}
+      >
+        {renderItem(row)}
+      </GroupedRow>
+    ) : (
+      <View style={styles.row}>{renderItem(row)}</View>
+    );
+
+  // The header's last, empty view adds a gap only when `header` renders something.
   return (
     <FlatList
       data={rows}
+      renderItem={renderRow}
       ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
+        header ? (
+          <View style={styles.header}>
+            {header}
+            <View />
+          </View>
+        ) : null
       }
       ListEmptyComponent={
         <View style={styles.fallback}>
-          {currentData ? (
-            empty
-          ) : (
-            <QueryFallback query={query} skeleton={skeleton} />
-          )}
+          {currentData ? empty : <Fallback query={query} skeleton={skeleton} />}
         </View>
       }
       ListFooterComponent={
@@ -74,7 +105,8 @@ const PagedList = ({ query, items, header, empty, skeleton, ...listProps }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  content: { flexGrow: 1, padding: spacing.lg },
+  row: { paddingBottom: spacing.md },
   header: { gap: spacing.md },
   fallback: { flexGrow: 1 },
 });

@@ -3,10 +3,17 @@ import { radii, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
 
 /** Several of these share the width of a row equally. */
 const RoundAction = ({ icon, label, disabled, onPress }) => (
-  <Touchable disabled={disabled} onPress={onPress} style={styles.action}>
+  <Touchable
+    accessibilityShowsLargeContentViewer
+    accessibilityLargeContentTitle={label}
+    disabled={disabled}
+    onPress={onPress}
+    style={styles.action}
+  >
     <IconTile
       icon={icon}
       tone={disabled ? 'neutral' : 'primary'}
@@ -16,7 +23,7 @@ const RoundAction = ({ icon, label, disabled, onPress }) => (
       variant="captionStrong"
       color={disabled ? 'textMuted' : 'text'}
       align="center"
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={styles.label}
     >
       {label}

@@ -16,7 +16,12 @@ const ScreenHeader = ({ title, subtitle, actions }) => {
         label={t('actions.back')}
         onPress={() => navigation.goBack()}
       />
-      <HeaderTitle variant="heading" title={title} subtitle={subtitle} />
+      <HeaderTitle
+        variant="heading"
+        title={title}
+        subtitle={subtitle}
+        style={!actions && styles.lastTitle}
+      />
       {actions}
     </View>
   );
@@ -31,6 +36,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: spacing.xs,
   },
+  lastTitle: { paddingRight: 10 },
 });
 
 export default ScreenHeader;

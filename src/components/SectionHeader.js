@@ -24,10 +24,11 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: { alignItems: 'flex-end' },
 });
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes } from '../styles/metrics';
+import { sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -26,7 +26,8 @@ const styles = StyleSheet.create({
   link: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: spacing.md,
   },
 });
 

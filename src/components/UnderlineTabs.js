@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import createThemedStyles from '../styles/createThemedStyles';
 import { spacing } from '../styles/metrics';
@@ -13,6 +13,7 @@ const SCROLL_MARGIN = 72;
 const UnderlineTabs = ({ options, value, onChange }) => {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const { width } = useWindowDimensions();
   const scrollViewRef = useRef(null);
   const [tabOffsets, setTabOffsets] = useState({});
   const selectedOffset = tabOffsets[value] ?? 0;
@@ -48,7 +49,11 @@ const UnderlineTabs = ({ options, value, onChange }) => {
               onLayout={event =>
                 saveTabOffset(option, event.nativeEvent.layout)
               }
-              style={[styles.tab, isSelected && styles.selectedTab]}
+              style={[
+                styles.tab,
+                options.length === 2 && { minWidth: width / 2 },
+                isSelected && styles.selectedTab,
+              ]}
             >
               <AppText
                 variant={isSelected ? 'bodyStrong' : 'body'}

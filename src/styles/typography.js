@@ -18,3 +18,9 @@ export const typography = {
 };
 
 export const MAX_FONT_SCALE = 2;
+
+// Both platforms enlarge their biggest text styles less than body text.
+export const MAX_DISPLAY_FONT_SCALE = 1.5;
+
+// For text in a bar or a tile, which cannot grow without crowding out the content.
+export const MAX_COMPACT_FONT_SCALE = 1.4;

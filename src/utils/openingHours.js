@@ -10,6 +10,18 @@ export const MAX_INTERVALS_PER_DAY = 6;
 export const formatWeekdayTitle = weekday =>
   capitalizeText(formatWeekday(weekday));
 
+/** "Monday – Friday" for three consecutive days or more, otherwise "Tuesday, Thursday". */
+export const formatWeekdays = weekdays => {
+  const days = WEEKDAYS.filter(weekday => weekdays.includes(weekday));
+  const span = WEEKDAYS.indexOf(days.at(-1)) - WEEKDAYS.indexOf(days[0]) + 1;
+  const names = days.map(formatWeekday);
+  return capitalizeText(
+    days.length > 2 && span === days.length
+      ? `${names[0]} – ${names.at(-1)}`
+      : names.join(', '),
+  );
+};
+
 export const getDayIntervals = (openingHours, weekday) =>
   openingHours
     .filter(row => row.weekday === weekday)
@@ -25,7 +37,9 @@ export const formatIntervals = intervals =>
   i18n.t('pharmacies:opening.closed');
 
 export const formatExceptionDates = ({ startDate, endDate }) =>
-  [...new Set([startDate, endDate])].map(formatWeekdayAndDate).join(' – ');
+  capitalizeText(
+    [...new Set([startDate, endDate])].map(formatWeekdayAndDate).join(' – '),
+  );
 
 /** Returns `{days, hours, isToday}` rows. Consecutive days with the same hours share one, except today. */
 export const groupWeeklyHours = (openingHours, currentWeekday) => {

@@ -34,6 +34,8 @@ const DayTile = ({
   return (
     <ChoiceTile
       aria-label={`${formatLongDate(date)}, ${description}`}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={formatLongDate(date)}
       {...tileProps}
     >
       {renderLine(

@@ -6,6 +6,7 @@ import createThemedStyles from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/metrics';
 import { buildQrPayload, formatCode } from '../../utils/codes';
 import AppText from '../AppText';
+import { MAX_DISPLAY_FONT_SCALE } from '../../styles/typography';
 
 // The standard asks for 4 blank modules around a symbol, which here is 25 modules wide.
 const QUIET_ZONE_RATIO = 4 / 25;
@@ -24,7 +25,8 @@ const CodeCard = ({ kind, code, isCompact = false }) => {
       style={[
         styles.card,
         {
-          padding: size * QUIET_ZONE_RATIO,
+          paddingTop: size * QUIET_ZONE_RATIO,
+          paddingHorizontal: size * QUIET_ZONE_RATIO,
           gap: size * QUIET_ZONE_RATIO - spacing.xs,
         },
       ]}
@@ -34,6 +36,7 @@ const CodeCard = ({ kind, code, isCompact = false }) => {
         variant={isCompact ? 'bodyStrong' : 'title'}
         color="black"
         align="center"
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         style={styles.code}
       >
         {formatCode(code)}

@@ -6,12 +6,15 @@ import Icon from '../Icon';
 import TextLink from '../TextLink';
 import Touchable from '../Touchable';
 import FieldMessage from './FieldMessage';
+import useFontScale from '../../hooks/useFontScale';
+import { typography } from '../../styles/typography';
 
 const BOX_SIZE = 24;
 
 /** `link` ({label, onPress}) is a separate target under the label. */
 const Checkbox = ({ label, value, onChange, error, link, ref }) => {
   const styles = useStyles();
+  const { fontScale } = useFontScale();
 
   return (
     <View>
@@ -25,6 +28,7 @@ const Checkbox = ({ label, value, onChange, error, link, ref }) => {
         <View
           style={[
             styles.box,
+            { marginTop: (typography.body.lineHeight * (fontScale - 1)) / 2 },
             error && styles.invalidBox,
             value && styles.checkedBox,
           ]}
@@ -62,7 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { flex: 1 },
   details: { marginLeft: BOX_SIZE + spacing.md },
   error: { marginTop: 0, marginBottom: spacing.xs },
-  link: { alignSelf: 'flex-start', justifyContent: 'flex-start' },
+  link: { alignSelf: 'flex-start', paddingTop: 0 },
 }));
 
 export default Checkbox;

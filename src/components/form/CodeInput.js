@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cells: { flexDirection: 'row', gap: spacing.sm },
   cell: {
     flex: 1,
-    height: 60,
+    minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

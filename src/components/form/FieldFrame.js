@@ -4,8 +4,10 @@ import useTheme from '../../styles/useTheme';
 import FieldMessage from './FieldMessage';
 import FloatingLabel from './FloatingLabel';
 import { getOutlineColor } from './getOutlineColor';
+import AppText from '../AppText';
+import useFontScale from '../../hooks/useFontScale';
 
-/** The outline, floating label and message around a field's control. */
+/** The outline, label and message around a field's control. With large text the label stays above, where it can wrap. */
 const FieldFrame = ({
   label,
   hasValue,
@@ -16,11 +18,23 @@ const FieldFrame = ({
   children,
 }) => {
   const { colors } = useTheme();
+  const { isLargeText } = useFontScale();
   const outlineColor = getOutlineColor({ error, isFocused });
+  const labelColor = error || isFocused ? outlineColor : 'textMuted';
 
   // The outline is a layer of its own, so a thicker border does not shift the content.
   return (
     <View style={[styles.field, style]}>
+      {isLargeText && (
+        <AppText
+          aria-hidden
+          variant="secondaryStrong"
+          color={labelColor}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
       <View style={[styles.box, { backgroundColor: colors.surface }]}>
         <View
           style={[
@@ -31,12 +45,14 @@ const FieldFrame = ({
           ]}
         />
         {children}
-        <FloatingLabel
-          label={label}
-          color={error || isFocused ? outlineColor : 'textMuted'}
-          isFloating={hasValue || isFocused}
-          isBold={isFocused}
-        />
+        {!isLargeText && (
+          <FloatingLabel
+            label={label}
+            color={labelColor}
+            isFloating={hasValue || isFocused}
+            isBold={isFocused}
+          />
+        )}
       </View>
       <FieldMessage error={error} hint={hint} />
     </View>
@@ -45,6 +61,7 @@ const FieldFrame = ({
 
 const styles = StyleSheet.create({
   field: { paddingTop: spacing.sm },
+  label: { marginBottom: spacing.xs },
   box: {
     minHeight: sizes.control,
     flexDirection: 'row',

@@ -1,22 +1,19 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { durations, sizes, spacing } from '../../styles/metrics';
-import { MAX_FONT_SCALE, typography } from '../../styles/typography';
+import { typography } from '../../styles/typography';
 import AppText from '../AppText';
-
-// The label has one line, and a long one is truncated beyond this scale.
-const MAX_LABEL_FONT_SCALE = 1.5;
+import useFontScale from '../../hooks/useFontScale';
 
 /** Rests on the field's first line, and moves onto its top border when `isFloating`. */
 const FloatingLabel = ({ label, color, isFloating, isBold }) => {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const lineGrowth =
-    typography.body.lineHeight * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
+  const { fontScale } = useFontScale();
+  const lineGrowth = typography.body.lineHeight * (fontScale - 1);
   const offset = isFloating ? 0 : (sizes.control + lineGrowth) / 2;
   const floatingVariant = isBold ? 'captionStrong' : 'caption';
 
@@ -34,7 +31,6 @@ const FloatingLabel = ({ label, color, isFloating, isBold }) => {
           variant={isFloating ? floatingVariant : 'body'}
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         >
           {label}
         </AppText>

@@ -33,6 +33,7 @@ const FormWeekdaysField = ({ control }) => {
         {WEEKDAYS.map(weekday => (
           <Chip
             key={weekday}
+            isCompact
             label={formatShortWeekday(weekday)}
             isSelected={field.value.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
@@ -45,7 +46,7 @@ const FormWeekdaysField = ({ control }) => {
 };
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginTop: spacing.xs },
 });
 
 export default FormWeekdaysField;

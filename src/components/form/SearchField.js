@@ -6,6 +6,7 @@ import { radii, spacing } from '../../styles/metrics';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import AppTextInput from './AppTextInput';
+import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -30,6 +31,7 @@ const SearchField = ({
         onChangeText={onChangeText}
         placeholder={placeholder}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -40,7 +40,7 @@ const SwitchRow = ({
       subtitle={subtitle}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      trailing={
+      accessory={
         <View
           style={[
             styles.track,

@@ -5,6 +5,7 @@ import { useLoadImageQuery } from '../../api/images';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { radii } from '../../styles/metrics';
 import Icon from '../Icon';
+import { isConnectionError } from '../../utils/errors';
 
 /** Shows an `ImageSource` (see `api/images.js`) without writing it to a disk cache. */
 const PrivateImage = ({ source, style }) => {
@@ -13,6 +14,7 @@ const PrivateImage = ({ source, style }) => {
     skip: !source || Boolean(source.uri),
   });
   const uri = source?.uri ?? query.currentData;
+  const isBroken = query.isError && !isConnectionError(query.error);
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
@@ -25,7 +27,7 @@ const PrivateImage = ({ source, style }) => {
         />
       ) : (
         <Icon
-          name={query.isError ? 'image-off-outline' : 'file-document-outline'}
+          name={isBroken ? 'image-off-outline' : 'file-document-outline'}
           color="textMuted"
         />
       )}

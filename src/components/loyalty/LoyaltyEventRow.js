@@ -6,7 +6,6 @@ import { formatDayAndTime } from '../../utils/dates';
 import { formatPrice } from '../../utils/money';
 import { capitalizeText } from '../../utils/text';
 import AppText from '../AppText';
-import Card from '../Card';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 
@@ -19,41 +18,37 @@ const LoyaltyEventRow = ({ event, onVoid }) => {
   const time = formatDayAndTime(event.createdAt);
 
   return (
-    <Card style={styles.card}>
-      <ListRow
-        title={rewardTitle ?? t(`history.${reason}`, { amount })}
-        subtitle={
-          isVoided ? t('history.voided', { time }) : capitalizeText(time)
-        }
-        trailing={
-          <View style={styles.trailing}>
-            {onVoid && reason === 'purchase' && !isVoided && (
-              <IconButton
-                icon="undo-variant"
-                color="primaryText"
-                label={t('void.label', { amount })}
-                onPress={() => onVoid(event)}
-              />
-            )}
-            <AppText
-              variant="bodyStrong"
-              color={delta > 0 && !isVoided ? 'success' : 'text'}
-              align="right"
-              style={styles.delta}
-            >
-              {formatDelta(delta)}
-            </AppText>
-          </View>
-        }
-      />
-    </Card>
+    <ListRow
+      title={rewardTitle ?? t(`history.${reason}`, { amount })}
+      subtitle={isVoided ? t('history.voided', { time }) : capitalizeText(time)}
+      isClamped
+      accessory={
+        <View style={styles.accessory}>
+          {onVoid && reason === 'purchase' && !isVoided && (
+            <IconButton
+              icon="undo-variant"
+              color="primaryText"
+              label={t('void.label', { amount })}
+              onPress={() => onVoid(event)}
+            />
+          )}
+          <AppText
+            variant="bodyStrong"
+            color={delta > 0 && !isVoided ? 'success' : 'text'}
+            align="right"
+            style={styles.delta}
+          >
+            {formatDelta(delta)}
+          </AppText>
+        </View>
+      }
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
   delta: { minWidth: 40 },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
 
 export default LoyaltyEventRow;

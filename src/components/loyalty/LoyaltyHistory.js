@@ -4,6 +4,7 @@ import Banner from '../Banner';
 import PagedList from '../PagedList';
 import SectionHeader from '../SectionHeader';
 import LoyaltyEventRow from './LoyaltyEventRow';
+import GroupSkeleton from '../skeletons/GroupSkeleton';
 
 /** The events of an infinite `query`, under `children`. */
 const LoyaltyHistory = ({ query, onVoid, children }) => {
@@ -12,12 +13,15 @@ const LoyaltyHistory = ({ query, onVoid, children }) => {
   return (
     <PagedList
       query={query}
+      skeleton={<GroupSkeleton rowCount={3} leading={null} hasBadge />}
       header={
         <>
           {children}
           <SectionHeader title={t('history.title')} />
         </>
       }
+      isGrouped
+      isSecondary
       renderItem={({ item }) => (
         <LoyaltyEventRow event={item} onVoid={onVoid} />
       )}

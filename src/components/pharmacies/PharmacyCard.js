@@ -10,6 +10,8 @@ import Card from '../Card';
 import Icon from '../Icon';
 import IconTile from '../IconTile';
 import OpeningBadge from './OpeningBadge';
+import useFontScale from '../../hooks/useFontScale';
+import ClampedText from '../ClampedText';
 
 /** Calls `onSelect(pharmacy)` when pressed. By default it is disabled when the pharmacy does not offer the app. */
 const PharmacyCard = ({
@@ -21,6 +23,7 @@ const PharmacyCard = ({
 }) => {
   const { t } = useTranslation('pharmacies');
   const styles = useStyles();
+  const { isLargeText } = useFontScale();
 
   return (
     <Card
@@ -28,28 +31,34 @@ const PharmacyCard = ({
       onPress={() => onSelect(pharmacy)}
       style={[styles.card, disabled && styles.disabledCard, style]}
     >
-      <IconTile
-        icon="hospital-box-outline"
-        tone={disabled ? 'neutral' : 'success'}
-      />
+      {!isLargeText && (
+        <IconTile
+          icon="hospital-box-outline"
+          tone={disabled ? 'neutral' : 'success'}
+        />
+      )}
       <View style={styles.fill}>
-        <View style={styles.titleRow}>
-          <AppText
+        <View style={!isLargeText && styles.titleRow}>
+          <ClampedText
             variant="bodyStrong"
             color={disabled ? 'textMuted' : 'text'}
-            style={styles.fill}
+            style={styles.name}
           >
             {pharmacy.name}
-          </AppText>
+          </ClampedText>
           {Number.isFinite(pharmacy.distanceMeters) && (
-            <AppText variant="secondaryStrong" color="textMuted">
+            <AppText
+              variant="secondaryStrong"
+              color="textMuted"
+              style={styles.distance}
+            >
               {formatDistance(pharmacy.distanceMeters)}
             </AppText>
           )}
         </View>
-        <AppText variant="secondary" color="textMuted">
+        <ClampedText variant="secondary" color="textMuted">
           {disabled ? t('unavailable') : formatAddress(pharmacy)}
-        </AppText>
+        </ClampedText>
         {!disabled && <OpeningBadge pharmacy={pharmacy} style={styles.badge} />}
       </View>
       {hasChevron && !disabled && (
@@ -68,6 +77,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row' },
   disabledCard: { backgroundColor: colors.neutralTint },
   fill: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  distance: { flexShrink: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   badge: { marginTop: spacing.sm },
   chevron: { alignSelf: 'center' },

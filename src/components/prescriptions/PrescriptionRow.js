@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
-import AppText from '../AppText';
 import PrivateImage from '../images/PrivateImage';
+import ClampedText from '../ClampedText';
 
 /** A thumbnail, a title with secondary lines, and a badge that moves below the title when space is short. */
 const PrescriptionRow = ({ thumbnail, title, lines, badge }) => (
@@ -10,20 +10,15 @@ const PrescriptionRow = ({ thumbnail, title, lines, badge }) => (
     <PrivateImage source={thumbnail} style={styles.thumbnail} />
     <View style={styles.text}>
       <View style={styles.titleRow}>
-        <AppText variant="bodyStrong" style={styles.title}>
+        <ClampedText variant="bodyStrong" style={styles.title}>
           {title}
-        </AppText>
+        </ClampedText>
         {badge}
       </View>
       {lines.filter(Boolean).map((line, index) => (
-        <AppText
-          key={index}
-          variant="secondary"
-          color="textMuted"
-          numberOfLines={2}
-        >
+        <ClampedText key={index} variant="secondary" color="textMuted">
           {line}
-        </AppText>
+        </ClampedText>
       ))}
     </View>
   </View>

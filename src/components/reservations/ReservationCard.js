@@ -7,6 +7,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 import SplitRow from '../SplitRow';
 import ReservationStatusBadge from './ReservationStatusBadge';
+import ClampedText from '../ClampedText';
 
 const ReservationCard = ({ reservation, title, onPress }) => {
   const { t } = useTranslation('reservations');
@@ -14,12 +15,12 @@ const ReservationCard = ({ reservation, title, onPress }) => {
   return (
     <Card onPress={onPress}>
       <SplitRow>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <ClampedText variant="bodyStrong">{title}</ClampedText>
         <ReservationStatusBadge status={reservation.status} />
       </SplitRow>
-      <AppText variant="secondary" numberOfLines={3}>
+      <ClampedText variant="secondary" lineCount={3}>
         {reservation.lines.map(formatLine).join('\n')}
-      </AppText>
+      </ClampedText>
       <SplitRow>
         <AppText variant="secondary" color="textMuted">
           {reservation.status === 'ready'

@@ -81,9 +81,7 @@ it('gives the time of the last sync while offline', async () => {
 
   await runAndSettle(() => adapters.connectivity.setOnline(false));
 
-  expect(
-    screen.getByText(/Showing what was saved \w+, \d\d:\d\d/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/Last updated \w+, \d\d:\d\d/)).toBeOnTheScreen();
 });
 
 it.each(['64,2', '64.2'])('saves the typed weight %s', async text => {

@@ -24,7 +24,7 @@ const DevicesScreen = () => {
       <PagedList
         query={query}
         renderItem={renderCard}
-        skeleton={<ListSkeleton rowCount={2} />}
+        skeleton={<ListSkeleton rowCount={2} hasBadge />}
         header={
           <>
             <OfflineNotice query={query} />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useEstimateAccountExportQuery } from '../../../api/account';
 import PasswordPromptSheet from '../../../components/account/PasswordPromptSheet';
 import Button from '../../../components/Button';
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import EmptyState from '../../../components/EmptyState';
 import ErrorBanner from '../../../components/ErrorBanner';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
@@ -13,6 +12,17 @@ import ScrollScreen from '../../../components/ScrollScreen';
 import ExportOverview from './ExportOverview';
 import ExportProgress from './ExportProgress';
 import useAccountExport from './useAccountExport';
+import TextSkeleton from '../../../components/skeletons/TextSkeleton';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
+import Skeleton from '../../../components/Skeleton';
+
+const SKELETON = (
+  <>
+    <Skeleton width="60%" height={28} />
+    <TextSkeleton lineCount={2} />
+    <GroupSkeleton />
+  </>
+);
 
 const ExportDataScreen = () => {
   const { t } = useTranslation('privacy');
@@ -75,7 +85,7 @@ const ExportDataScreen = () => {
       footer={query.currentData && renderAction()}
     >
       <ErrorBanner error={error} />
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {renderContent}
       </QueryBoundary>
       <PasswordPromptSheet

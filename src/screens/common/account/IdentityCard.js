@@ -8,17 +8,23 @@ import ProfileAvatar from '../../../components/profiles/ProfileAvatar';
 import { selectSelfProfile } from '../../../redux/selectors/profiles';
 import { spacing } from '../../../styles/metrics';
 import { formatFullName } from '../../../utils/names';
+import ClampedText from '../../../components/ClampedText';
+import useFontScale from '../../../hooks/useFontScale';
 
 const IdentityCard = ({ user }) => {
   const person = useSelector(selectSelfProfile) ?? user;
+  const { isLargeText } = useFontScale();
   const name = formatFullName(person);
 
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible style={!isLargeText && styles.card}>
       <ProfileAvatar profile={person} size={60} />
       <View style={styles.texts}>
-        {name ? <AppText variant="title">{name}</AppText> : null}
-        <AppText variant="secondary" color="textMuted">
+        {name ? <ClampedText variant="title">{name}</ClampedText> : null}
+        <AppText
+          variant={name ? 'secondary' : 'bodyStrong'}
+          color={name ? 'textMuted' : 'text'}
+        >
           {user.email}
         </AppText>
         {user.pharmacyName ? (

@@ -57,7 +57,10 @@ const ImageViewerScreen = ({ route }) => {
         </View>
       }
     >
-      <QueryBoundary query={query} skeleton={<Skeleton height={480} />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton height="100%" radius={0} />}
+      >
         {uri => (
           <ZoomableImage
             key={index}

@@ -7,6 +7,8 @@ import Card from '../../../components/Card';
 import CountBadge from '../../../components/CountBadge';
 import { spacing } from '../../../styles/metrics';
 import { formatDay, formatTime } from '../../../utils/dates';
+import ClampedText from '../../../components/ClampedText';
+import useFontScale from '../../../hooks/useFontScale';
 
 /** `ownSideName` starts the preview when the last message is from the reader's side. */
 const ThreadCard = ({
@@ -18,6 +20,7 @@ const ThreadCard = ({
   onPress,
 }) => {
   const { t } = useTranslation('messaging');
+  const { isLargeText } = useFontScale();
   const time = isToday(lastMessageAt)
     ? formatTime(lastMessageAt)
     : formatDay(lastMessageAt);
@@ -38,14 +41,14 @@ const ThreadCard = ({
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
-      style={styles.row}
+      style={styles.card}
     >
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.content}>
-        <View style={styles.row}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+        <View style={!isLargeText && styles.titleRow}>
+          <ClampedText variant="bodyStrong" style={!isLargeText && styles.text}>
             {title}
-          </AppText>
+          </ClampedText>
           <AppText
             variant={isUnread ? 'captionStrong' : 'caption'}
             color={isUnread ? 'primaryText' : 'textMuted'}
@@ -54,14 +57,13 @@ const ThreadCard = ({
           </AppText>
         </View>
         <View style={styles.row}>
-          <AppText
+          <ClampedText
             variant={isUnread ? 'secondaryStrong' : 'secondary'}
             color={isUnread ? 'text' : 'textMuted'}
-            numberOfLines={2}
             style={styles.text}
           >
             {summary}
-          </AppText>
+          </ClampedText>
           <CountBadge count={unreadCount} />
         </View>
         {badge}
@@ -71,6 +73,8 @@ const ThreadCard = ({
 };
 
 const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { flex: 1, gap: spacing.xs },
   text: { flex: 1 },

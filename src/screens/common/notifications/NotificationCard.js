@@ -10,10 +10,12 @@ import { radii } from '../../../styles/metrics';
 import { notificationPressed } from '../../../sync/notifications';
 import { formatDayAndTime } from '../../../utils/dates';
 import { CATEGORY_APPEARANCE } from './categoryAppearance';
+import useFontScale from '../../../hooks/useFontScale';
 
 const NotificationCard = ({ notification }) => {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
+  const { isLargeText } = useFontScale();
   const dispatch = useDispatch();
   const { category, text, isRead } = notification;
   const { icon, tone } = CATEGORY_APPEARANCE[category];
@@ -28,7 +30,9 @@ const NotificationCard = ({ notification }) => {
       onPress={() => dispatch(notificationPressed(notification))}
       style={styles.card}
     >
-      <IconTile icon={icon} tone={isRead ? 'neutral' : tone} />
+      {!isLargeText && (
+        <IconTile icon={icon} tone={isRead ? 'neutral' : tone} />
+      )}
       <View style={styles.texts}>
         <AppText variant={isRead ? 'body' : 'bodyStrong'}>{text}</AppText>
         <AppText variant="secondary" color="textMuted">

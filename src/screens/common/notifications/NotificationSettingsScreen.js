@@ -17,6 +17,7 @@ import usePermission from '../../../hooks/usePermission';
 import { selectUser } from '../../../redux/slices/sessionSlice';
 import { showErrorToast } from '../../../utils/toasts';
 import { CATEGORY_APPEARANCE } from './categoryAppearance';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
 
 const NotificationSettingsScreen = () => {
   const { t } = useTranslation('notifications');
@@ -46,7 +47,10 @@ const NotificationSettingsScreen = () => {
           }}
         />
       )}
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={<GroupSkeleton rowCount={5} hasBadge />}
+      >
         {settings => (
           <>
             <RowGroup

@@ -7,13 +7,17 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import Skeleton from '../../../components/Skeleton';
 import { radii } from '../../../styles/metrics';
+import TextSkeleton from '../../../components/skeletons/TextSkeleton';
+import Divider from '../../../components/Divider';
 
 const SKELETON = (
   <>
     <Skeleton width={56} height={56} radius={radii.card} />
     <Skeleton width="75%" height={26} />
     <Skeleton width="35%" />
-    <Skeleton height={160} />
+    <Divider />
+    <TextSkeleton lineCount={5} />
+    <TextSkeleton lineCount={4} />
   </>
 );
 

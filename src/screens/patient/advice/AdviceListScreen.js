@@ -6,6 +6,7 @@ import AdviceEmptyState from '../../../components/advice/AdviceEmptyState';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const AdviceListScreen = ({ route }) => {
   const { pharmacyId, pharmacyName } = route.params;
@@ -18,6 +19,7 @@ const AdviceListScreen = ({ route }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton lineCount={3} />}
         renderItem={({ item }) => (
           <AdviceCard advice={item} pharmacyName={pharmacyName} />
         )}

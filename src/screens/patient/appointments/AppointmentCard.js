@@ -7,6 +7,7 @@ import ListRow from '../../../components/ListRow';
 import SplitRow from '../../../components/SplitRow';
 import { SERVICE_ICONS } from '../../../utils/appointments';
 import { formatOffsetDayAndTime } from '../../../utils/dates';
+import { capitalizeText } from '../../../utils/text';
 
 const AppointmentCard = ({ appointment }) => {
   const { id, pharmacy, profile, service, startsAt, status } = appointment;
@@ -19,12 +20,15 @@ const AppointmentCard = ({ appointment }) => {
       }
     >
       <SplitRow>
-        <AppText variant="heading">{formatOffsetDayAndTime(startsAt)}</AppText>
+        <AppText variant="heading">
+          {capitalizeText(formatOffsetDayAndTime(startsAt))}
+        </AppText>
         <AppointmentBadge status={status} />
       </SplitRow>
       <ListRow
         icon={SERVICE_ICONS[service.category]}
         tone={status === 'booked' ? 'info' : 'neutral'}
+        isClamped
         title={service.name}
         subtitle={`${profile.firstName} · ${pharmacy.name}`}
       />

@@ -18,6 +18,7 @@ import { getQueryData } from '../../../utils/queries';
 import AddToCalendarButton from './AddToCalendarButton';
 import ChangeActions from './ChangeActions';
 import PreparationNotes from './PreparationNotes';
+import AppointmentSkeleton from '../../../components/appointments/AppointmentSkeleton';
 
 /** Until the server answers, an upcoming appointment is its saved copy. */
 const useAppointmentQuery = appointmentId => {
@@ -71,7 +72,7 @@ const AppointmentDetailScreen = ({ navigation, route }) => {
       }
       onRefresh={query.refetch}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<AppointmentSkeleton />}>
         {({ isCancelledByPharmacy, pharmacy, service }) => (
           <>
             <OfflineNotice query={query} />
@@ -85,6 +86,7 @@ const AppointmentDetailScreen = ({ navigation, route }) => {
               <ListRow
                 icon="map-marker-outline"
                 tone="success"
+                isClamped
                 title={pharmacy.name}
                 subtitle={formatAddress(pharmacy)}
                 onPress={() => openPharmacy(pharmacy)}

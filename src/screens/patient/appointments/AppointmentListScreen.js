@@ -13,6 +13,7 @@ import UnderlineTabs from '../../../components/UnderlineTabs';
 import useFavouritePharmacy from '../../../hooks/useFavouritePharmacy';
 import useSavedAppointments from '../../../hooks/useSavedAppointments';
 import AppointmentCard from './AppointmentCard';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const PERIODS = ['upcoming', 'past'];
 
@@ -71,6 +72,7 @@ const AppointmentListScreen = ({ navigation }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton rowCount={3} lineCount={2} hasBadge />}
         renderItem={renderCard}
         header={query.error && <OfflineNotice query={query} />}
         empty={

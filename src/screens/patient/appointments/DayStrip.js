@@ -5,17 +5,18 @@ import { ScrollView, StyleSheet } from 'react-native';
 import DayTile from '../../../components/appointments/DayTile';
 import { spacing } from '../../../styles/metrics';
 import { formatFreeSlots } from './formatFreeSlots';
-
-const TILE_WIDTH = 62;
+import useFontScale from '../../../hooks/useFontScale';
 
 const DayStrip = ({ days, value, onChange }) => {
   const { t } = useTranslation('appointments');
+  const { isLargeText } = useFontScale();
+  const tileWidth = isLargeText ? 80 : 62;
   const scrollViewRef = useRef(null);
 
   const revealSelectedDay = () => {
     const previousIndex = days.findIndex(day => day.date === value) - 1;
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, previousIndex) * (TILE_WIDTH + spacing.sm),
+      x: Math.max(0, previousIndex) * (tileWidth + spacing.sm),
       animated: false,
     });
   };
@@ -39,7 +40,7 @@ const DayStrip = ({ days, value, onChange }) => {
           isSelected={date === value}
           disabled={freeSlotCount === 0}
           onPress={() => onChange(date)}
-          style={styles.tile}
+          style={{ width: tileWidth }}
         />
       ))}
     </ScrollView>
@@ -49,7 +50,6 @@ const DayStrip = ({ days, value, onChange }) => {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
   tiles: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tile: { width: TILE_WIDTH },
 });
 
 export default DayStrip;

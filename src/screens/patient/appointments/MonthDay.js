@@ -3,6 +3,7 @@ import AppText from '../../../components/AppText';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { formatLongDate } from '../../../utils/dates';
 import { formatFreeSlots } from './formatFreeSlots';
+import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 
 /** The `dayComponent` of react-native-calendars. A date without slots has no `marking`. */
 const MonthDay = ({ date, marking, onPress }) => {
@@ -28,7 +29,7 @@ const MonthDay = ({ date, marking, onPress }) => {
       <AppText
         variant={isFree ? 'bodyStrong' : 'body'}
         color={isSelected ? 'onPrimary' : color}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {date.day}
       </AppText>

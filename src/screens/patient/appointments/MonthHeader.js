@@ -5,6 +5,7 @@ import PeriodStepper from '../../../components/appointments/PeriodStepper';
 import AppText from '../../../components/AppText';
 import { formatMonth, formatShortWeekday } from '../../../utils/dates';
 import { WEEKDAYS } from '../../../utils/openingHours';
+import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 
 /** The `customHeader` of react-native-calendars, whose `month` is an XDate. */
 const MonthHeader = ({ month, addMonth }) => {
@@ -26,6 +27,7 @@ const MonthHeader = ({ month, addMonth }) => {
             color="textMuted"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.weekday}
           >
             {formatShortWeekday(weekday)}

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ChoiceTile from '../../../components/appointments/ChoiceTile';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import { spacing } from '../../../styles/metrics';
 import { formatOffsetTime } from '../../../utils/dates';
-
-const LARGE_FONT_SCALE = 1.3;
+import useFontScale from '../../../hooks/useFontScale';
 
 const getDayPart = ({ startsAt }) => {
   const time = formatOffsetTime(startsAt);
@@ -19,7 +18,7 @@ const getDayPart = ({ startsAt }) => {
 
 const SlotGrid = ({ slots, value, onChange }) => {
   const { t } = useTranslation('appointments');
-  const { fontScale } = useWindowDimensions();
+  const { isLargeText } = useFontScale();
   // The selected slot stays when it fills up: this patient's own request may be what filled it.
   const visibleSlots = slots.filter(
     slot => slot.booked < slot.capacity || slot.id === value?.id,
@@ -31,10 +30,7 @@ const SlotGrid = ({ slots, value, onChange }) => {
   const renderSlot = slot => {
     const isSelected = slot.id === value?.id;
     return (
-      <View
-        key={slot.id}
-        style={[styles.cell, fontScale > LARGE_FONT_SCALE && styles.wideCell]}
-      >
+      <View key={slot.id} style={[styles.cell, isLargeText && styles.wideCell]}>
         <ChoiceTile isSelected={isSelected} onPress={() => onChange(slot)}>
           <AppText
             variant="bodyStrong"

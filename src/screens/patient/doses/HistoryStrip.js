@@ -41,7 +41,7 @@ const HistoryStrip = ({ today, value, onChange }) => {
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     paddingBottom: spacing.sm,
   },
   day: { flex: 1 },

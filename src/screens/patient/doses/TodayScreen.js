@@ -11,6 +11,15 @@ import useNow from '../../../hooks/useNow';
 import { formatLongDate, getCalendarDate } from '../../../utils/dates';
 import DayDoses from './DayDoses';
 import HistoryStrip from './HistoryStrip';
+import ListSkeleton from '../../../components/ListSkeleton';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
+
+const SKELETON = (
+  <>
+    <ListSkeleton rowCount={1} />
+    <GroupSkeleton rowCount={3} leading="avatar" hasBadge />
+  </>
+);
 
 const TodayScreen = () => {
   const { t } = useTranslation('doses');
@@ -48,7 +57,7 @@ const TodayScreen = () => {
           error: recordsQuery.error ?? logsQuery.error,
         }}
       />
-      <QueryBoundary query={recordsQuery}>
+      <QueryBoundary query={recordsQuery} skeleton={SKELETON}>
         {() => <DayDoses date={date} />}
       </QueryBoundary>
     </ScrollScreen>

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import Button from '../../../components/Button';
-import IconButton from '../../../components/IconButton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import ProfileChips from '../../../components/profiles/ProfileChips';
 import Screen from '../../../components/Screen';
@@ -16,13 +13,10 @@ import HealthShortcuts from './HealthShortcuts';
 import MissingProfileState from './MissingProfileState';
 import RecordList from './RecordList';
 import SyncNotices from './SyncNotices';
-
-// Under this width, at normal text size, two labelled buttons leave no room for the title.
-const MIN_WIDE_HEADER_WIDTH = 360;
+import HeaderButton from '../../../components/HeaderButton';
 
 const HealthScreen = ({ navigation }) => {
   const { t } = useTranslation('health');
-  const { width, fontScale } = useWindowDimensions();
   const profilesQuery = useProfilesQuery();
   const recordsQuery = useHealthRecordsQuery();
   const [category, setCategory] = useState('treatments');
@@ -30,10 +24,6 @@ const HealthScreen = ({ navigation }) => {
   const profiles = profilesQuery.currentData;
   const profile = profiles?.find(({ id }) => id === profileId) ?? profiles?.[0];
 
-  const sharingAction = {
-    label: t('sharing:title'),
-    onPress: () => navigation.navigate('Sharing'),
-  };
   const openForm = recordId =>
     navigation.navigate('HealthRecordForm', {
       type: HEALTH_CATEGORIES[category].recordType,
@@ -48,17 +38,15 @@ const HealthScreen = ({ navigation }) => {
           title={t('title')}
           actions={
             <>
-              {width / fontScale < MIN_WIDE_HEADER_WIDTH ? (
-                <IconButton
-                  icon="shield-account-outline"
-                  color="primaryText"
-                  {...sharingAction}
-                />
-              ) : (
-                <Button size="compact" variant="tinted" {...sharingAction} />
-              )}
-              <Button
-                size="compact"
+              <HeaderButton
+                variant="tinted"
+                isPaired
+                icon="shield-account-outline"
+                label={t('sharing:title')}
+                onPress={() => navigation.navigate('Sharing')}
+              />
+              <HeaderButton
+                isPaired
                 icon="plus"
                 label={t('common:actions.add')}
                 disabled={!profile || !recordsQuery.currentData}

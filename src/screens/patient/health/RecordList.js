@@ -16,6 +16,7 @@ import {
 } from '../../../utils/healthRecords';
 import RecordRow from './RecordRow';
 import TrendCard from './TrendCard';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
 
 /** The records of one `profile` and `category`. `onOpenForm` gets a record's id, or none to add one. */
 const RecordList = ({ query, category, profile, header, onOpenForm }) => {
@@ -76,7 +77,10 @@ const RecordList = ({ query, category, profile, header, onOpenForm }) => {
               }}
             />
           ) : (
-            <QueryFallback query={query} />
+            <QueryFallback
+              query={query}
+              skeleton={<GroupSkeleton rowCount={3} lineCount={2} />}
+            />
           )}
         </View>
       }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AppText from '../../../components/AppText';
 import StatusBadge from '../../../components/prescriptions/StatusBadge';
 import StatusProgress from '../../../components/prescriptions/StatusProgress';
 import ProfileAvatar from '../../../components/profiles/ProfileAvatar';
@@ -15,6 +14,7 @@ import {
   formatReadyBy,
 } from '../../../utils/prescriptionTexts';
 import CollectionHint from './CollectionHint';
+import ListRow from '../../../components/ListRow';
 
 const renderHint = prescription => {
   if (prescription.status === 'ready') {
@@ -40,20 +40,13 @@ const ActivePrescriptionRow = ({ prescription }) => {
       }
       style={styles.container}
     >
-      <View style={styles.row}>
-        {profile && <ProfileAvatar profile={profile} />}
-        <View style={styles.content}>
-          <View style={styles.text}>
-            <AppText variant="bodyStrong">
-              {formatPrescriptionName(profile)}
-            </AppText>
-            <AppText variant="secondary" color="textMuted">
-              {renderHint(prescription)}
-            </AppText>
-          </View>
-          <StatusBadge status={prescription.status} />
-        </View>
-      </View>
+      <ListRow
+        leading={profile && <ProfileAvatar profile={profile} />}
+        title={formatPrescriptionName(profile)}
+        subtitle={renderHint(prescription)}
+        trailing={<StatusBadge status={prescription.status} />}
+        isClamped
+      />
       <StatusProgress status={prescription.status} />
     </Touchable>
   );
@@ -61,15 +54,6 @@ const ActivePrescriptionRow = ({ prescription }) => {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  text: { flexGrow: 1, flexBasis: 140 },
 });
 
 export default ActivePrescriptionRow;

@@ -4,24 +4,35 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import { spacing } from '../../../styles/metrics';
+import useFontScale from '../../../hooks/useFontScale';
+import ClampedText from '../../../components/ClampedText';
 
-const HomeTile = ({ icon, label, value, detail, onPress }) => (
-  <Card onPress={onPress} style={styles.tile}>
-    <View style={styles.labelRow}>
-      <Icon name={icon} size={20} color="textMuted" />
-      <AppText variant="secondary" color="textMuted">
-        {label}
-      </AppText>
-    </View>
-    <AppText variant="heading">{value}</AppText>
-    <AppText variant="secondary" color="textMuted">
-      {detail}
-    </AppText>
-  </Card>
-);
+const MIN_WIDTH = 160;
+
+const HomeTile = ({ icon, label, value, detail, onPress }) => {
+  const { fontScale } = useFontScale();
+  return (
+    <Card
+      onPress={onPress}
+      style={[styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}
+    >
+      <View style={styles.labelRow}>
+        <Icon name={icon} size={20} color="textMuted" />
+        <AppText variant="secondary" color="textMuted" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      <AppText variant="heading">{value}</AppText>
+      <ClampedText variant="secondary" color="textMuted">
+        {detail}
+      </ClampedText>
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 160, gap: spacing.xs },
+  tile: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  label: { flexShrink: 1 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatOffsetDayAndTime } from '../../../utils/dates';
 import HomeTile from './HomeTile';
+import { capitalizeText } from '../../../utils/text';
 
 const NextAppointmentTile = ({ appointment }) => {
   const { id: appointmentId, profile, service, startsAt } = appointment;
@@ -13,7 +14,7 @@ const NextAppointmentTile = ({ appointment }) => {
     <HomeTile
       icon="calendar-blank-outline"
       label={t('next')}
-      value={formatOffsetDayAndTime(startsAt)}
+      value={capitalizeText(formatOffsetDayAndTime(startsAt))}
       detail={`${service.name} · ${profile.firstName}`}
       onPress={() =>
         navigation.navigate('AppointmentDetail', { appointmentId })

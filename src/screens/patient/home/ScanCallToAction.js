@@ -7,11 +7,13 @@ import GradientCard from '../../../components/GradientCard';
 import Icon from '../../../components/Icon';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { radii, spacing } from '../../../styles/metrics';
+import useFontScale from '../../../hooks/useFontScale';
 
 const ScanCallToAction = () => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const styles = useStyles();
+  const { isLargeText } = useFontScale();
 
   return (
     <GradientCard
@@ -19,9 +21,11 @@ const ScanCallToAction = () => {
       onPress={() => navigation.navigate('ScanCamera')}
     >
       <View style={styles.row}>
-        <View style={styles.tile}>
-          <Icon name="line-scan" color="onPrimary" />
-        </View>
+        {!isLargeText && (
+          <View style={styles.tile}>
+            <Icon name="line-scan" color="onPrimary" />
+          </View>
+        )}
         <View style={styles.text}>
           <AppText variant="heading" color="onPrimary">
             {t('scan.title')}

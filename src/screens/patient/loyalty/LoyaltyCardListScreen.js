@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import EmptyState from '../../../components/EmptyState';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import OfflineNotice from '../../../components/OfflineNotice';
@@ -9,6 +8,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useLoyaltyCardsQuery from '../../../hooks/useLoyaltyCardsQuery';
 import MemberCard from './MemberCard';
+import MemberCardSkeleton from './MemberCardSkeleton';
 
 const LoyaltyCardListScreen = ({ navigation }) => {
   const { t } = useTranslation('loyalty');
@@ -20,7 +20,7 @@ const LoyaltyCardListScreen = ({ navigation }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={query} skeleton={<MemberCardSkeleton />}>
         {cards =>
           cards.length > 0 ? (
             cards.map(card => (

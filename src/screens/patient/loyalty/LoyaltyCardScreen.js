@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import QueryFallback from '../../../components/QueryFallback';
 import Screen from '../../../components/Screen';
@@ -10,6 +9,15 @@ import useLoyaltyCardsQuery from '../../../hooks/useLoyaltyCardsQuery';
 import usePharmacyQuery from '../../../hooks/usePharmacyQuery';
 import JoinInvitation from './JoinInvitation';
 import Membership from './Membership';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
+import MemberCardSkeleton from './MemberCardSkeleton';
+
+const SKELETON = (
+  <>
+    <MemberCardSkeleton />
+    <GroupSkeleton rowCount={2} hasBadge />
+  </>
+);
 
 const LoyaltyCardScreen = ({ route }) => {
   const { t } = useTranslation('loyalty');
@@ -26,7 +34,7 @@ const LoyaltyCardScreen = ({ route }) => {
   if (!card && pendingQuery) {
     return (
       <ScrollScreen header={header}>
-        <QueryFallback query={pendingQuery} skeleton={<DetailSkeleton />} />
+        <QueryFallback query={pendingQuery} skeleton={SKELETON} />
       </ScrollScreen>
     );
   }

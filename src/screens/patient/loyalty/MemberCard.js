@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import CodeCard from '../../../components/codes/CodeCard';
 import GradientCard from '../../../components/GradientCard';
 import Logo from '../../../components/Logo';
 import { radii, spacing } from '../../../styles/metrics';
+import ClampedText from '../../../components/ClampedText';
+import useFontScale from '../../../hooks/useFontScale';
 
 // The code moves under the balance when it would leave it less than this.
 const MIN_BALANCE_WIDTH = 96;
 
 const MemberCard = ({ card, onPress }) => {
   const { t } = useTranslation('loyalty');
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useFontScale();
 
   return (
     <GradientCard onPress={onPress} style={styles.card}>
@@ -33,15 +35,15 @@ const MemberCard = ({ card, onPress }) => {
             adjustsFontSizeToFit
             style={styles.balance}
           >
-            {card.points}
+            {t('balance', { count: card.points })}
           </AppText>
           <AppText variant="bodyStrong" color="onPrimary">
             {t('pointUnit', { count: card.points })}
           </AppText>
         </View>
-        <AppText variant="secondary" color="onPrimary">
+        <ClampedText variant="secondary" color="onPrimary">
           {card.pharmacyName}
-        </AppText>
+        </ClampedText>
       </View>
       <CodeCard kind="member" code={card.memberCode} isCompact />
     </GradientCard>
@@ -52,12 +54,13 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     gap: spacing.sm,
     borderRadius: radii.sheet,
   },
   summary: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  balance: { fontSize: 42, lineHeight: 48 },
+  balance: { fontSize: 42, lineHeight: 50 },
 });
 
 export default MemberCard;

@@ -40,6 +40,7 @@ const Membership = ({ card, notice }) => {
               tone="primary"
               title={title}
               subtitle={t('voucher.ready')}
+              isClamped
               onPress={() =>
                 navigation.navigate('Voucher', { pharmacyId, voucherId: id })
               }

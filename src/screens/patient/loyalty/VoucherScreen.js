@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import CodeCard from '../../../components/codes/CodeCard';
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import EmptyState from '../../../components/EmptyState';
 import IconTile from '../../../components/IconTile';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
@@ -13,6 +12,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import useLoyaltyCardsQuery from '../../../hooks/useLoyaltyCardsQuery';
 import { spacing } from '../../../styles/metrics';
+import CodeSkeleton from '../../../components/codes/CodeSkeleton';
 
 const VoucherScreen = ({ navigation, route }) => {
   const { t } = useTranslation('loyalty');
@@ -40,7 +40,7 @@ const VoucherScreen = ({ navigation, route }) => {
       );
     }
     if (query.isFetching || query.isError) {
-      return <QueryFallback query={query} skeleton={<DetailSkeleton />} />;
+      return <QueryFallback query={query} skeleton={<CodeSkeleton />} />;
     }
     // A card lists only its unused vouchers, and is itself absent while the program is disabled.
     const textKey = card ? 'voucher.used' : 'disabled';

@@ -15,6 +15,7 @@ import MessagesSkeleton from '../../common/messaging/MessagesSkeleton';
 import PatientComposer from './PatientComposer';
 import PharmacyThreadHeader from './PharmacyThreadHeader';
 import useThreadsQuery from './useThreadsQuery';
+import PrivacyNotice from './PrivacyNotice';
 
 const PharmacyConversation = ({ pharmacyId }) => {
   const { t } = useTranslation('messaging');
@@ -44,14 +45,7 @@ const PharmacyConversation = ({ pharmacyId }) => {
         )
       }
     >
-      {!isKeyboardVisible && (
-        <Banner
-          tone="neutral"
-          icon="lock-outline"
-          message={t('thread.notice')}
-          style={styles.notice}
-        />
-      )}
+      {!isKeyboardVisible && <PrivacyNotice />}
       {threadsQuery.currentData ? (
         <MessageList
           conversationKey={pharmacyId}
@@ -74,11 +68,6 @@ const PharmacyConversation = ({ pharmacyId }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: {
-    marginTop: spacing.md,
-    marginBottom: spacing.xs,
-    marginHorizontal: spacing.lg,
-  },
   fallback: { flexGrow: 1, padding: spacing.lg },
 });
 

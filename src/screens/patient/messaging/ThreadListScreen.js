@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import IconTile from '../../../components/IconTile';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
@@ -11,6 +10,8 @@ import TabHeader from '../../../components/TabHeader';
 import useFavouritePharmacy from '../../../hooks/useFavouritePharmacy';
 import ThreadCard from '../../common/messaging/ThreadCard';
 import useThreadsQuery from './useThreadsQuery';
+import HeaderButton from '../../../components/HeaderButton';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const ThreadListScreen = ({ navigation }) => {
   const { t } = useTranslation('messaging');
@@ -37,9 +38,8 @@ const ThreadListScreen = ({ navigation }) => {
           title={t('title')}
           actions={
             query.currentData?.length > 0 && (
-              <Button
+              <HeaderButton
                 variant="tinted"
-                size="compact"
                 icon="plus"
                 label={t('list.new')}
                 onPress={openDirectory}
@@ -51,6 +51,7 @@ const ThreadListScreen = ({ navigation }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton rowCount={2} lineCount={2} />}
         items={query.currentData}
         renderItem={renderThread}
         header={<OfflineNotice query={query} />}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import TabHeader from '../../../components/TabHeader';
 import useOpenPharmacy from '../../../hooks/useOpenPharmacy';
@@ -9,6 +8,7 @@ import DirectoryFilters from './DirectoryFilters';
 import PharmacyList from './PharmacyList';
 import PharmacyMap from './PharmacyMap';
 import useDirectory from './useDirectory';
+import HeaderButton from '../../../components/HeaderButton';
 
 const DirectoryScreen = () => {
   const { t } = useTranslation('pharmacies');
@@ -22,9 +22,8 @@ const DirectoryScreen = () => {
         <TabHeader
           title={t('directory.title')}
           actions={
-            <Button
+            <HeaderButton
               variant="tinted"
-              size="compact"
               icon={isMapVisible ? 'format-list-bulleted' : 'map-outline'}
               label={t(isMapVisible ? 'directory.list' : 'directory.map')}
               onPress={() => setIsMapVisible(!isMapVisible)}

@@ -11,6 +11,7 @@ import SectionHeader from '../../../components/SectionHeader';
 import useFavouritePharmacy from '../../../hooks/useFavouritePharmacy';
 import { spacing } from '../../../styles/metrics';
 import LocationNotice from './LocationNotice';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 /** The favourite leads the unfiltered list with `isFavouriteFirst`, and any list that failed to load. */
 const PharmacyList = ({ directory, isFavouriteFirst, onSelect }) => {
@@ -44,7 +45,9 @@ const PharmacyList = ({ directory, isFavouriteFirst, onSelect }) => {
     <PagedList
       // A skipped query throws on `refetch`.
       query={isUninitialized ? { ...query, refetch: () => {} } : query}
+      skeleton={<ListSkeleton rowCount={5} lineCount={2} />}
       items={pharmacies}
+      isSecondary={Boolean(pinnedPharmacy && error)}
       renderItem={({ item }) => (
         <PharmacyCard pharmacy={item} onSelect={onSelect} />
       )}
@@ -86,7 +89,7 @@ const PharmacyList = ({ directory, isFavouriteFirst, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: 0 },
 });
 
 export default PharmacyList;

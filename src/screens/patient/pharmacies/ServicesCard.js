@@ -6,6 +6,7 @@ import ServiceRow from '../../../components/appointments/ServiceRow';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import InlineQueryFallback from '../../../components/InlineQueryFallback';
+import RowSkeleton from '../../../components/skeletons/RowSkeleton';
 
 const ServicesCard = ({ pharmacy }) => {
   const { id: pharmacyId, name: pharmacyName } = pharmacy;
@@ -37,7 +38,7 @@ const ServicesCard = ({ pharmacy }) => {
           />
         ))
       ) : (
-        <InlineQueryFallback query={query} />
+        <InlineQueryFallback query={query} skeleton={<RowSkeleton />} />
       )}
     </Card>
   );

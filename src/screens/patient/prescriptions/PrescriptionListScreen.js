@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import ScanIllustration from '../../../components/illustrations/ScanIllustration';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
@@ -14,6 +13,8 @@ import UnderlineTabs from '../../../components/UnderlineTabs';
 import useProfilesQuery from '../../../hooks/useProfilesQuery';
 import PrescriptionCard from './PrescriptionCard';
 import usePrescriptionList, { STATUS_GROUPS } from './usePrescriptionList';
+import HeaderButton from '../../../components/HeaderButton';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const renderCard = ({ item }) => <PrescriptionCard prescription={item} />;
 
@@ -54,7 +55,7 @@ const PrescriptionListScreen = ({ navigation, route }) => {
       header={
         <TabHeader
           title={t('list.title')}
-          actions={<Button size="compact" {...scanAction} />}
+          actions={<HeaderButton {...scanAction} />}
         >
           <UnderlineTabs
             options={Object.keys(STATUS_GROUPS).map(value => ({
@@ -69,6 +70,7 @@ const PrescriptionListScreen = ({ navigation, route }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton leading="page" lineCount={2} hasBadge />}
         items={items}
         renderItem={renderCard}
         header={

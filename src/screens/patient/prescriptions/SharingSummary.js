@@ -11,6 +11,7 @@ import SharingBadge from '../../../components/SharingBadge';
 import useConsentsQuery from '../../../hooks/useConsentsQuery';
 import { findGrant } from '../../../utils/consents';
 import { HEALTH_CATEGORIES } from '../../../utils/healthRecords';
+import RowSkeleton from '../../../components/skeletons/RowSkeleton';
 
 /** What `pharmacy` will see once it has the prescription. */
 const SharingSummary = ({ pharmacy }) => {
@@ -44,7 +45,10 @@ const SharingSummary = ({ pharmacy }) => {
           ))}
         </View>
       ) : (
-        <InlineQueryFallback query={query} />
+        <InlineQueryFallback
+          query={query}
+          skeleton={<RowSkeleton leading={null} hasBadge />}
+        />
       )}
       <Button
         size="compact"

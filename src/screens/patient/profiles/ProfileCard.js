@@ -41,13 +41,9 @@ const ProfileCard = ({ profile }) => {
         leading={<ProfileAvatar profile={profile} />}
         title={formatFullName(profile)}
         subtitle={`${relationship} · ${formatCalendarDate(profile.birthDate)}`}
-        trailing={
-          edit ? (
-            <SyncBadge edit={edit} />
-          ) : (
-            <Icon name="chevron-right" size={22} color="textMuted" />
-          )
-        }
+        isClamped
+        trailing={edit && <SyncBadge edit={edit} />}
+        accessory={<Icon name="chevron-right" size={22} color="textMuted" />}
       />
     </Card>
   );

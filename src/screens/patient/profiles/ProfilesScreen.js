@@ -34,7 +34,10 @@ const ProfilesScreen = ({ navigation }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<ListSkeleton rowCount={3} leading="avatar" />}
+      >
         {profiles => (
           <>
             <ProfileInvitation />

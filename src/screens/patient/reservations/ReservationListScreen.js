@@ -10,6 +10,7 @@ import ReservationCard from '../../../components/reservations/ReservationCard';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { selectOpenReservationsRecord } from '../../../redux/selectors/reservations';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const ReservationListScreen = ({ navigation }) => {
   const { t } = useTranslation('reservations');
@@ -19,7 +20,8 @@ const ReservationListScreen = ({ navigation }) => {
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <PagedList
-        query={query}
+        query={{ ...query, savedAt: record?.savedAt }}
+        skeleton={<ListSkeleton leading={null} lineCount={3} hasBadge />}
         items={query.currentData ? undefined : record?.data}
         header={
           query.error && (

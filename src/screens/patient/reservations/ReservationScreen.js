@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../../components/Banner';
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ReservationLines from '../../../components/reservations/ReservationLines';
@@ -12,6 +11,7 @@ import CancelReservationButton from './CancelReservationButton';
 import PickupCard from './PickupCard';
 import ReservationPharmacy from './ReservationPharmacy';
 import useReservationQuery from './useReservationQuery';
+import CodeSkeleton from '../../../components/codes/CodeSkeleton';
 
 const ReservationScreen = ({ route }) => {
   const { t } = useTranslation('reservations');
@@ -23,7 +23,7 @@ const ReservationScreen = ({ route }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={query} skeleton={<CodeSkeleton />}>
         {reservation => (
           <>
             <PickupCard reservation={reservation} />

@@ -11,6 +11,7 @@ import createThemedStyles from '../../../styles/createThemedStyles';
 import { radii, spacing } from '../../../styles/metrics';
 import { MAX_PAGE_COUNT } from '../../../utils/prescriptions';
 import PageActionSheet from './PageActionSheet';
+import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 
 const PageGrid = ({ pages }) => {
   const { t } = useTranslation('scan');
@@ -56,6 +57,7 @@ const PageGrid = ({ pages }) => {
               variant="secondaryStrong"
               color="primaryText"
               align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {t('review.addPage')}
             </AppText>

@@ -6,13 +6,15 @@ import ProfileAvatar from '../../../components/profiles/ProfileAvatar';
 import Touchable from '../../../components/Touchable';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { radii, spacing } from '../../../styles/metrics';
+import useFontScale from '../../../hooks/useFontScale';
 
 /** A radio button for `profile` or, with `icon` instead, a plain button. */
 const ProfileTile = ({ profile, icon, label, isSelected, onPress }) => {
   const styles = useStyles();
 
+  const { isLargeText } = useFontScale();
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isLargeText && styles.wideCell]}>
       <Touchable
         role={profile ? 'radio' : 'button'}
         aria-checked={isSelected}
@@ -37,6 +39,7 @@ const ProfileTile = ({ profile, icon, label, isSelected, onPress }) => {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: { minWidth: '25%', maxWidth: '50%', padding: spacing.xs },
+  wideCell: { minWidth: '50%' },
   tile: {
     alignItems: 'center',
     gap: 6,

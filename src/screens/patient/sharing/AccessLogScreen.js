@@ -2,19 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { usePageAccessLogInfiniteQuery } from '../../../api/sharing';
 import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import AccessRow from './AccessRow';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
 
-const renderEntry = ({ item }) => (
-  <Card>
-    <AccessRow entry={item} />
-  </Card>
-);
+const renderEntry = ({ item }) => <AccessRow entry={item} />;
 
 const AccessLogScreen = () => {
   const { t } = useTranslation('sharing', { keyPrefix: 'accessLog' });
@@ -24,6 +20,8 @@ const AccessLogScreen = () => {
     <Screen header={<ScreenHeader title={t('title')} />}>
       <PagedList
         query={query}
+        skeleton={<GroupSkeleton leading="avatar" />}
+        isGrouped
         renderItem={renderEntry}
         header={
           <AppText variant="secondary" color="textMuted">

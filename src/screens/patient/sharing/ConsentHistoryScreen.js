@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePageConsentChangesInfiniteQuery } from '../../../api/sharing';
-import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import ListRow from '../../../components/ListRow';
@@ -9,6 +8,7 @@ import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { formatDayAndTime } from '../../../utils/dates';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
 
 const ConsentHistoryScreen = () => {
   const { t } = useTranslation('sharing');
@@ -17,23 +17,23 @@ const ConsentHistoryScreen = () => {
   const renderChange = ({
     item: { granted, category, pharmacyName, createdAt },
   }) => (
-    <Card>
-      <ListRow
-        accessible
-        icon={granted ? 'lock-open-variant-outline' : 'lock-outline'}
-        tone={granted ? 'success' : 'neutral'}
-        title={t(granted ? 'history.granted' : 'history.revoked', {
-          category: t(`categories.${category}`),
-        })}
-        subtitle={`${pharmacyName} · ${formatDayAndTime(createdAt)}`}
-      />
-    </Card>
+    <ListRow
+      accessible
+      icon={granted ? 'lock-open-variant-outline' : 'lock-outline'}
+      tone={granted ? 'success' : 'neutral'}
+      title={t(granted ? 'history.granted' : 'history.revoked', {
+        category: t(`categories.${category}`),
+      })}
+      subtitle={`${pharmacyName} · ${formatDayAndTime(createdAt)}`}
+    />
   );
 
   return (
     <Screen header={<ScreenHeader title={t('history.title')} />}>
       <PagedList
         query={query}
+        skeleton={<GroupSkeleton />}
+        isGrouped
         renderItem={renderChange}
         empty={
           <EmptyState

@@ -13,6 +13,7 @@ import useConsentsQuery from '../../../hooks/useConsentsQuery';
 import ConsentCard from './ConsentCard';
 import RecentAccesses from './RecentAccesses';
 import useSharingPharmacies from './useSharingPharmacies';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
 
 /** `route.params.pharmacy` comes first, whether or not the user has dealt with it yet. */
 const SharingScreen = ({ navigation, route }) => {
@@ -32,7 +33,10 @@ const SharingScreen = ({ navigation, route }) => {
       onRefresh={() => Promise.all([query.refetch(), accessLogQuery.refetch()])}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={<GroupSkeleton rowCount={3} hasBadge />}
+      >
         {consents => (
           <>
             <AppText color="textMuted">{t('introduction')}</AppText>

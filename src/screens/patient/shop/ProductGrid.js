@@ -5,6 +5,7 @@ import PagedList from '../../../components/PagedList';
 import Skeleton from '../../../components/Skeleton';
 import { spacing } from '../../../styles/metrics';
 import ProductTile from './ProductTile';
+import useFontScale from '../../../hooks/useFontScale';
 
 const MIN_COLUMN_WIDTH = 150;
 const SKELETON_ROW_COUNT = 2;
@@ -22,10 +23,11 @@ const GridSkeleton = ({ columnCount, tileWidth }) => (
 );
 
 const ProductGrid = ({ isLoyaltyEnabled, ...listProps }) => {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useFontScale();
   const columnCount = Math.max(
     1,
-    Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
+    Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)),
   );
   const tileWidth = Math.floor(
     (width - 2 * spacing.lg - (columnCount - 1) * spacing.md) / columnCount,

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useGetProductQuery } from '../../../api/products';
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import ListRow from '../../../components/ListRow';
 import OfflineNotice from '../../../components/OfflineNotice';
 import ProductSummary from '../../../components/products/ProductSummary';
@@ -15,6 +14,9 @@ import { selectCart } from '../../../redux/slices/cartsSlice';
 import { getQueryData } from '../../../utils/queries';
 import QuantityControl from './QuantityControl';
 import ReviewButton from './ReviewButton';
+import ProductSkeleton from '../../../components/products/ProductSkeleton';
+
+const MAIN_ACTION_PROPS = { variant: 'primary', size: 'regular' };
 
 const ProductScreen = ({ route }) => {
   const { pharmacyId, productId } = route.params;
@@ -34,7 +36,10 @@ const ProductScreen = ({ route }) => {
       footer={
         getQueryData(query) && (
           <>
-            <QuantityControl product={query.currentData} />
+            <QuantityControl
+              product={query.currentData}
+              buttonProps={lines.length === 0 && MAIN_ACTION_PROPS}
+            />
             {lines.length > 0 && (
               <ReviewButton pharmacyId={pharmacyId} lines={lines} />
             )}
@@ -43,7 +48,7 @@ const ProductScreen = ({ route }) => {
       }
       onRefresh={query.refetch}
     >
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={query} skeleton={<ProductSkeleton />}>
         {product => (
           <>
             <OfflineNotice query={query} />

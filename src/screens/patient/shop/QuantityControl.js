@@ -11,8 +11,8 @@ import { radii, spacing } from '../../../styles/metrics';
 import { getMaxQuantity, MAX_CART_LINE_COUNT } from '../../../utils/products';
 import { showInfoToast } from '../../../utils/toasts';
 
-/** "Add" until the product is in the cart, then a stepper. */
-const QuantityControl = ({ product }) => {
+/** "Add" until the product is in the cart, then a stepper. `buttonProps` restyle the first. */
+const QuantityControl = ({ product, buttonProps }) => {
   const { t } = useTranslation('products');
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -37,6 +37,7 @@ const QuantityControl = ({ product }) => {
         accessibilityLabel={t('cart.add', { name })}
         disabled={product.stock === 0}
         onPress={addLine}
+        {...buttonProps}
       />
     );
   }

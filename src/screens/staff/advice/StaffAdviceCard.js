@@ -6,6 +6,7 @@ import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import { spacing } from '../../../styles/metrics';
 import { formatDay, formatDayAndTime } from '../../../utils/dates';
+import ClampedText from '../../../components/ClampedText';
 
 const STATUS_BADGES = {
   scheduled: { tone: 'info', icon: 'clock-outline' },
@@ -29,10 +30,10 @@ const StaffAdviceCard = ({ advice, onPress }) => {
       onPress={onPress}
       style={styles.card}
     >
-      <AppText variant="bodyStrong">{advice.title}</AppText>
-      <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+      <ClampedText variant="bodyStrong">{advice.title}</ClampedText>
+      <ClampedText variant="secondary" color="textMuted">
         {advice.body.replace(/\s+/g, ' ')}
-      </AppText>
+      </ClampedText>
       <View style={styles.status}>
         <Badge {...STATUS_BADGES[advice.status]} label={status} />
         <AppText variant="secondary" color="textMuted">

@@ -7,6 +7,7 @@ import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import StaffAdviceCard from './StaffAdviceCard';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const StaffAdviceListScreen = ({ navigation }) => {
   const { t } = useTranslation('advice');
@@ -29,6 +30,7 @@ const StaffAdviceListScreen = ({ navigation }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton leading={null} lineCount={3} />}
         renderItem={({ item }) => (
           <StaffAdviceCard advice={item} onPress={() => openEditor(item)} />
         )}

@@ -39,6 +39,7 @@ const AgendaCard = ({ appointment }) => {
         }
         title={formatFullName(profile)}
         titleColor={color}
+        isClamped
         subtitle={service.name}
         trailing={<AppointmentBadge status={status} />}
         onPress={() =>

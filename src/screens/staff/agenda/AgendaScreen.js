@@ -5,7 +5,6 @@ import {
   useGetAgendaWeekQuery,
   usePageStaffAppointmentsInfiniteQuery,
 } from '../../../api/appointments';
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
 import InlineQueryFallback from '../../../components/InlineQueryFallback';
@@ -23,6 +22,8 @@ import {
 import AgendaCard from './AgendaCard';
 import BlockedPeriodBanner from './BlockedPeriodBanner';
 import WeekStrip from './WeekStrip';
+import HeaderButton from '../../../components/HeaderButton';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const renderCard = ({ item }) => <AgendaCard appointment={item} />;
 
@@ -44,9 +45,8 @@ const AgendaScreen = ({ navigation }) => {
         <TabHeader
           title={t('title')}
           actions={
-            <Button
+            <HeaderButton
               variant="tinted"
-              size="compact"
               icon="tune-variant"
               label={t('appointments:services.title')}
               onPress={() => navigation.navigate('ServiceList')}
@@ -66,6 +66,7 @@ const AgendaScreen = ({ navigation }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton hasBadge />}
         renderItem={renderCard}
         header={
           <>

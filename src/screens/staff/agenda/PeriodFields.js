@@ -6,9 +6,14 @@ import FormDateField from '../../../components/form/FormDateField';
 import FormTimeField from '../../../components/form/FormTimeField';
 import { spacing } from '../../../styles/metrics';
 import { getTodayDate } from '../../../utils/dates';
+import useFontScale from '../../../hooks/useFontScale';
 
 const PeriodFields = ({ form: { control, getValues, setValue } }) => {
   const { t } = useTranslation('agenda');
+
+  const { fontScale } = useFontScale();
+  const dateStyle = { flexGrow: 3, flexShrink: 1, flexBasis: 156 * fontScale };
+  const timeStyle = { flexGrow: 2, flexBasis: 90 * fontScale };
 
   const advanceEndDate = () => {
     const { startDate, endDate } = getValues();
@@ -30,13 +35,13 @@ const PeriodFields = ({ form: { control, getValues, setValue } }) => {
           label={t('startDate')}
           minimumDate={getTodayDate()}
           rules={{ onChange: advanceEndDate }}
-          style={styles.date}
+          style={dateStyle}
         />
         <FormTimeField
           control={control}
           name="startTime"
           label={t('from')}
-          style={styles.time}
+          style={timeStyle}
         />
       </View>
       <View style={styles.row}>
@@ -46,7 +51,7 @@ const PeriodFields = ({ form: { control, getValues, setValue } }) => {
           label={t('endDate')}
           minimumDate={getTodayDate()}
           rules={{ deps: 'endTime' }}
-          style={styles.date}
+          style={dateStyle}
         />
         <FormTimeField
           control={control}
@@ -54,7 +59,7 @@ const PeriodFields = ({ form: { control, getValues, setValue } }) => {
           label={t('until')}
           allowsEndOfDay
           validate={validateEndTime}
-          style={styles.time}
+          style={timeStyle}
         />
       </View>
     </Card>
@@ -68,8 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.sm,
   },
-  date: { flexGrow: 3, flexBasis: 170 },
-  time: { flexGrow: 2, flexBasis: 100 },
 });
 
 export default PeriodFields;

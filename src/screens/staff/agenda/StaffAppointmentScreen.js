@@ -9,6 +9,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import { formatCalendarDate } from '../../../utils/dates';
 import StaffAppointmentActions from './StaffAppointmentActions';
+import AppointmentSkeleton from '../../../components/appointments/AppointmentSkeleton';
 
 const StaffAppointmentScreen = ({ route }) => {
   const { appointmentId } = route.params;
@@ -30,7 +31,7 @@ const StaffAppointmentScreen = ({ route }) => {
       }
       onRefresh={query.refetch}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<AppointmentSkeleton />}>
         {appointment => (
           <>
             <OfflineNotice query={query} />

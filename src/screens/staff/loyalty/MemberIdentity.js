@@ -14,6 +14,7 @@ const MemberIdentity = ({ account }) => {
       leading={
         <Avatar firstName={account.firstName} lastName={account.lastName} />
       }
+      isClamped
       title={formatCustomerName(formatFullName(account))}
       subtitle={t('member', {
         code: formatCode(account.memberCode),

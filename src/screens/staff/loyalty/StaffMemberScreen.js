@@ -13,6 +13,21 @@ import ScrollScreen from '../../../components/ScrollScreen';
 import { getQueryData } from '../../../utils/queries';
 import PurchaseForm from './PurchaseForm';
 import VoidSheet from './VoidSheet';
+import RowSkeleton from '../../../components/skeletons/RowSkeleton';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
+import Skeleton from '../../../components/Skeleton';
+import Card from '../../../components/Card';
+
+const SKELETON = (
+  <>
+    <Card>
+      <RowSkeleton leading="avatar" />
+      <Skeleton height={56} />
+      <Skeleton height={56} />
+    </Card>
+    <GroupSkeleton leading={null} hasBadge />
+  </>
+);
 
 const StaffMemberScreen = ({ route }) => {
   const { accountId } = route.params;
@@ -26,7 +41,7 @@ const StaffMemberScreen = ({ route }) => {
   if (!account) {
     return (
       <ScrollScreen header={header}>
-        <QueryFallback query={accountQuery} />
+        <QueryFallback query={accountQuery} skeleton={SKELETON} />
       </ScrollScreen>
     );
   }

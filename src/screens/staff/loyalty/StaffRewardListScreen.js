@@ -12,6 +12,7 @@ import RowGroup from '../../../components/RowGroup';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import { selectUser } from '../../../redux/slices/sessionSlice';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
 
 const StaffRewardListScreen = ({ navigation }) => {
   const { t } = useTranslation('loyalty');
@@ -31,7 +32,7 @@ const StaffRewardListScreen = ({ navigation }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<GroupSkeleton rowCount={3} />}>
         {rewards =>
           rewards.length > 0 ? (
             <RowGroup footnote={t('staffRewards.note')}>

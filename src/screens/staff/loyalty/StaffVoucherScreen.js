@@ -6,7 +6,6 @@ import {
 } from '../../../api/loyalty';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import EmptyState from '../../../components/EmptyState';
 import ErrorBanner from '../../../components/ErrorBanner';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
@@ -18,6 +17,7 @@ import useRequestId from '../../../hooks/useRequestId';
 import { formatDayAndTime } from '../../../utils/dates';
 import MemberIdentity from './MemberIdentity';
 import useAdapters from '../../../hooks/useAdapters';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const StaffVoucherScreen = ({ navigation, route }) => {
   const { voucherId } = route.params;
@@ -62,7 +62,10 @@ const StaffVoucherScreen = ({ navigation, route }) => {
         )
       }
     >
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<ListSkeleton rowCount={1} leading="avatar" />}
+      >
         {({ account, voucher }) => (
           <>
             <Card>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useListAllSavedRepliesQuery } from '../../../api/messaging';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
@@ -11,6 +10,8 @@ import SpotIllustration from '../../../components/illustrations/SpotIllustration
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import ClampedText from '../../../components/ClampedText';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const SavedRepliesScreen = ({ navigation }) => {
   const { t } = useTranslation('messaging');
@@ -19,7 +20,9 @@ const SavedRepliesScreen = ({ navigation }) => {
 
   const renderReply = ({ item: reply }) => (
     <Card onPress={() => openForm(reply)} style={styles.card}>
-      <AppText style={styles.text}>{reply.text}</AppText>
+      <ClampedText style={styles.text} lineCount={3}>
+        {reply.text}
+      </ClampedText>
       <Icon name="pencil-outline" size={20} color="textMuted" />
     </Card>
   );
@@ -42,6 +45,7 @@ const SavedRepliesScreen = ({ navigation }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton leading={null} />}
         items={query.currentData}
         renderItem={renderReply}
         empty={

@@ -18,6 +18,7 @@ import TabHeader from '../../../components/TabHeader';
 import UnderlineTabs from '../../../components/UnderlineTabs';
 import { formatPatientName } from '../../../utils/messages';
 import ThreadCard from '../../common/messaging/ThreadCard';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const StaffThreadListScreen = ({ navigation }) => {
   const { t } = useTranslation('messaging');
@@ -83,6 +84,7 @@ const StaffThreadListScreen = ({ navigation }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton leading="avatar" lineCount={2} />}
         renderItem={renderThread}
         header={
           <>

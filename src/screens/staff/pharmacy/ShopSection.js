@@ -9,7 +9,7 @@ const ShopSection = ({ pharmacy }) => {
   const navigation = useNavigation();
 
   return (
-    <RowGroup>
+    <RowGroup title={t('products:shop.title')}>
       <ListRow
         icon="package-variant-closed"
         tone="primary"

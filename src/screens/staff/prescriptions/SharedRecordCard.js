@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import InlineQueryFallback from '../../../components/InlineQueryFallback';
 import RowGroup from '../../../components/RowGroup';
 import SharedCategory from './SharedCategory';
+import RowSkeleton from '../../../components/skeletons/RowSkeleton';
 
 const CATEGORY_ORDER = ['allergies', 'treatments', 'health'];
 
@@ -20,7 +21,10 @@ const SharedRecordCard = ({ query }) => {
           />
         ))
       ) : (
-        <InlineQueryFallback query={query} />
+        <InlineQueryFallback
+          query={query}
+          skeleton={<RowSkeleton leading={null} hasBadge />}
+        />
       )}
     </RowGroup>
   );

@@ -9,7 +9,6 @@ import Card from '../../../components/Card';
 import MessagePatientButton from '../../../components/messaging/MessagePatientButton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageThumbnails from '../../../components/prescriptions/PageThumbnails';
-import PrescriptionSkeleton from '../../../components/prescriptions/PrescriptionSkeleton';
 import StatusTimeline from '../../../components/prescriptions/StatusTimeline';
 import QueryBoundary from '../../../components/QueryBoundary';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -29,6 +28,19 @@ import SevereAllergyBanners from './SevereAllergyBanners';
 import SharedRecordCard from './SharedRecordCard';
 import StatusActions from './StatusActions';
 import useSharedRecordQuery from './useSharedRecordQuery';
+import ProgressSkeleton from '../../../components/skeletons/ProgressSkeleton';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
+import Skeleton from '../../../components/Skeleton';
+
+const SKELETON = (
+  <>
+    <ProgressSkeleton />
+    <Card>
+      <Skeleton width="48%" height={216} />
+    </Card>
+    <GroupSkeleton rowCount={3} leading={null} hasBadge />
+  </>
+);
 
 const StaffPrescriptionScreen = ({ route }) => {
   const { prescriptionId } = route.params;
@@ -78,7 +90,7 @@ const StaffPrescriptionScreen = ({ route }) => {
       onRefresh={refreshScreen}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query} skeleton={<PrescriptionSkeleton />}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {({ status, note, rejectReason }) => (
           <>
             <HandlingCard prescription={prescription} />

@@ -20,6 +20,7 @@ const StaffProductCard = ({ product }) => {
     >
       <ListRow
         leading={<ProductPicture product={product} style={styles.picture} />}
+        isClamped
         title={product.name}
         subtitle={`${formatPrice(product.priceCents)} · ${t('stock.available', { count: product.stock })}`}
         trailing={<ProductBadge product={product} />}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useGetStaffProductQuery } from '../../../api/products';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import ProductSummary from '../../../components/products/ProductSummary';
 import QueryBoundary from '../../../components/QueryBoundary';
@@ -12,6 +11,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import ProductSettings from './ProductSettings';
 import StockSheet from './StockSheet';
+import ProductSkeleton from '../../../components/products/ProductSkeleton';
 
 const StaffProductScreen = ({ navigation, route }) => {
   const { t } = useTranslation('products');
@@ -43,7 +43,7 @@ const StaffProductScreen = ({ navigation, route }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={query} skeleton={<ProductSkeleton />}>
         {product => (
           <>
             <ProductSummary product={product} />

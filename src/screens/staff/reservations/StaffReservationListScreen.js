@@ -22,6 +22,7 @@ import {
   formatCustomerName,
   OPEN_STATUSES,
 } from '../../../utils/reservations';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const StaffReservationListScreen = ({ navigation }) => {
   const { t } = useTranslation('reservations');
@@ -52,6 +53,7 @@ const StaffReservationListScreen = ({ navigation }) => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton leading={null} lineCount={3} hasBadge />}
         header={!isOnline && <OfflineNotice query={query} />}
         renderItem={({ item }) => (
           <ReservationCard

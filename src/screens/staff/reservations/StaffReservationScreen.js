@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetStaffReservationQuery } from '../../../api/reservations';
 import Banner from '../../../components/Banner';
-import ListSkeleton from '../../../components/ListSkeleton';
 import MessagePatientButton from '../../../components/messaging/MessagePatientButton';
 import OfflineNotice from '../../../components/OfflineNotice';
 import QueryBoundary from '../../../components/QueryBoundary';
-import ReservationLines from '../../../components/reservations/ReservationLines';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import { formatDayAndTime } from '../../../utils/dates';
@@ -14,6 +12,16 @@ import { getQueryData } from '../../../utils/queries';
 import { formatCustomerName, isOpen } from '../../../utils/reservations';
 import ProgressCard from './ProgressCard';
 import ReservationActions from './ReservationActions';
+import ProgressSkeleton from '../../../components/skeletons/ProgressSkeleton';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
+import PickingList from './PickingList';
+
+const SKELETON = (
+  <>
+    <ProgressSkeleton />
+    <GroupSkeleton rowCount={2} hasBadge />
+  </>
+);
 
 const RESTOCKED_STATUSES = ['cancelled', 'expired'];
 
@@ -51,7 +59,7 @@ const StaffReservationScreen = ({ route }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {({ cancelReason, status }) => (
           <>
             <ProgressCard reservation={reservation} />
@@ -65,7 +73,7 @@ const StaffReservationScreen = ({ route }) => {
             {RESTOCKED_STATUSES.includes(status) && (
               <Banner icon="package-variant" message={t('restocked')} />
             )}
-            <ReservationLines reservation={reservation} />
+            <PickingList reservation={reservation} />
           </>
         )}
       </QueryBoundary>

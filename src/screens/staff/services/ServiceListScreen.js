@@ -9,6 +9,7 @@ import QueryBoundary from '../../../components/QueryBoundary';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import StaffServiceCard from './StaffServiceCard';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const ServiceListScreen = ({ navigation }) => {
   const { t } = useTranslation('agenda');
@@ -27,7 +28,10 @@ const ServiceListScreen = ({ navigation }) => {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} />
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={<ListSkeleton rowCount={3} lineCount={4} />}
+      >
         {services =>
           services.length > 0 ? (
             services.map(service => (

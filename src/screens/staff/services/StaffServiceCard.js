@@ -11,13 +11,8 @@ import {
   formatServiceDuration,
   SERVICE_ICONS,
 } from '../../../utils/appointments';
-import { formatCalendarDate, formatShortWeekday } from '../../../utils/dates';
-import { formatIntervals, WEEKDAYS } from '../../../utils/openingHours';
-
-const formatWeekdays = weekdays =>
-  WEEKDAYS.filter(weekday => weekdays.includes(weekday))
-    .map(formatShortWeekday)
-    .join(', ');
+import { formatCalendarDate } from '../../../utils/dates';
+import { formatIntervals, formatWeekdays } from '../../../utils/openingHours';
 
 const StaffServiceCard = ({ service }) => {
   const { t } = useTranslation('agenda');
@@ -28,7 +23,7 @@ const StaffServiceCard = ({ service }) => {
 
   const describeTemplate = ({ capacity, endDate, intervals, startDate }) => {
     const dates = endDate
-      ? [startDate, endDate].map(formatCalendarDate).join(' – ')
+      ? [...new Set([startDate, endDate])].map(formatCalendarDate).join(' – ')
       : t('template.since', { date: formatCalendarDate(startDate) });
     const patients = t('template.capacityCount', { count: capacity });
     return `${formatIntervals(intervals)}\n${patients} · ${dates}`;
@@ -39,6 +34,7 @@ const StaffServiceCard = ({ service }) => {
       <ListRow
         icon={SERVICE_ICONS[service.category]}
         tone={service.active ? 'info' : 'neutral'}
+        isClamped
         title={service.name}
         subtitle={`${formatServiceDuration(service)} · ${category}`}
         trailing={
