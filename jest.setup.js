@@ -1,4 +1,5 @@
 import { setUpTests } from 'react-native-reanimated';
+import { setFontScale } from './__tests__/support/window';
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
@@ -12,3 +13,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// React Native's preset reports a font scale of 2.
+setFontScale(1);

@@ -12,11 +12,13 @@ import { spacing } from '../styles/metrics';
 /**
  * The content shrinks when the keyboard opens. With `isContentKeyboardAware`
  * it keeps its size, and only `footer` follows the keyboard.
+ * `hasHeaderBorder` keeps a white card that scrolls under the header apart from it.
  */
 const Screen = ({
   header,
   footer,
   background = 'background',
+  hasHeaderBorder = background !== 'surface',
   isContentKeyboardAware = false,
   onFooterLayout,
   children,
@@ -37,7 +39,13 @@ const Screen = ({
         { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={[header && styles.surface, { paddingTop: insets.top }]}>
+      <View
+        style={[
+          header && styles.surface,
+          header && hasHeaderBorder && styles.headerBorder,
+          { paddingTop: insets.top },
+        ]}
+      >
         {header}
       </View>
       <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
@@ -62,6 +70,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   background: { backgroundColor: colors.background },
   surface: { backgroundColor: colors.surface },
+  headerBorder: { borderBottomWidth: 1, borderBottomColor: colors.border },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

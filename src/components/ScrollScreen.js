@@ -12,6 +12,7 @@ const ScrollScreen = ({
   header,
   footer,
   background,
+  hasHeaderBorder,
   onRefresh,
   contentStyle,
   children,
@@ -24,6 +25,7 @@ const ScrollScreen = ({
       header={header}
       footer={footer}
       background={background}
+      hasHeaderBorder={hasHeaderBorder}
       isContentKeyboardAware
       onFooterLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
     >

@@ -71,11 +71,7 @@ const UnderlineTabs = ({ options, value, onChange }) => {
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  bar: { backgroundColor: colors.surface },
   tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,

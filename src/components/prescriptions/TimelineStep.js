@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import createThemedStyles from '../../styles/createThemedStyles';
-import { spacing } from '../../styles/metrics';
+import { durations, spacing } from '../../styles/metrics';
 import { formatDayAndTime, formatTime } from '../../utils/dates';
 import { NOTICE_ICONS } from '../../utils/prescriptions';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import useFontScale from '../../hooks/useFontScale';
+import { typography } from '../../styles/typography';
 
 const MARKER_SIZE = 24;
 const MARKER_ICONS = {
@@ -21,14 +23,16 @@ const MARKER_ICONS = {
 const TimelineStep = ({ step: { status, state, createdAt }, isLast }) => {
   const { t } = useTranslation('prescriptions');
   const styles = useStyles();
+  const { fontScale } = useFontScale();
+  const markerOffset = (typography.body.lineHeight * (fontScale - 1)) / 2;
   const isFuture = state === 'future';
 
   return (
     <View role="listitem" accessible style={styles.row}>
-      <View style={styles.track}>
+      <View style={[styles.track, { top: markerOffset }]}>
         <Animated.View
           key={state}
-          entering={ZoomIn.duration(200)}
+          entering={ZoomIn.duration(durations.medium)}
           style={[styles.marker, styles[state]]}
         >
           {!isFuture && (
@@ -50,20 +54,21 @@ const TimelineStep = ({ step: { status, state, createdAt }, isLast }) => {
           />
         )}
       </View>
-      <AppText
-        variant={isFuture ? 'body' : 'bodyStrong'}
-        color={isFuture ? 'textMuted' : 'text'}
-        style={[styles.label, !isLast && styles.spacedLabel]}
-      >
-        {t(`timeline.${status}`)}
-      </AppText>
-      {createdAt && (
-        <AppText variant="secondary" color="textMuted">
-          {isToday(createdAt)
-            ? formatTime(createdAt)
-            : formatDayAndTime(createdAt)}
+      <View style={[styles.texts, !isLast && styles.spacedTexts]}>
+        <AppText
+          variant={isFuture ? 'body' : 'bodyStrong'}
+          color={isFuture ? 'textMuted' : 'text'}
+        >
+          {t(`timeline.${status}`)}
         </AppText>
-      )}
+        {createdAt && (
+          <AppText variant="secondary" color="textMuted">
+            {isToday(createdAt)
+              ? formatTime(createdAt)
+              : formatDayAndTime(createdAt)}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 };
@@ -88,8 +93,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cancelled: { backgroundColor: colors.textMuted },
   future: { borderWidth: 2, borderColor: colors.border },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
-  label: { flex: 1 },
-  spacedLabel: { paddingBottom: spacing.xl },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  spacedTexts: { paddingBottom: spacing.xl },
 }));
 
 export default TimelineStep;

@@ -24,7 +24,6 @@ import IconButton from '../IconButton';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
-const HORIZONTAL_PADDING = 20;
 const TIMING = { duration: durations.medium, easing: Easing.out(Easing.cubic) };
 
 const SheetPanel = ({ isOpen, title, onClose, children }) => {
@@ -147,14 +146,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: HORIZONTAL_PADDING,
-    paddingRight: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: 6,
   },
   content: {
     gap: spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
-    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingHorizontal: spacing.lg,
   },
 }));
 

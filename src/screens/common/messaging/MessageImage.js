@@ -31,8 +31,8 @@ const MessageImage = ({ message: { id: messageId, fileName }, threadId }) => {
 };
 
 const styles = StyleSheet.create({
-  // A fixed size keeps the list still while the image loads.
-  image: { width: 200, height: 200, borderRadius: radii.compact },
+  // A fixed height keeps the list still while the image loads.
+  image: { minWidth: 200, height: 200, borderRadius: radii.compact },
 });
 
 export default MessageImage;

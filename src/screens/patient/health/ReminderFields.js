@@ -33,6 +33,7 @@ const ReminderFields = ({ control }) => {
           {fields.length > 1 && (
             <IconButton
               icon="close"
+              color="textMuted"
               label={t('form.removeTime', { number: index + 1 })}
               onPress={() => remove(index)}
               style={styles.removeButton}

@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
   dates: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     marginLeft: AXIS_WIDTH,
   },

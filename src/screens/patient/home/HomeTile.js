@@ -7,14 +7,13 @@ import { spacing } from '../../../styles/metrics';
 import useFontScale from '../../../hooks/useFontScale';
 import ClampedText from '../../../components/ClampedText';
 
-const MIN_WIDTH = 160;
-
-const HomeTile = ({ icon, label, value, detail, onPress }) => {
+/** `minWidth` is what the tile needs at normal text size to share its row. */
+const HomeTile = ({ icon, label, value, detail, minWidth, onPress }) => {
   const { fontScale } = useFontScale();
   return (
     <Card
       onPress={onPress}
-      style={[styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}
+      style={[styles.tile, { flexBasis: minWidth * fontScale }]}
     >
       <View style={styles.labelRow}>
         <Icon name={icon} size={20} color="textMuted" />

@@ -19,6 +19,7 @@ const LoyaltyTile = ({
           ? t('voucherCount', { count: vouchers.length })
           : pharmacyName
       }
+      minWidth={134}
       onPress={() => navigation.navigate('LoyaltyCard', { pharmacyId })}
     />
   );

@@ -16,6 +16,7 @@ const NextAppointmentTile = ({ appointment }) => {
       label={t('next')}
       value={capitalizeText(formatOffsetDayAndTime(startsAt))}
       detail={`${service.name} · ${profile.firstName}`}
+      minWidth={196}
       onPress={() =>
         navigation.navigate('AppointmentDetail', { appointmentId })
       }

@@ -5,7 +5,6 @@ import {
   useListAllRewardsQuery,
   usePageLoyaltyEventsInfiniteQuery,
 } from '../../../api/loyalty';
-import AppText from '../../../components/AppText';
 import InlineQueryFallback from '../../../components/InlineQueryFallback';
 import ListRow from '../../../components/ListRow';
 import LoyaltyHistory from '../../../components/loyalty/LoyaltyHistory';
@@ -14,6 +13,7 @@ import SectionHeader from '../../../components/SectionHeader';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 import MemberCard from './MemberCard';
 import RedeemableReward from './RedeemableReward';
+import Banner from '../../../components/Banner';
 
 const Membership = ({ card, notice }) => {
   const { pharmacyId, points, vouchers } = card;
@@ -49,18 +49,21 @@ const Membership = ({ card, notice }) => {
         </RowGroup>
       )}
       <SectionHeader title={t('rewards.title')} />
-      {rewards ? (
+      {rewards?.length > 0 && (
         <RowGroup>
           {rewards.map(reward => (
             <RedeemableReward key={reward.id} reward={reward} points={points} />
           ))}
-          {rewards.length === 0 && (
-            <AppText color="textMuted">{t('rewards.empty')}</AppText>
-          )}
         </RowGroup>
-      ) : (
-        <InlineQueryFallback query={rewardsQuery} />
       )}
+      {rewards?.length === 0 && (
+        <Banner
+          tone="neutral"
+          icon="gift-outline"
+          message={t('rewards.empty')}
+        />
+      )}
+      {!rewards && <InlineQueryFallback query={rewardsQuery} />}
     </LoyaltyHistory>
   );
 };

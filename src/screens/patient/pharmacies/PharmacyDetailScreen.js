@@ -28,6 +28,7 @@ const PharmacyDetailScreen = ({ route }) => {
           }
         />
       }
+      hasHeaderBorder={false}
       onRefresh={query.refetch}
     >
       <QueryBoundary query={query} skeleton={<PharmacySkeleton />}>

@@ -5,23 +5,28 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import PageThumbnails from '../../../components/prescriptions/PageThumbnails';
 import { spacing } from '../../../styles/metrics';
+import useFontScale from '../../../hooks/useFontScale';
+
+const MIN_TEXT_WIDTH = 140;
 
 const PagesCard = ({ pages, note }) => {
   const { t } = useTranslation('prescriptions');
+
+  const { fontScale } = useFontScale();
 
   return (
     <Card style={styles.card}>
       <View style={styles.pages}>
         <PageThumbnails pages={pages} />
       </View>
-      {note && (
-        <View style={styles.note}>
-          <AppText variant="caption" color="textMuted">
-            {t('detail.note')}
-          </AppText>
-          <AppText>{note}</AppText>
-        </View>
-      )}
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <AppText variant="caption" color="textMuted">
+          {note ? t('detail.note') : t('pageCount', { count: pages.length })}
+        </AppText>
+        <AppText color={note ? 'text' : 'textMuted'}>
+          {note || t('detail.pagesHint')}
+        </AppText>
+      </View>
     </Card>
   );
 };
@@ -29,7 +34,7 @@ const PagesCard = ({ pages, note }) => {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   pages: { flexShrink: 1 },
-  note: { flexGrow: 1, flexBasis: 140 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default PagesCard;

@@ -1,17 +1,15 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useSetPrescriptionRenewalMutation } from '../../../api/prescriptions';
-import Divider from '../../../components/Divider';
 import EditorLayout from '../../../components/EditorLayout';
 import FormChoiceField from '../../../components/form/FormChoiceField';
 import FormDateField from '../../../components/form/FormDateField';
 import FormSwitchRow from '../../../components/form/FormSwitchRow';
 import ScreenHeader from '../../../components/ScreenHeader';
 import useFormClosing from '../../../hooks/useFormClosing';
-import { spacing } from '../../../styles/metrics';
 import { MAX_DATE, MIN_DATE } from '../../../utils/healthRecords';
+import Card from '../../../components/Card';
 
 const WEEK_COUNTS = [1, 2, 3, 4, 6, 8, 12, 26];
 const DEFAULT_WEEK_COUNT = 4;
@@ -44,54 +42,57 @@ const RenewalScreen = ({ route }) => {
   return (
     <EditorLayout
       form={form}
-      background="surface"
       header={<ScreenHeader title={t('renewal.title')} />}
       isClosing={isClosing}
       onSubmit={submitRenewal}
-      contentStyle={styles.content}
     >
-      <FormSwitchRow
-        control={control}
-        name="hasValidUntil"
-        title={t('renewal.hasValidUntil')}
-        subtitle={t('renewal.hasValidUntilHint')}
-      />
-      {hasValidUntil && (
-        <FormDateField
+      <Card>
+        <FormSwitchRow
           control={control}
-          name="validUntil"
-          label={t('renewal.validUntil')}
-          minimumDate={MIN_DATE}
-          maximumDate={MAX_DATE}
-          rules={{ required: t('common:validation.dateRequired') }}
+          name="hasValidUntil"
+          icon="timer-sand"
+          tone="warning"
+          title={t('renewal.hasValidUntil')}
+          subtitle={t('renewal.hasValidUntilHint')}
         />
-      )}
-      <Divider />
-      <FormSwitchRow
-        control={control}
-        name="hasReminder"
-        title={t('renewal.hasReminder')}
-        subtitle={t(isSent ? 'renewal.hasReminderHint' : 'renewal.unsentHint')}
-        disabled={!isSent}
-      />
-      {hasReminder && (
-        <FormChoiceField
+        {hasValidUntil && (
+          <FormDateField
+            control={control}
+            name="validUntil"
+            label={t('renewal.validUntil')}
+            minimumDate={MIN_DATE}
+            maximumDate={MAX_DATE}
+            rules={{ required: t('common:validation.dateRequired') }}
+          />
+        )}
+      </Card>
+      <Card>
+        <FormSwitchRow
           control={control}
-          name="renewalWeeks"
-          label={t('renewal.frequency')}
-          hint={t('renewal.frequencyHint')}
-          options={WEEK_COUNTS.map(count => ({
-            value: count,
-            label: t('renewal.weeks', { count }),
-          }))}
+          name="hasReminder"
+          icon="calendar-refresh-outline"
+          tone="info"
+          title={t('renewal.hasReminder')}
+          subtitle={t(
+            isSent ? 'renewal.hasReminderHint' : 'renewal.unsentHint',
+          )}
+          disabled={!isSent}
         />
-      )}
+        {hasReminder && (
+          <FormChoiceField
+            control={control}
+            name="renewalWeeks"
+            label={t('renewal.frequency')}
+            hint={t('renewal.frequencyHint')}
+            options={WEEK_COUNTS.map(count => ({
+              value: count,
+              label: t('renewal.weeks', { count }),
+            }))}
+          />
+        )}
+      </Card>
     </EditorLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-});
 
 export default RenewalScreen;

@@ -18,10 +18,12 @@ const RecentAccesses = ({ query }) => {
     <>
       <SectionHeader
         title={t('accessLog.title')}
-        action={{
-          label: t('common:actions.seeAll'),
-          onPress: () => navigation.navigate('AccessLog'),
-        }}
+        action={
+          entries?.length !== 0 && {
+            label: t('common:actions.seeAll'),
+            onPress: () => navigation.navigate('AccessLog'),
+          }
+        }
       />
       {entries ? (
         <RowGroup>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { useGetProductQuery } from '../../../api/products';
 import ListRow from '../../../components/ListRow';
@@ -10,18 +9,13 @@ import RowGroup from '../../../components/RowGroup';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import usePharmacyQuery from '../../../hooks/usePharmacyQuery';
-import { selectCart } from '../../../redux/slices/cartsSlice';
 import { getQueryData } from '../../../utils/queries';
-import QuantityControl from './QuantityControl';
-import ReviewButton from './ReviewButton';
 import ProductSkeleton from '../../../components/products/ProductSkeleton';
-
-const MAIN_ACTION_PROPS = { variant: 'primary', size: 'regular' };
+import ProductActions from './ProductActions';
 
 const ProductScreen = ({ route }) => {
   const { pharmacyId, productId } = route.params;
   const { t } = useTranslation('products');
-  const { lines } = useSelector(state => selectCart(state, pharmacyId));
   const pharmacy = usePharmacyQuery(pharmacyId).currentData;
   const query = useGetProductQuery(
     { pharmacyId, productId },
@@ -34,17 +28,7 @@ const ProductScreen = ({ route }) => {
         <ScreenHeader title={t('detail.title')} subtitle={pharmacy?.name} />
       }
       footer={
-        getQueryData(query) && (
-          <>
-            <QuantityControl
-              product={query.currentData}
-              buttonProps={lines.length === 0 && MAIN_ACTION_PROPS}
-            />
-            {lines.length > 0 && (
-              <ReviewButton pharmacyId={pharmacyId} lines={lines} />
-            )}
-          </>
-        )
+        getQueryData(query) && <ProductActions product={query.currentData} />
       }
       onRefresh={query.refetch}
     >

@@ -10,6 +10,7 @@ import Touchable from '../../../components/Touchable';
 import { spacing } from '../../../styles/metrics';
 import { formatPrice } from '../../../utils/money';
 import QuantityControl from './QuantityControl';
+import ClampedText from '../../../components/ClampedText';
 
 const ProductTile = ({ product, isLoyaltyEnabled, width }) => {
   const navigation = useNavigation();
@@ -27,13 +28,13 @@ const ProductTile = ({ product, isLoyaltyEnabled, width }) => {
           product={product}
           style={[styles.picture, product.stock === 0 && styles.dimmed]}
         />
-        <AppText
+        <ClampedText
           variant="secondaryStrong"
-          numberOfLines={3}
           style={styles.name}
+          lineCount={3}
         >
           {product.name}
-        </AppText>
+        </ClampedText>
         <SplitRow>
           <AppText variant="heading">{formatPrice(product.priceCents)}</AppText>
           <ProductBadge product={product} isLoyaltyEnabled={isLoyaltyEnabled} />

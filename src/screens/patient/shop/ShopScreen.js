@@ -18,6 +18,7 @@ import usePharmacyQuery from '../../../hooks/usePharmacyQuery';
 import { selectCart } from '../../../redux/slices/cartsSlice';
 import ProductGrid from './ProductGrid';
 import ReviewButton from './ReviewButton';
+import { callPhoneNumber } from '../../../utils/phoneCalls';
 
 const ShopScreen = ({ navigation, route }) => {
   const { pharmacyId } = route.params;
@@ -32,7 +33,8 @@ const ShopScreen = ({ navigation, route }) => {
     { pharmacyId, search, category },
     { refetchOnMountOrArgChange: true },
   );
-  const emptyKey = search || category ? 'noMatch' : 'shop.empty';
+  const isFiltered = Boolean(search || category);
+  const emptyKey = isFiltered ? 'noMatch' : 'shop.empty';
 
   return (
     <Screen
@@ -86,6 +88,14 @@ const ShopScreen = ({ navigation, route }) => {
             illustration={<SpotIllustration icon="shopping-search-outline" />}
             title={t(`${emptyKey}.title`)}
             message={t(`${emptyKey}.message`)}
+            action={
+              !isFiltered &&
+              pharmacy?.phone && {
+                label: t('pharmacies:call.action'),
+                icon: 'phone-outline',
+                onPress: () => callPhoneNumber(pharmacy.phone),
+              }
+            }
           />
         }
       />

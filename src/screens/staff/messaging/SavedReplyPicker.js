@@ -15,6 +15,7 @@ import {
   selectMessageDraft,
 } from '../../../redux/slices/messageDraftsSlice';
 import createThemedStyles from '../../../styles/createThemedStyles';
+import ClampedText from '../../../components/ClampedText';
 
 /** Appends a saved reply to the thread's draft, where it can be edited before sending. */
 const SavedReplyPicker = ({ threadId }) => {
@@ -62,7 +63,7 @@ const SavedReplyPicker = ({ threadId }) => {
                   onPress={() => insertReply(reply)}
                   style={styles.reply}
                 >
-                  <AppText numberOfLines={3}>{reply.text}</AppText>
+                  <ClampedText lineCount={3}>{reply.text}</ClampedText>
                 </Card>
               ))
             )

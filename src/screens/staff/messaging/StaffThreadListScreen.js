@@ -59,6 +59,7 @@ const StaffThreadListScreen = ({ navigation }) => {
       header={
         <TabHeader
           title={t('title')}
+          subtitle={t('staff.sharedWithTeam')}
           actions={
             <IconButton
               icon="text-box-edit-outline"

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAdjustProductStockMutation } from '../../../api/products';
@@ -13,12 +13,17 @@ import useRequestId from '../../../hooks/useRequestId';
 import { getErrorCode } from '../../../utils/errors';
 import { MAX_STOCK } from '../../../utils/products';
 import { showSuccessToast } from '../../../utils/toasts';
+import Banner from '../../../components/Banner';
 
 const StockSheet = ({ isVisible, product, onClose }) => {
   const { t } = useTranslation('products');
   const [adjustStock] = useAdjustProductStockMutation();
   const [requestId, renewRequestId] = useRequestId();
   const form = useForm({ defaultValues: { sign: 1, unitCount: '' } });
+  const change = useWatch({ control: form.control });
+  const newStock = product.stock + change.sign * Number(change.unitCount);
+  const hasPreview =
+    Number.isInteger(newStock) && newStock >= 0 && newStock !== product.stock;
 
   const { submitForm, submitError } = useFormSubmit(
     form,
@@ -63,6 +68,12 @@ const StockSheet = ({ isVisible, product, onClose }) => {
         label={t('stock.unitCount')}
         range={{ min: 1, max: MAX_STOCK }}
       />
+      {hasPreview && (
+        <Banner
+          icon="package-variant-closed"
+          message={t('stock.preview', { from: product.stock, to: newStock })}
+        />
+      )}
       <ErrorBanner error={submitError} />
       <Button label={t('common:actions.save')} onPress={submitForm} />
     </BottomSheet>
