@@ -65,8 +65,11 @@ test('camera denied', async ({ openApp }) => {
 
 test('staff screens', { tag: '@fr' }, async ({ openApp, translate }) => {
   const page = await openApp({ user: PHARMACIST_LOGINS.sarah });
-  await openTab(page, translate('staffPrescriptions:inbox.tabs.inPreparation'));
-  await pressButton(page, /Odile Martin/);
+  await page.getByRole('searchbox').fill('martin');
+  const card = page.getByRole('button', { name: /Odile Martin/ });
+  await card.waitFor();
+  await captureScreen(page, 'staff-search');
+  await card.click();
   await pressButton(page, translate('staffPrescriptions:reject.action'));
   await captureScreen(page, 'staff-reject');
 });

@@ -148,7 +148,10 @@ export const STAFF_ROUTE_PARAMETERS = {
   OpeningExceptionList: noParameters,
   OpeningHoursEditor: api => api.get('/staff/pharmacy'),
   ProductEditor: passFirstItem('product', '/staff/products'),
-  RewardEditor: noParameters,
+  RewardEditor: async api => {
+    const { id } = await api.get('/staff/pharmacy');
+    return passFirstItem('reward', `/pharmacies/${id}/rewards`)(api);
+  },
   SavedReplies: noParameters,
   SavedReplyForm: passFirstItem('reply', '/staff/saved-replies'),
   ScanCode: noParameters,

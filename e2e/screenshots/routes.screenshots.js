@@ -1,5 +1,6 @@
 // Opens every route and tab directly, and captures it in each of STATES. The files of each feature
 // capture the states that take user actions.
+import { createUniqueSuffix } from '../../dev/factories/uniqueSuffix';
 import { PATIENT_LOGINS, PHARMACIST_LOGINS } from '../../dev/seed/logins';
 import { expect, test } from '../support/fixtures';
 import { relaunchApp, submitSignIn } from '../support/phone';
@@ -12,7 +13,6 @@ import {
   SIGNED_OUT_ROUTE_PARAMETERS,
   STAFF_ROUTE_PARAMETERS,
 } from './routeParameters';
-import { createUniqueSuffix } from '../../dev/factories/uniqueSuffix';
 
 const DATA_ROUTES = /^\/(?!auth)/;
 const LIGHT_ONLY = ['light'];

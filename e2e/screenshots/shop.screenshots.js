@@ -38,6 +38,7 @@ test('staff', { tag: '@fr' }, async ({ factory, openApp, translate }) => {
   await pressButton(page, new RegExp(translate('products:staff.subtitle')));
   await pressButton(page, /^Acerola/);
   await pressButton(page, translate('products:stock.adjust'));
+  await fillField(page, translate('products:stock.unitCount'), '12');
   await captureScreen(page, 'staff-stock');
   await pressButton(page, translate('actions.close'));
   await goBack();

@@ -1,5 +1,5 @@
-import path from 'node:path';
 import { expect, test } from '@playwright/test';
+import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/services/settings';
 import { listSeriousViolations } from './accessibility';
 import { listTextLayoutFaults } from './textLayout';

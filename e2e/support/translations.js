@@ -1,6 +1,6 @@
+import { createInstance } from 'i18next';
 import fs from 'node:fs';
 import path from 'node:path';
-import { createInstance } from 'i18next';
 import { ROOT_DIRECTORY } from '../../dev/services/settings';
 
 const readNamespaces = language => {

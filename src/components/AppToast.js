@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import createThemedStyles from '../styles/createThemedStyles';
 import { durations, radii, sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import IconTile from './IconTile';
-import { useReducedMotion } from 'react-native-reanimated';
 
 const ToastCard = ({ icon, tone, text1, isVisible }) => {
   const styles = useStyles();

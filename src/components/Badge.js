@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import useFontScale from '../hooks/useFontScale';
 import { radii, spacing } from '../styles/metrics';
 import { toneTokens } from '../styles/themes';
 import useTheme from '../styles/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
-import useFontScale from '../hooks/useFontScale';
 
 const Badge = ({ tone = 'neutral', icon, label, style }) => {
   const { tones } = useTheme();

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import useFontScale from '../hooks/useFontScale';
 import { radii, spacing } from '../styles/metrics';
 import { toneTokens } from '../styles/themes';
 import useTheme from '../styles/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import TextLink from './TextLink';
-import useFontScale from '../hooks/useFontScale';
 
 // Equals the line height, so the icon is centred on the first line.
 const ICON_SIZE = 20;

@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import useFontScale from '../hooks/useFontScale';
 import usePendingAction from '../hooks/usePendingAction';
 import { radii, sizes, spacing } from '../styles/metrics';
 import useTheme from '../styles/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
-import useFontScale from '../hooks/useFontScale';
 
 const VARIANT_TOKENS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -74,7 +74,7 @@ const Button = ({
         <AppText
           variant="bodyStrong"
           color={foreground}
-          align="center"
+          align={detail ? 'left' : 'center'}
           style={[styles.label, size === 'compact' && styles.compactLabel]}
         >
           {label}
@@ -98,6 +98,7 @@ const Button = ({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

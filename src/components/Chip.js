@@ -1,10 +1,10 @@
 import { View } from 'react-native';
+import useFontScale from '../hooks/useFontScale';
 import createThemedStyles from '../styles/createThemedStyles';
 import { radii, sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
-import useFontScale from '../hooks/useFontScale';
 
 const MAX_LABEL_WIDTH = 180;
 // Seven compact chips fit one line of a card on a 390-point phone.

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import useFontScale from '../hooks/useFontScale';
 import { sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
+import ClampedText from './ClampedText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
-import ClampedText from './ClampedText';
-import useFontScale from '../hooks/useFontScale';
 
 // `trailing` moves under the texts when it would leave them less than this.
 const MIN_TEXT_WIDTH = 136;

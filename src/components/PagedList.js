@@ -5,10 +5,10 @@ import useNextPageRequest from '../hooks/useNextPageRequest';
 import { spacing } from '../styles/metrics';
 import AppRefreshControl from './AppRefreshControl';
 import Banner from './Banner';
-import ListSkeleton from './ListSkeleton';
-import QueryFallback from './QueryFallback';
 import GroupedRow from './GroupedRow';
 import InlineQueryFallback from './InlineQueryFallback';
+import ListSkeleton from './ListSkeleton';
+import QueryFallback from './QueryFallback';
 
 const PagedListFooter = ({ query }) => {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../styles/metrics';
+import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
 import AppText from './AppText';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
-import { MAX_COMPACT_FONT_SCALE } from '../styles/typography';
 
 /** Several of these share the width of a row equally. */
 const RoundAction = ({ icon, label, disabled, onPress }) => (

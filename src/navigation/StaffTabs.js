@@ -9,9 +9,11 @@ import StaffPharmacyScreen from '../screens/staff/pharmacy/StaffPharmacyScreen';
 import StaffReservationListScreen from '../screens/staff/reservations/StaffReservationListScreen';
 import ScreenTabs from './ScreenTabs';
 import useNotificationPress from './useNotificationPress';
+import { useCountStaffPrescriptionsQuery } from '../api/staffPrescriptions';
 
 const StaffTabs = () => {
   const { t } = useTranslation();
+  const { data: prescriptionCounts } = useCountStaffPrescriptionsQuery();
   const { data: threadCounts } = useCountStaffThreadsQuery();
   const { data: reservationCounts } = useCountStaffReservationsQuery();
   useNotificationPress();
@@ -25,6 +27,7 @@ const StaffTabs = () => {
           title: t('staffPrescriptions:inbox.title'),
           icon: 'inbox-arrow-down-outline',
           selectedIcon: 'inbox-arrow-down',
+          tabBarBadge: prescriptionCounts?.sent,
         },
         {
           name: 'Agenda',

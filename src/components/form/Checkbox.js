@@ -1,13 +1,13 @@
 import { View } from 'react-native';
+import useFontScale from '../../hooks/useFontScale';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { radii, sizes, spacing } from '../../styles/metrics';
+import { typography } from '../../styles/typography';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import TextLink from '../TextLink';
 import Touchable from '../Touchable';
 import FieldMessage from './FieldMessage';
-import useFontScale from '../../hooks/useFontScale';
-import { typography } from '../../styles/typography';
 
 const BOX_SIZE = 24;
 

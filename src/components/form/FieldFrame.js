@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import useFontScale from '../../hooks/useFontScale';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import useTheme from '../../styles/useTheme';
+import AppText from '../AppText';
 import FieldMessage from './FieldMessage';
 import FloatingLabel from './FloatingLabel';
 import { getOutlineColor } from './getOutlineColor';
-import AppText from '../AppText';
-import useFontScale from '../../hooks/useFontScale';
 
 /** The outline, label and message around a field's control. With large text the label stays above, where it can wrap. */
 const FieldFrame = ({

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import useFontScale from '../../hooks/useFontScale';
 import { spacing } from '../../styles/metrics';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
 /** The line under a field: its `error`, otherwise its `hint`. */
 const FieldMessage = ({ error, hint, style }) => {
+  const { fontScale } = useFontScale();
   useAnnouncement(error);
 
   if (!error && !hint) {
@@ -17,9 +19,9 @@ const FieldMessage = ({ error, hint, style }) => {
       {error ? (
         <Icon
           name="alert-circle-outline"
-          size={16}
+          size={16 * fontScale}
           color="danger"
-          style={styles.icon}
+          style={{ marginTop: 2 * fontScale }}
         />
       ) : null}
       <AppText
@@ -41,7 +43,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: 6,
   },
-  icon: { marginTop: 2 },
   text: { flex: 1 },
 });
 

@@ -3,11 +3,11 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
+import useFontScale from '../../hooks/useFontScale';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { durations, sizes, spacing } from '../../styles/metrics';
 import { typography } from '../../styles/typography';
 import AppText from '../AppText';
-import useFontScale from '../../hooks/useFontScale';
 
 /** Rests on the field's first line, and moves onto its top border when `isFloating`. */
 const FloatingLabel = ({ label, color, isFloating, isBold }) => {

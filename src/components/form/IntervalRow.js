@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import FormTimeField from './FormTimeField';
-import IconButton from '../IconButton';
 import { spacing } from '../../styles/metrics';
+import RemoveFieldButton from './RemoveFieldButton';
 
 export const EMPTY_INTERVAL = { opens: '', closes: '' };
 
@@ -31,12 +31,9 @@ const IntervalRow = ({ control, name, labels, onRemove }) => {
         style={styles.time}
       />
       {onRemove && (
-        <IconButton
-          icon="close"
-          color="textMuted"
+        <RemoveFieldButton
           label={t('hours.removeInterval')}
           onPress={onRemove}
-          style={styles.removeButton}
         />
       )}
     </View>
@@ -46,7 +43,6 @@ const IntervalRow = ({ control, name, labels, onRemove }) => {
 const styles = StyleSheet.create({
   interval: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   time: { flex: 1 },
-  removeButton: { marginTop: spacing.md, marginHorizontal: -spacing.sm },
 });
 
 export default IntervalRow;

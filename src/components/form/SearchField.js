@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import useFocusState from '../../hooks/useFocusState';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/metrics';
+import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import AppTextInput from './AppTextInput';
-import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 
 const MAX_SEARCH_LENGTH = 100;
 

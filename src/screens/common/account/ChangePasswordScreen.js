@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useChangePasswordMutation } from '../../../api/account';
 import NewPasswordField from '../../../components/account/NewPasswordField';
@@ -12,10 +11,10 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import DiscardGuard from '../../../components/sheets/DiscardGuard';
 import useFormSubmit from '../../../hooks/useFormSubmit';
-import { spacing } from '../../../styles/metrics';
 import { showCredentialError } from '../../../utils/credentialErrors';
 import { currentPasswordRules } from '../../../utils/credentialRules';
 import { showSuccessToast } from '../../../utils/toasts';
+import Card from '../../../components/Card';
 
 const ChangePasswordScreen = ({ navigation }) => {
   const { t } = useTranslation('account', { keyPrefix: 'password' });
@@ -44,7 +43,6 @@ const ChangePasswordScreen = ({ navigation }) => {
 
   return (
     <ScrollScreen
-      background="surface"
       header={<ScreenHeader title={t('title')} />}
       footer={
         <Button
@@ -53,31 +51,28 @@ const ChangePasswordScreen = ({ navigation }) => {
           onPress={submitForm}
         />
       }
-      contentStyle={styles.content}
     >
       <PasswordErrorBanner error={submitError} />
-      <FormPasswordField
-        control={form.control}
-        name="currentPassword"
-        rules={currentPasswordRules}
-        label={t('current')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <NewPasswordField
-        control={form.control}
-        name="newPassword"
-        onSubmitEditing={submitForm}
-      />
+      <Card>
+        <FormPasswordField
+          control={form.control}
+          name="currentPassword"
+          rules={currentPasswordRules}
+          label={t('current')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+        <NewPasswordField
+          control={form.control}
+          name="newPassword"
+          onSubmitEditing={submitForm}
+        />
+      </Card>
       <Banner icon="cellphone-link" message={t('explanation')} />
       <DiscardGuard isDirty={form.formState.isDirty} />
     </ScrollScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-});
 
 export default ChangePasswordScreen;

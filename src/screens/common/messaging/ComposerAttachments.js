@@ -6,6 +6,7 @@ import IconButton from '../../../components/IconButton';
 import PrivateImage from '../../../components/images/PrivateImage';
 import useAdapters from '../../../hooks/useAdapters';
 import ReferenceCard from './ReferenceCard';
+import ListRow from '../../../components/ListRow';
 
 /** Deletes the temporary file of `image` once it is sent, removed, replaced or left behind. */
 const ComposerAttachments = ({ image, reference, onRemove }) => {
@@ -34,14 +35,17 @@ const ComposerAttachments = ({ image, reference, onRemove }) => {
         </View>
       )}
       {image && (
-        <View style={styles.row}>
-          <PrivateImage source={image} style={styles.image} />
-          <IconButton
-            icon="close"
-            label={t('composer.removePhoto')}
-            onPress={() => onRemove('image')}
-          />
-        </View>
+        <ListRow
+          leading={<PrivateImage source={image} style={styles.image} />}
+          title={t('composer.photoAttached')}
+          accessory={
+            <IconButton
+              icon="close"
+              label={t('composer.removePhoto')}
+              onPress={() => onRemove('image')}
+            />
+          }
+        />
       )}
     </>
   );
@@ -50,7 +54,7 @@ const ComposerAttachments = ({ image, reference, onRemove }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   reference: { flex: 1 },
-  image: { width: 72, height: 72 },
+  image: { width: 56, height: 56 },
 });
 
 export default ComposerAttachments;

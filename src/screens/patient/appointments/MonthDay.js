@@ -1,9 +1,9 @@
 import ChoiceTile from '../../../components/appointments/ChoiceTile';
 import AppText from '../../../components/AppText';
 import createThemedStyles from '../../../styles/createThemedStyles';
+import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 import { formatLongDate } from '../../../utils/dates';
 import { formatFreeSlots } from './formatFreeSlots';
-import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 
 /** The `dayComponent` of react-native-calendars. A date without slots has no `marking`. */
 const MonthDay = ({ date, marking, onPress }) => {

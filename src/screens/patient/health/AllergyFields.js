@@ -7,12 +7,13 @@ import {
   MAX_TEXT_LENGTH,
   SEVERITIES,
 } from '../../../utils/healthRecords';
+import Card from '../../../components/Card';
 
 const AllergyFields = ({ form: { control } }) => {
   const { t } = useTranslation('health');
 
   return (
-    <>
+    <Card>
       <FormLimitedTextField
         control={control}
         name="substance"
@@ -41,7 +42,7 @@ const AllergyFields = ({ form: { control } }) => {
         isOptional
         multiline
       />
-    </>
+    </Card>
   );
 };
 

@@ -13,13 +13,14 @@ import {
   isNumericKind,
 } from '../../../utils/measurements';
 import MeasurementField from './MeasurementField';
+import Card from '../../../components/Card';
 
 const HealthEntryFields = ({ form: { control } }) => {
   const { t } = useTranslation('health');
   const kind = useWatch({ control, name: 'kind' });
 
   return (
-    <>
+    <Card>
       <FormChoiceField
         control={control}
         name="kind"
@@ -58,7 +59,7 @@ const HealthEntryFields = ({ form: { control } }) => {
         name="time"
         label={t('healthEntry.time')}
       />
-    </>
+    </Card>
   );
 };
 

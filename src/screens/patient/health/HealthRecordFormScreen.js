@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import DeleteButton from '../../../components/DeleteButton';
@@ -12,7 +11,6 @@ import useFormClosing from '../../../hooks/useFormClosing';
 import useRecordId from '../../../hooks/useRecordId';
 import { selectHealthRecords } from '../../../redux/selectors/healthRecords';
 import { selectProfile } from '../../../redux/selectors/profiles';
-import { spacing } from '../../../styles/metrics';
 import {
   deleteHealthRecord,
   saveHealthRecord,
@@ -71,7 +69,6 @@ const HealthRecordFormScreen = ({ route }) => {
   return (
     <EditorLayout
       form={form}
-      background="surface"
       header={
         <ScreenHeader
           title={t(record ? `${type}.edit` : `${type}.add`)}
@@ -90,15 +87,10 @@ const HealthRecordFormScreen = ({ route }) => {
       }
       isClosing={isClosing}
       onSubmit={submitRecord}
-      contentStyle={styles.content}
     >
       <Fields form={form} />
     </EditorLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-});
 
 export default HealthRecordFormScreen;

@@ -6,9 +6,9 @@ import Button from '../../../components/Button';
 import ReminderPermissionBanner from '../../../components/doses/ReminderPermissionBanner';
 import FormTimeField from '../../../components/form/FormTimeField';
 import FormWeekdaysField from '../../../components/form/FormWeekdaysField';
-import IconButton from '../../../components/IconButton';
-import { sizes, spacing } from '../../../styles/metrics';
+import { spacing } from '../../../styles/metrics';
 import { MAX_DOSE_TIME_COUNT } from '../../../utils/doses';
+import RemoveFieldButton from '../../../components/form/RemoveFieldButton';
 
 const ReminderFields = ({ control }) => {
   const { t } = useTranslation('doses');
@@ -31,12 +31,9 @@ const ReminderFields = ({ control }) => {
             />
           </View>
           {fields.length > 1 && (
-            <IconButton
-              icon="close"
-              color="textMuted"
+            <RemoveFieldButton
               label={t('form.removeTime', { number: index + 1 })}
               onPress={() => remove(index)}
-              style={styles.removeButton}
             />
           )}
         </View>
@@ -58,7 +55,6 @@ const ReminderFields = ({ control }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   field: { flex: 1 },
-  removeButton: { height: sizes.control, marginTop: spacing.sm },
 });
 
 export default ReminderFields;

@@ -11,6 +11,7 @@ import {
   MIN_DATE,
 } from '../../../utils/healthRecords';
 import ReminderFields from './ReminderFields';
+import Card from '../../../components/Card';
 
 const TreatmentFields = ({ form: { control, setFocus } }) => {
   const { t } = useTranslation('health');
@@ -21,61 +22,71 @@ const TreatmentFields = ({ form: { control, setFocus } }) => {
 
   return (
     <>
-      <FormLimitedTextField
-        control={control}
-        name="name"
-        label={t('treatment.name')}
-        placeholder={t('treatment.nameExample')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('dosage')}
-      />
-      <FormLimitedTextField
-        control={control}
-        name="dosage"
-        label={t('treatment.dosage')}
-        hint={t('treatment.dosageHint')}
-        maxLength={MAX_DOSAGE_LENGTH}
-        returnKeyType="done"
-      />
-      <FormDateField
-        control={control}
-        name="startDate"
-        label={t('treatment.startDate')}
-        minimumDate={MIN_DATE}
-        maximumDate={MAX_DATE}
-        rules={{ deps: 'endDate' }}
-      />
-      <FormSwitchRow
-        control={control}
-        name="hasEndDate"
-        title={t('treatment.hasEndDate')}
-        subtitle={t('treatment.hasEndDateHint')}
-      />
-      {hasEndDate && (
+      <Card>
+        <FormLimitedTextField
+          control={control}
+          name="name"
+          label={t('treatment.name')}
+          placeholder={t('treatment.nameExample')}
+          maxLength={MAX_NAME_LENGTH}
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('dosage')}
+        />
+        <FormLimitedTextField
+          control={control}
+          name="dosage"
+          label={t('treatment.dosage')}
+          hint={t('treatment.dosageHint')}
+          maxLength={MAX_DOSAGE_LENGTH}
+          returnKeyType="done"
+        />
+      </Card>
+      <Card>
         <FormDateField
           control={control}
-          name="endDate"
-          label={t('treatment.endDate')}
-          hint={t('treatment.endDateHint')}
-          minimumDate={startDate}
+          name="startDate"
+          label={t('treatment.startDate')}
+          minimumDate={MIN_DATE}
           maximumDate={MAX_DATE}
-          rules={{
-            required: t('common:validation.dateRequired'),
-            validate: (endDate, values) =>
-              endDate >= values.startDate || t('treatment.endBeforeStart'),
-          }}
+          rules={{ deps: 'endDate' }}
         />
-      )}
-      <FormSwitchRow
-        control={control}
-        name="hasReminder"
-        title={t('doses:form.hasReminder')}
-        subtitle={t('doses:form.hasReminderHint')}
-      />
-      {hasReminder && <ReminderFields control={control} />}
+        <FormSwitchRow
+          control={control}
+          name="hasEndDate"
+          icon="calendar-end-outline"
+          tone="info"
+          title={t('treatment.hasEndDate')}
+          subtitle={t('treatment.hasEndDateHint')}
+        />
+        {hasEndDate && (
+          <FormDateField
+            control={control}
+            name="endDate"
+            label={t('treatment.endDate')}
+            hint={t('treatment.endDateHint')}
+            minimumDate={startDate}
+            maximumDate={MAX_DATE}
+            rules={{
+              required: t('common:validation.dateRequired'),
+              validate: (endDate, values) =>
+                endDate >= values.startDate || t('treatment.endBeforeStart'),
+            }}
+          />
+        )}
+      </Card>
+      <Card>
+        <FormSwitchRow
+          control={control}
+          name="hasReminder"
+          icon="alarm"
+          tone="primary"
+          title={t('doses:form.hasReminder')}
+          subtitle={t('doses:form.hasReminderHint')}
+        />
+        {hasReminder && <ReminderFields control={control} />}
+      </Card>
     </>
   );
 };

@@ -21,6 +21,17 @@ import ReadyReservations from './ReadyReservations';
 import RejectedProfileNotice from './RejectedProfileNotice';
 import ScanCallToAction from './ScanCallToAction';
 import UnreadMessagesRow from './UnreadMessagesRow';
+import GroupSkeleton from '../../../components/skeletons/GroupSkeleton';
+import Skeleton from '../../../components/Skeleton';
+
+const SKELETON = (
+  <>
+    <Skeleton width="35%" height={24} />
+    <GroupSkeleton rowCount={2} leading="avatar" hasBadge />
+    <Skeleton width="45%" height={24} />
+    <ListSkeleton rowCount={2} lineCount={2} />
+  </>
+);
 
 const HomeScreen = () => {
   const query = useHomeSummaryQuery();
@@ -35,7 +46,7 @@ const HomeScreen = () => {
     <ScrollScreen header={<HomeHeader />} onRefresh={query.refetch}>
       <ScanCallToAction />
       <OfflineNotice query={query} />
-      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {summary => (
           <>
             <ProfileInvitation />

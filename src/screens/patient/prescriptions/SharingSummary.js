@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -12,6 +12,7 @@ import useConsentsQuery from '../../../hooks/useConsentsQuery';
 import { findGrant } from '../../../utils/consents';
 import { HEALTH_CATEGORIES } from '../../../utils/healthRecords';
 import RowSkeleton from '../../../components/skeletons/RowSkeleton';
+import { spacing } from '../../../styles/metrics';
 
 /** What `pharmacy` will see once it has the prescription. */
 const SharingSummary = ({ pharmacy }) => {
@@ -33,6 +34,7 @@ const SharingSummary = ({ pharmacy }) => {
             <ListRow
               key={category}
               accessible
+              style={styles.row}
               title={t(`categories.${category}`)}
               trailing={
                 <SharingBadge
@@ -59,5 +61,9 @@ const SharingSummary = ({ pharmacy }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+});
 
 export default SharingSummary;

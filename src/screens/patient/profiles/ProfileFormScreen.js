@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
@@ -16,6 +16,8 @@ import { saveProfile } from '../../../sync/profiles';
 import { formatFullName } from '../../../utils/names';
 import DeleteProfileButton from './DeleteProfileButton';
 import RejectedEditBanner from './RejectedEditBanner';
+import Card from '../../../components/Card';
+import ProfileAvatar from '../../../components/profiles/ProfileAvatar';
 
 const EMPTY_FIELDS = {
   firstName: '',
@@ -35,6 +37,7 @@ const ProfileFormScreen = ({ route }) => {
   );
   const isSelf = profile?.relationship === 'self';
   const form = useForm({ defaultValues: profile ?? EMPTY_FIELDS });
+  const { firstName, lastName } = useWatch({ control: form.control });
   const [isClosing, closeScreen] = useFormClosing();
 
   const submitProfile = fields => {
@@ -45,7 +48,6 @@ const ProfileFormScreen = ({ route }) => {
   return (
     <EditorLayout
       form={form}
-      background="surface"
       header={
         <ScreenHeader
           title={profile ? formatFullName(profile) : t('new.dependantTitle')}
@@ -53,13 +55,20 @@ const ProfileFormScreen = ({ route }) => {
       }
       isClosing={isClosing}
       onSubmit={submitProfile}
-      contentStyle={styles.content}
     >
       <RejectedEditBanner profileId={profileId} onDiscarded={closeScreen} />
-      <AppText variant="secondary" color="textMuted">
-        {t('new.explanation')}
-      </AppText>
-      <ProfileFields form={form} isSelf={isSelf} />
+      <Card>
+        <View style={styles.introduction}>
+          <ProfileAvatar
+            profile={{ firstName: firstName.trim(), lastName: lastName.trim() }}
+            size={80}
+          />
+          <AppText variant="secondary" color="textMuted" align="center">
+            {t('new.explanation')}
+          </AppText>
+        </View>
+        <ProfileFields form={form} isSelf={isSelf} />
+      </Card>
       {profile && !isSelf && (
         <DeleteProfileButton profile={profile} onDeleted={closeScreen} />
       )}
@@ -68,7 +77,11 @@ const ProfileFormScreen = ({ route }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+  },
 });
 
 export default ProfileFormScreen;

@@ -1,6 +1,6 @@
 import { useUpdateAppointmentStatusMutation } from '../../../api/appointments';
-import { showErrorToast } from '../../../utils/toasts';
 import useAdapters from '../../../hooks/useAdapters';
+import { showErrorToast } from '../../../utils/toasts';
 
 const useStatusUpdate = appointmentId => {
   const { haptics } = useAdapters();

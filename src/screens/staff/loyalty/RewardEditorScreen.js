@@ -13,6 +13,7 @@ import FormLimitedTextField from '../../../components/form/FormLimitedTextField'
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRecordId from '../../../hooks/useRecordId';
 import { showSuccessToast } from '../../../utils/toasts';
+import RewardPreview from './RewardPreview';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_COST_POINTS = 100_000;
@@ -86,6 +87,7 @@ const RewardEditorScreen = ({ navigation, route }) => {
           range={{ min: 1, max: MAX_COST_POINTS }}
         />
       </Card>
+      <RewardPreview control={form.control} />
     </EditorLayout>
   );
 };

@@ -11,6 +11,7 @@ import FormLimitedTextField from '../../../components/form/FormLimitedTextField'
 import ScreenHeader from '../../../components/ScreenHeader';
 import useRecordId from '../../../hooks/useRecordId';
 import { MAX_SAVED_REPLY_LENGTH } from '../../../utils/messages';
+import Card from '../../../components/Card';
 
 /** Edits the route parameter `reply`, or adds a reply without it. */
 const SavedReplyFormScreen = ({ navigation, route }) => {
@@ -33,7 +34,6 @@ const SavedReplyFormScreen = ({ navigation, route }) => {
   return (
     <EditorLayout
       form={form}
-      background="surface"
       header={
         <ScreenHeader
           title={t(reply ? 'savedReplies.edit' : 'savedReplies.add')}
@@ -51,14 +51,16 @@ const SavedReplyFormScreen = ({ navigation, route }) => {
       }
       onSubmit={submitReply}
     >
-      <FormLimitedTextField
-        control={form.control}
-        name="text"
-        label={t('savedReplies.field')}
-        hint={t('savedReplies.hint')}
-        maxLength={MAX_SAVED_REPLY_LENGTH}
-        multiline
-      />
+      <Card>
+        <FormLimitedTextField
+          control={form.control}
+          name="text"
+          label={t('savedReplies.field')}
+          hint={t('savedReplies.hint')}
+          maxLength={MAX_SAVED_REPLY_LENGTH}
+          multiline
+        />
+      </Card>
     </EditorLayout>
   );
 };

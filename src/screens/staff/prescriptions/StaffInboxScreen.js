@@ -23,6 +23,7 @@ import {
   IN_PROGRESS_STATUSES,
 } from '../../../utils/prescriptions';
 import InboxCard from './InboxCard';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const TAB_STATUSES = {
   sent: ['sent'],
@@ -91,6 +92,7 @@ const StaffInboxScreen = () => {
     >
       <PagedList
         query={query}
+        skeleton={<ListSkeleton leading="page" lineCount={2} hasBadge />}
         renderItem={search ? renderSearchResult : renderCard}
         header={
           <>
