@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import AppText from '../../src/components/AppText';
 import PasswordField from '../../src/components/form/PasswordField';
+import ListSkeleton from '../../src/components/ListSkeleton';
 import PagedList from '../../src/components/PagedList';
 import { renderComponent } from './renderComponent';
 
@@ -50,6 +51,14 @@ it('shows items and Retry when the query has failed', () => {
 
   expect(screen.getByText('draft')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('shows no skeleton under saved items when the query has failed', () => {
+  renderComponent(
+    buildList({ error, savedAt: 1 }, { items: [{ id: 'saved' }] }),
+  );
+
+  expect(screen.UNSAFE_queryByType(ListSkeleton)).toBeNull();
 });
 
 it('keeps the state of the header from loading through error to data', () => {

@@ -41,7 +41,12 @@ test('staff', { tag: '@fr' }, async ({ openApp, translate }) => {
   await captureScreen(page, 'template-preview');
 });
 
-test('booking states', async ({ openApp, patient, pharmacist, pharmacy }) => {
+test('booking states', async ({ factory, openApp, patient }) => {
+  const pharmacy = await factory.createPharmacy({
+    name: 'Pharmacie du Lavoir',
+    lat: 46.4,
+  });
+  const pharmacist = await factory.createPharmacist({ pharmacy });
   await createService(pharmacist, { templates: [] });
   await createService(pharmacist, { name: 'Covid booster' });
   const page = await openApp({ user: patient });

@@ -3,6 +3,7 @@ import { openPharmacy } from '../support/directory';
 import { expect, test } from '../support/fixtures';
 import { fillField, openTab, pressButton } from '../support/locators';
 import { captureScreen } from '../support/screenshots';
+import { createLongContentAccounts } from './longContent';
 
 test('patient', { tag: '@fr' }, async ({ openApp, translate }) => {
   const page = await openApp({ user: PATIENT_LOGINS.camille });
@@ -58,7 +59,11 @@ test('staff', { tag: '@fr' }, async ({ factory, openApp, translate }) => {
   await captureScreen(page, 'staff-purchase');
 });
 
-test('states', async ({ openApp, patient, pharmacist, pharmacy }) => {
+test('new loyalty card', async ({ factory, openApp, patient }) => {
+  const pharmacy = await factory.createPharmacy({
+    name: 'Pharmacie du Moulin Neuf',
+    lat: 46.5,
+  });
   const page = await openApp({ user: patient });
   await openPharmacy(page, pharmacy);
   await pressButton(page, /Loyalty card/);
@@ -66,11 +71,22 @@ test('states', async ({ openApp, patient, pharmacist, pharmacy }) => {
   await pressButton(page, 'Get my card');
   await expect(page.getByText('No purchases yet.')).toBeVisible();
   await captureScreen(page, 'loyalty-empty');
+});
 
-  const staffPage = await openApp({
-    user: pharmacist,
+test('scanner denied', async ({ openApp }) => {
+  const page = await openApp({
+    user: PHARMACIST_LOGINS.sarah,
     permissions: { camera: 'blocked' },
   });
-  await pressButton(staffPage, 'Scan code');
-  await captureScreen(staffPage, 'staff-scan-denied');
+  await pressButton(page, 'Scan code');
+  await captureScreen(page, 'staff-scan-denied');
+});
+
+test('long cart', async ({ database, factory, openApp }) => {
+  const { patient } = await createLongContentAccounts({ database, factory });
+  const page = await openApp({ user: patient });
+  await pressButton(page, 'Shop');
+  await page.getByRole('button', { name: /^Add / }).first().click();
+  await pressButton(page, /^Review reservation/);
+  await captureScreen(page, 'cart-long');
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getErrorMessage } from '../utils/errors';
 import Banner from './Banner';
 import ListSkeleton from './ListSkeleton';
@@ -18,7 +19,9 @@ const InlineQueryFallback = ({
       action={{ label: t('actions.retry'), onPress: query.refetch }}
     />
   ) : (
-    skeleton
+    <View accessible role="progressbar" aria-label={t('states.loading')}>
+      {skeleton}
+    </View>
   );
 };
 

@@ -31,7 +31,8 @@ const PagedListFooter = ({ query }) => {
     );
   }
 
-  return query.hasNextPage || !query.currentData ? (
+  const isExpectingRows = query.hasNextPage || !query.currentData;
+  return isExpectingRows && (!query.error || query.isFetching) ? (
     <ListSkeleton rowCount={1} />
   ) : null;
 };

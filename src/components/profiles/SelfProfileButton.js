@@ -2,15 +2,9 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import usePendingAction from '../../hooks/usePendingAction';
-import {
-  selectProfiles,
-  selectSelfProfile,
-} from '../../redux/selectors/profiles';
+import { selectIsSelfProfileMissing } from '../../redux/selectors/profiles';
 import Button from '../Button';
 import NewProfileSheet from './NewProfileSheet';
-
-const selectIsSelfProfileMissing = state =>
-  Boolean(selectProfiles(state)) && !selectSelfProfile(state);
 
 /** A button whose action needs the account holder's name, and asks for it first when it is missing. */
 const SelfProfileButton = ({ onPress, isLoading, ...buttonProps }) => {

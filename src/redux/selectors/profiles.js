@@ -45,3 +45,7 @@ export const selectUnsentEdit = (state, profileId) =>
     ({ kind, payload }) =>
       kind === 'profile' && payload.profileId === profileId,
   );
+
+/** False until the profiles have loaded. */
+export const selectIsSelfProfileMissing = state =>
+  Boolean(selectProfiles(state)) && !selectSelfProfile(state);

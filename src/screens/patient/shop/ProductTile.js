@@ -46,7 +46,7 @@ const ProductTile = ({ product, isLoyaltyEnabled, width }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { flexShrink: 1, gap: spacing.sm, padding: spacing.sm },
+  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm },
   summary: { flexGrow: 1, gap: spacing.xs },
   picture: { height: 96, marginBottom: spacing.xs },
   dimmed: { opacity: 0.45 },
