@@ -120,5 +120,8 @@ test('a patient sees an article and a closure as staff publish them', async ({
 
   await expect(getButton(patientPage, 'Call 15')).toBeVisible();
   await pressButton(patientPage, /^Pollen season/);
-  await expect(patientPage.getByText('Keep the windows shut.')).toBeVisible();
+  await expect(getHeading(patientPage, 'Pollen season')).toBeVisible();
+  await expect(
+    patientPage.getByText('Keep the windows shut.').filter({ visible: true }),
+  ).toBeVisible();
 });
