@@ -63,6 +63,14 @@ it('shows each text as typed', async () => {
   texts.forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
 });
 
+it('does not ask for a name when the profiles have not loaded', async () => {
+  const error = buildErrorResponse(500, 'internal_error');
+
+  await renderThread({ getHomeSummary: error, listProfiles: error });
+
+  expect(screen.getByLabelText('Write a message')).toBeOnTheScreen();
+});
+
 it('opens a thread of 5,000 messages with one page', async () => {
   const messages = Array.from({ length: 20 }, (_value, index) =>
     buildMessage({ sequenceNumber: 5000 - index }),

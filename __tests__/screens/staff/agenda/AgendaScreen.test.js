@@ -70,6 +70,17 @@ it('corrects a no-show', async () => {
   expect(listSentStatuses(api)).toEqual(['attended']);
 });
 
+it('confirms attendance with a haptic', async () => {
+  const { adapters } = await renderAgenda([
+    buildAppointment({ startsAt: PAST_START }),
+  ]);
+  const notifySuccess = jest.spyOn(adapters.haptics, 'notifySuccess');
+
+  await pressButton('Attended');
+
+  expect(notifySuccess).toHaveBeenCalledTimes(1);
+});
+
 it('asks before a blocked period cancels appointments', async () => {
   const effect = { cancellationCount: 2 };
   const { api } = await renderAgenda([], {
