@@ -23,6 +23,10 @@ const passFavourite = async api => {
   return { pharmacyId: id, pharmacyName: name };
 };
 
+/** A route that shows one record has no empty state. */
+export const needsRecord = getParams =>
+  getParams !== noParameters && getParams !== passFavourite;
+
 /** Also passes the id of the first item of the favourite pharmacy's `collection`. */
 const passFavouriteItemId = (name, collection) => async api => {
   const params = await passFavourite(api);
@@ -144,7 +148,10 @@ export const STAFF_ROUTE_PARAMETERS = {
   OpeningExceptionList: noParameters,
   OpeningHoursEditor: api => api.get('/staff/pharmacy'),
   ProductEditor: passFirstItem('product', '/staff/products'),
-  RewardEditor: noParameters,
+  RewardEditor: async api => {
+    const { id } = await api.get('/staff/pharmacy');
+    return passFirstItem('reward', `/pharmacies/${id}/rewards`)(api);
+  },
   SavedReplies: noParameters,
   SavedReplyForm: passFirstItem('reply', '/staff/saved-replies'),
   ScanCode: noParameters,

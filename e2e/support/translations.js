@@ -1,6 +1,6 @@
+import { createInstance } from 'i18next';
 import fs from 'node:fs';
 import path from 'node:path';
-import { createInstance } from 'i18next';
 import { ROOT_DIRECTORY } from '../../dev/services/settings';
 
 const readNamespaces = language => {
@@ -15,6 +15,13 @@ const readNamespaces = language => {
       ]),
   );
 };
+
+const listStrings = value =>
+  typeof value === 'string' ? value : Object.values(value).flatMap(listStrings);
+
+/** Returns every text of the app in the language of `locale`. */
+export const listTexts = locale =>
+  listStrings(readNamespaces(new Intl.Locale(locale).language));
 
 /** Returns a function from `namespace:key` to the app's text in the language of `locale`. */
 export const createTranslator = locale => {

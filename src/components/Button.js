@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import useFontScale from '../hooks/useFontScale';
 import usePendingAction from '../hooks/usePendingAction';
 import { radii, sizes, spacing } from '../styles/metrics';
 import useTheme from '../styles/useTheme';
@@ -36,6 +37,7 @@ const Button = ({
   ...touchableProps
 }) => {
   const { colors } = useTheme();
+  const { isLargeText } = useFontScale();
   const [handlePress, isPending] = usePendingAction(onPress);
   const isBusy = isLoading || isPending;
   const tokens = VARIANT_TOKENS[variant];
@@ -66,11 +68,13 @@ const Button = ({
           isBusy && styles.hidden,
         ]}
       >
-        {icon && <Icon name={icon} size={20} color={foreground} />}
+        {icon && !isLargeText && (
+          <Icon name={icon} size={20} color={foreground} />
+        )}
         <AppText
           variant="bodyStrong"
           color={foreground}
-          align="center"
+          align={detail ? 'left' : 'center'}
           style={[styles.label, size === 'compact' && styles.compactLabel]}
         >
           {label}
@@ -94,6 +98,7 @@ const Button = ({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

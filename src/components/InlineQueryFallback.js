@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getErrorMessage } from '../utils/errors';
 import Banner from './Banner';
 import ListSkeleton from './ListSkeleton';
 
 /** A `QueryFallback` of the size of one card, for a query that feeds only a part of a screen. */
-const InlineQueryFallback = ({ query }) => {
+const InlineQueryFallback = ({
+  query,
+  skeleton = <ListSkeleton rowCount={1} />,
+}) => {
   const { t } = useTranslation();
 
   return query.error ? (
@@ -15,7 +19,9 @@ const InlineQueryFallback = ({ query }) => {
       action={{ label: t('actions.retry'), onPress: query.refetch }}
     />
   ) : (
-    <ListSkeleton rowCount={1} />
+    <View accessible role="progressbar" aria-label={t('states.loading')}>
+      {skeleton}
+    </View>
   );
 };
 

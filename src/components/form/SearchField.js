@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import useFocusState from '../../hooks/useFocusState';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/metrics';
+import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import AppTextInput from './AppTextInput';
@@ -30,6 +31,7 @@ const SearchField = ({
         onChangeText={onChangeText}
         placeholder={placeholder}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

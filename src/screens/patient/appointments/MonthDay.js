@@ -1,6 +1,7 @@
 import ChoiceTile from '../../../components/appointments/ChoiceTile';
 import AppText from '../../../components/AppText';
 import createThemedStyles from '../../../styles/createThemedStyles';
+import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 import { formatLongDate } from '../../../utils/dates';
 import { formatFreeSlots } from './formatFreeSlots';
 
@@ -28,7 +29,7 @@ const MonthDay = ({ date, marking, onPress }) => {
       <AppText
         variant={isFree ? 'bodyStrong' : 'body'}
         color={isSelected ? 'onPrimary' : color}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {date.day}
       </AppText>

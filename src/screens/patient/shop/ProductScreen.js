@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { useGetProductQuery } from '../../../api/products';
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import ListRow from '../../../components/ListRow';
 import OfflineNotice from '../../../components/OfflineNotice';
 import ProductSummary from '../../../components/products/ProductSummary';
@@ -11,15 +9,13 @@ import RowGroup from '../../../components/RowGroup';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollScreen from '../../../components/ScrollScreen';
 import usePharmacyQuery from '../../../hooks/usePharmacyQuery';
-import { selectCart } from '../../../redux/slices/cartsSlice';
 import { getQueryData } from '../../../utils/queries';
-import QuantityControl from './QuantityControl';
-import ReviewButton from './ReviewButton';
+import ProductSkeleton from '../../../components/products/ProductSkeleton';
+import ProductActions from './ProductActions';
 
 const ProductScreen = ({ route }) => {
   const { pharmacyId, productId } = route.params;
   const { t } = useTranslation('products');
-  const { lines } = useSelector(state => selectCart(state, pharmacyId));
   const pharmacy = usePharmacyQuery(pharmacyId).currentData;
   const query = useGetProductQuery(
     { pharmacyId, productId },
@@ -32,18 +28,11 @@ const ProductScreen = ({ route }) => {
         <ScreenHeader title={t('detail.title')} subtitle={pharmacy?.name} />
       }
       footer={
-        getQueryData(query) && (
-          <>
-            <QuantityControl product={query.currentData} />
-            {lines.length > 0 && (
-              <ReviewButton pharmacyId={pharmacyId} lines={lines} />
-            )}
-          </>
-        )
+        getQueryData(query) && <ProductActions product={query.currentData} />
       }
       onRefresh={query.refetch}
     >
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={query} skeleton={<ProductSkeleton />}>
         {product => (
           <>
             <OfflineNotice query={query} />

@@ -6,7 +6,6 @@ import {
 } from '../../../api/loyalty';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import DetailSkeleton from '../../../components/DetailSkeleton';
 import EmptyState from '../../../components/EmptyState';
 import ErrorBanner from '../../../components/ErrorBanner';
 import SpotIllustration from '../../../components/illustrations/SpotIllustration';
@@ -17,10 +16,13 @@ import useAnnouncement from '../../../hooks/useAnnouncement';
 import useRequestId from '../../../hooks/useRequestId';
 import { formatDayAndTime } from '../../../utils/dates';
 import MemberIdentity from './MemberIdentity';
+import useAdapters from '../../../hooks/useAdapters';
+import ListSkeleton from '../../../components/ListSkeleton';
 
 const StaffVoucherScreen = ({ navigation, route }) => {
   const { voucherId } = route.params;
   const { t } = useTranslation('loyalty');
+  const { haptics } = useAdapters();
   const [requestId] = useRequestId();
   const [markUsed, { error }] = useMarkVoucherUsedMutation();
   const query = useGetStaffVoucherQuery({ voucherId });
@@ -28,6 +30,13 @@ const StaffVoucherScreen = ({ navigation, route }) => {
   const usedMessage =
     usedAt && t('voucher.usedAt', { time: formatDayAndTime(usedAt) });
   useAnnouncement(usedMessage);
+
+  const markVoucherUsed = async () => {
+    const result = await markUsed({ voucherId, body: { requestId } });
+    if (!result.error) {
+      haptics.notifySuccess();
+    }
+  };
 
   return (
     <ScrollScreen
@@ -46,14 +55,17 @@ const StaffVoucherScreen = ({ navigation, route }) => {
               <Button
                 icon="check"
                 label={t('voucher.markUsed')}
-                onPress={() => markUsed({ voucherId, body: { requestId } })}
+                onPress={markVoucherUsed}
               />
             )}
           </>
         )
       }
     >
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<ListSkeleton rowCount={1} leading="avatar" />}
+      >
         {({ account, voucher }) => (
           <>
             <Card>
