@@ -1,3 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createAppointment,
+  createService,
+} from '../../dev/factories/appointments';
 import { PATIENT_LOGINS, PHARMACIST_LOGINS } from '../../dev/seed/logins';
 import { expect, test } from '../support/fixtures';
 import { getButton, openTab, pressButton } from '../support/locators';
@@ -56,3 +61,23 @@ test('staff pharmacy', { tag: '@fr' }, async ({ openApp, translate }) => {
   await pressRow('advice:editor.preview');
   await captureScreen(page, 'staff-advice-preview');
 });
+
+test(
+  'appointment on a closed day',
+  { tag: '@fr' },
+  async ({ openApp, patient, pharmacist, translate }) => {
+    const service = await createService(pharmacist);
+    const { startsAt } = await createAppointment({ patient, service });
+    const date = startsAt.slice(0, 10);
+    await pharmacist.api.put(`/staff/pharmacy/exceptions/${randomUUID()}`, {
+      startDate: date,
+      endDate: date,
+      intervals: [],
+    });
+    const page = await openApp({ user: pharmacist });
+
+    await openTab(page, translate('pharmacies:staff.title'));
+    await expect(page.getByRole('alert')).toBeVisible();
+    await captureScreen(page, 'staff-closed-day');
+  },
+);
