@@ -1,7 +1,11 @@
+use arnica_server::infra::connection_pool::PooledConnection;
+use futures_util::future::try_join_all;
 use tokio::io::AsyncReadExt;
 use tokio::net::TcpStream;
 
 use crate::support::*;
+
+const STATEMENT_POOL_SIZE: u32 = POOL_SIZE.get() / 2;
 
 async fn post_text(app: &TestApp, body: impl Into<reqwest::Body>) -> TestResponse {
     let request = app.client.build_request(Method::POST, "/auth/login");
@@ -158,12 +162,31 @@ async fn stalled_request_bodies_hold_no_database_connection() {
 #[tokio::test]
 async fn main_flow_needs_only_one_statement_connection() {
     let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
-    let mut occupied_connections = Vec::new();
-    for _ in 1..POOL_SIZE.get() / 2 {
-        occupied_connections.push(app.state.database.acquire().await.unwrap());
-    }
+    let _connections = acquire_connections(&app, STATEMENT_POOL_SIZE - 1).await;
 
     let id = fixture.create_prescription("collected").await;
 
     assert_eq!(fixture.get_detail(&id).await["status"], "collected");
+}
+
+#[tokio::test]
+async fn status_change_uses_no_statement_connection_during_its_transaction() {
+    let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
+    let path = format!("/staff/prescriptions/{}/status", fixture.create_prescription("sent").await);
+    let lock = app.lock_rows("prescriptions").await;
+    let occupy_pool_and_unlock = async {
+        app.wait_for_statements("UPDATE prescriptions", 1).await;
+        let connections = acquire_connections(&app, STATEMENT_POOL_SIZE).await;
+        drop(lock);
+        connections
+    };
+
+    let request = fixture.pharmacist.post(&path, json!({ "status": "received" }));
+    let (response, _connections) = tokio::join!(request, occupy_pool_and_unlock);
+
+    response.assert_status(StatusCode::OK);
+}
+
+async fn acquire_connections(app: &TestApp, count: u32) -> Vec<PooledConnection> {
+    try_join_all((0..count).map(|_| app.state.database.acquire())).await.unwrap()
 }
