@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
 import {
   createAppointment,
   createService,
 } from '../../dev/factories/appointments';
+import { importPharmacies } from '../../dev/factories/pharmacies';
 import { PATIENT_LOGINS, PHARMACIST_LOGINS } from '../../dev/seed/logins';
 import { expect, test } from '../support/fixtures';
 import { getButton, openTab, pressButton } from '../support/locators';
@@ -25,6 +27,38 @@ test('directory', { tag: '@fr' }, async ({ openApp, translate }) => {
     await captureScreen(page, name);
   }
 });
+
+test(
+  'map sample',
+  { tag: '@fr' },
+  async ({ backend, database, openApp, patient, translate }, testInfo) => {
+    // More pins than one page holds, far from the pharmacies of the other captures.
+    const rows = Array.from(
+      { length: 300 },
+      (_, index) =>
+        `${randomUUID()},Pharmacie Zénith,1 rue Haute,18000,Bourges,${46.6 + (index % 17) / 8},${0.5 + (index % 19) / 6}`,
+    );
+    const filePath = testInfo.outputPath('pharmacies.csv');
+    await fs.writeFile(
+      filePath,
+      ['external_id,name,street,postcode,city,lat,lng', ...rows].join('\n'),
+    );
+    await importPharmacies({ backend, database }, filePath);
+    const page = await openApp({
+      user: patient,
+      permissions: { location: 'blocked' },
+    });
+
+    await openTab(page, translate('pharmacies:directory.title'));
+    await page.getByRole('searchbox').fill('Zénith');
+    await expect(getButton(page, /Zénith/).first()).toBeVisible();
+    await pressButton(page, translate('pharmacies:directory.map'));
+    await expect(
+      page.getByText(translate('pharmacies:map.sample')),
+    ).toBeVisible();
+    await captureScreen(page, 'map-sample');
+  },
+);
 
 test('directory states', async ({ factory, openApp, patient }) => {
   await factory.createPharmacy({
