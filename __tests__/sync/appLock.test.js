@@ -61,7 +61,7 @@ describe.each([
 );
 
 describe('when the wall clock is set back to hide a night asleep', () => {
-  const hideSleep = phone => {
+  const sleepAndSetClockBack = phone => {
     phone.adapters.appState.setState('background');
     shiftClock(480);
     shiftWallClock(phone, -479);
@@ -69,7 +69,7 @@ describe('when the wall clock is set back to hide a night asleep', () => {
 
   it('locks on resume', async () => {
     const { phone, store } = await signIn();
-    hideSleep(phone);
+    sleepAndSetClockBack(phone);
 
     phone.adapters.appState.setState('active');
 
@@ -79,7 +79,7 @@ describe('when the wall clock is set back to hide a night asleep', () => {
   it('locks after a restart', async () => {
     const { phone, store } = await signIn();
 
-    hideSleep(phone);
+    sleepAndSetClockBack(phone);
 
     expect(selectIsLocked(await relaunchApp(phone, store))).toBe(true);
   });
@@ -87,7 +87,7 @@ describe('when the wall clock is set back to hide a night asleep', () => {
   it('locks after a reboot that has reached a similar uptime', async () => {
     const { phone, store } = await signIn();
     const lastUptimeMs = phone.adapters.device.getUptimeMs();
-    hideSleep(phone);
+    sleepAndSetClockBack(phone);
 
     phone.adapters.device.getUptimeMs = () => lastUptimeMs + 5 * 60_000;
 

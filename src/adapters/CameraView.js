@@ -29,12 +29,10 @@ const CameraView = ({ ref, isActive, isTorchOn, onUnavailable, style }) => {
     <Camera
       {...sessionProps}
       outputs={[photoOutput]}
-
       torchMode={canSetTorch ? torchMode : undefined}
       // The motion sensor cannot tell the orientation of a phone held flat above a page.
       orientationSource="interface"
       enableNativeTapToFocusGesture
-
       style={style}
     />
   );

@@ -23,14 +23,7 @@ const CodeScannerView = ({ isActive, onScan, onUnavailable, style }) => {
   });
 
   return (
-    device && (
-      <Camera
-        {...sessionProps}
-        outputs={[output]}
-
-        style={style}
-      />
-    )
+    device && <Camera {...sessionProps} outputs={[output]} style={style} />
   );
 };
 
