@@ -53,13 +53,14 @@ const createAppointment = async ({
 const backdateAppointment = (database, appointment, startsAt) => {
   const durationMs =
     Date.parse(appointment.endsAt) - Date.parse(appointment.startsAt);
-  const times = [startsAt, new Date(startsAt.getTime() + durationMs)];
+  const [start, end] = [
+    startsAt,
+    new Date(startsAt.getTime() + durationMs),
+  ].map(time => time.toISOString().replace('Z', ''));
   return database.query(
-    'UPDATE slots SET starts_at = ?, ends_at = ? WHERE id = ?',
-    [
-      ...times.map(time => time.toISOString().replace('Z', '')),
-      encodeUuid(appointment.slotId),
-    ],
+    `UPDATE slots JOIN appointments ON slot_id = slots.id
+     SET starts_at = ?, ends_at = ?, slot_starts_at = ? WHERE slots.id = ?`,
+    [start, end, start, encodeUuid(appointment.slotId)],
   );
 };
 

@@ -9,7 +9,7 @@ use axum::http::HeaderValue;
 use axum::http::request::Parts;
 use ipnet::IpNet;
 
-use crate::auth::{PasswordCheckMutexes, PasswordHasher, SigningKey};
+use crate::auth::{PasswordCheckMutexes, PasswordHasher, SessionChecker, SigningKey};
 use crate::config::{Config, Limits};
 use crate::http::RateLimits;
 use crate::infra::clock::Clock;
@@ -18,6 +18,7 @@ use crate::infra::email::Mailer;
 use crate::infra::encryption::Cipher;
 use crate::infra::event_relay::start_relay;
 use crate::infra::media::MediaStore;
+use crate::prescriptions::StatusQueue;
 
 /// Handlers take it as `state: AppState`.
 #[derive(Clone)]
@@ -34,7 +35,9 @@ pub struct Services {
     pub password_check_mutexes: PasswordCheckMutexes,
     pub password_hasher: PasswordHasher,
     pub rate_limits: RateLimits,
+    pub session_checker: SessionChecker,
     pub signing_key: SigningKey,
+    pub status_queue: StatusQueue,
     pub trusted_proxies: Vec<IpNet>,
 }
 
@@ -52,15 +55,17 @@ impl AppState {
         let services = Services {
             allowed_origins: config.allowed_origins,
             cipher: config.cipher.clone(),
-            clock,
-            database,
+            clock: clock.clone(),
+            database: database.clone(),
             limits: config.limits,
             mailer,
             media_store: MediaStore::open(&config.media_directory, config.cipher)?,
             password_check_mutexes: PasswordCheckMutexes::default(),
             password_hasher: PasswordHasher::default(),
             rate_limits: RateLimits::new(&config.limits),
+            session_checker: SessionChecker::start(database.clone()),
             signing_key: config.signing_key,
+            status_queue: StatusQueue::start(database, clock),
             trusted_proxies: config.trusted_proxies,
         };
         Ok(Self(Arc::new(services)))

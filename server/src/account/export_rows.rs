@@ -13,9 +13,17 @@ use super::export_sections::ExportSection;
 use crate::infra::encryption::Cipher;
 
 pub const PAGE_SIZE: usize = 500;
-/// Secrets, and columns that exist only to be indexed.
-const OMITTED_COLUMNS: &[&str] =
-    &["password_hash", "refresh_token_hash", "search_text", "is_self", "is_closed"];
+/// Secrets, and columns that are derived from others to speed up queries.
+const OMITTED_COLUMNS: &[&str] = &[
+    "password_hash",
+    "refresh_token_hash",
+    "search_text",
+    "is_self",
+    "is_closed",
+    "slot_starts_at",
+    "patient_unread_count",
+    "staff_unread_count",
+];
 
 /// Returns the rows that follow `previous_row` in key order.
 pub async fn fetch_page(

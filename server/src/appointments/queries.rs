@@ -138,10 +138,11 @@ pub async fn list_past_appointments(
 ) -> sqlx::Result<Vec<Appointment>> {
     select_appointments!(
         "WHERE a.owner_id = ? AND (a.status <> 'booked' OR ends_at <= ?)
-           AND (starts_at, a.id) < (?, ?)
-         ORDER BY starts_at DESC, a.id DESC LIMIT ?",
+           AND (slot_starts_at < ? OR (slot_starts_at = ? AND a.id < ?))
+         ORDER BY slot_starts_at DESC, a.id DESC LIMIT ?",
         patient.user_id,
         now,
+        cursor.time,
         cursor.time,
         cursor.id,
         row_limit,

@@ -49,14 +49,15 @@ pub async fn insert_appointment(
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     let result = sqlx::query!(
-        "INSERT INTO appointments (id, owner_id, profile_id, pharmacy_id, slot_id, status,
-                                   remind_at, created_at)
-         VALUES (?, ?, ?, ?, ?, 'booked', ?, ?)",
+        "INSERT INTO appointments (id, owner_id, profile_id, pharmacy_id, slot_id, slot_starts_at,
+                                   status, remind_at, created_at)
+         VALUES (?, ?, ?, ?, ?, ?, 'booked', ?, ?)",
         request.id,
         owner_id,
         request.profile_id,
         slot.pharmacy_id,
         slot.id,
+        slot.starts_at,
         get_reminder_time(slot.starts_at, now),
         now,
     )
@@ -73,8 +74,10 @@ pub async fn update_slot(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE appointments
-         SET slot_id = ?, remind_at = ?, reschedule_count = reschedule_count + 1 WHERE id = ?",
+         SET slot_id = ?, slot_starts_at = ?, remind_at = ?, reschedule_count = reschedule_count + 1
+         WHERE id = ?",
         slot.id,
+        slot.starts_at,
         get_reminder_time(slot.starts_at, now),
         appointment_id,
     )

@@ -5,7 +5,7 @@ use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
 use uuid::Uuid;
 
-use super::{AuthError, check_session};
+use super::AuthError;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
@@ -36,9 +36,7 @@ impl FromRequestParts<AppState> for Caller {
         let now = state.clock.now();
         let token = get_bearer_token(parts).ok_or(AuthError::Unauthenticated)?;
         let session_id = state.signing_key.verify_access_token(token, now)?;
-
-        let mut connection = state.database.acquire().await?;
-        check_session(&mut connection, session_id, now).await
+        state.session_checker.check_session(session_id, now).await
     }
 }
 

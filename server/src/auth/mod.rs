@@ -15,6 +15,7 @@ mod password_reset_handlers;
 mod queries;
 mod response_time;
 mod retention;
+mod session_checker;
 mod session_handlers;
 mod sessions;
 mod sign_up_handlers;
@@ -35,7 +36,8 @@ pub use self::password_hasher::PasswordHasher;
 pub use self::retention::{
     erase_user, purge_ended_sessions, purge_old_codes, purge_unverified_accounts,
 };
-pub use self::sessions::{check_session, revoke_user_sessions};
+pub use self::session_checker::SessionChecker;
+pub use self::sessions::revoke_user_sessions;
 pub use self::signing_key::SigningKey;
 pub use self::staff_invitation::{StaffInvitation, invite_staff};
 use crate::state::AppState;

@@ -58,11 +58,7 @@ pub async fn refresh_session(
     state: AppState,
     Json(body): Json<RefreshSessionRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
-    let mut connection = state.database.acquire().await?;
-    let now = state.clock.now();
-    sessions::extend_session(&mut connection, &state.signing_key, body.refresh_token, now)
-        .await
-        .map(Json)
+    sessions::extend_session(&state, body.refresh_token).await.map(Json)
 }
 
 /// Ends the caller's session and closes its sockets.

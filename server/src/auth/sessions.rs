@@ -13,12 +13,14 @@ use crate::account;
 use crate::error::{ApiError, ApiResult};
 use crate::http::TimeCursor;
 use crate::infra::event_bus::Room;
+use crate::infra::text_enum::impl_text_type;
 use crate::infra::transaction::Transaction;
+use crate::state::AppState;
 
 /// A session expires this long after its latest refresh.
 pub const SESSION_IDLE_TIMEOUT: TimeDelta = TimeDelta::days(90);
 
-#[derive(Clone, Copy, Debug, Deserialize, Serialize, sqlx::Type)]
+#[derive(Clone, Copy, Debug, Deserialize, Serialize, sqlx::Decode, sqlx::Encode)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum SessionEndReason {
@@ -27,6 +29,8 @@ pub enum SessionEndReason {
     /// The phone wipes the account's data.
     Revoked,
 }
+
+impl_text_type!(SessionEndReason);
 
 impl From<SessionEndReason> for AuthError {
     fn from(reason: SessionEndReason) -> Self {
@@ -71,49 +75,20 @@ pub async fn start_session(
 }
 
 /// The refresh token is not rotated, so that a lost response never signs the user out.
-pub async fn extend_session(
-    connection: &mut MySqlConnection,
-    signing_key: &SigningKey,
-    refresh_token: String,
-    now: DateTime<Utc>,
-) -> ApiResult<SessionTokens> {
-    let session_id = get_session_id(connection, &hash_refresh_token(&refresh_token)).await?;
-    let caller = check_session(connection, session_id, now).await?;
+pub async fn extend_session(state: &AppState, refresh_token: String) -> ApiResult<SessionTokens> {
+    let now = state.clock.now();
+    let token_hash = hash_refresh_token(&refresh_token);
+    let session_id = get_session_id(&mut *state.database.acquire().await?, &token_hash).await?;
+    let caller = state.session_checker.check_session(session_id, now).await?;
+    let connection = &mut *state.database.acquire().await?;
     sqlx::query!("UPDATE sessions SET refreshed_at = ? WHERE id = ?", now, session_id)
         .execute(&mut *connection)
         .await?;
     Ok(SessionTokens {
-        access_token: signing_key.issue_access_token(session_id, now)?,
+        access_token: state.signing_key.issue_access_token(session_id, now)?,
         refresh_token,
         user: account::get_user(connection, caller.user_id).await?,
     })
-}
-
-/// Returns the session's user, or the error that says why the session is over.
-pub async fn check_session(
-    connection: &mut MySqlConnection,
-    session_id: Uuid,
-    now: DateTime<Utc>,
-) -> ApiResult<Caller> {
-    let session = sqlx::query!(
-        "SELECT sessions.user_id, sessions.refreshed_at,
-                sessions.end_reason AS `end_reason: SessionEndReason`, users.pharmacy_id
-         FROM sessions
-         JOIN users ON users.id = sessions.user_id
-         WHERE sessions.id = ? AND users.deactivated_at IS NULL",
-        session_id,
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or(AuthError::SessionRevoked)?;
-
-    if let Some(reason) = session.end_reason {
-        return Err(AuthError::from(reason).into());
-    }
-    if session.refreshed_at + SESSION_IDLE_TIMEOUT <= now {
-        return Err(AuthError::SessionExpired.into());
-    }
-    Ok(Caller { user_id: session.user_id, session_id, pharmacy_id: session.pharmacy_id })
 }
 
 /// Ends the session and closes its sockets.

@@ -10,7 +10,7 @@ use tokio::sync::watch;
 
 use super::connection_pool::{CommitMode, ConnectionPool, PoolSettings, PooledConnection};
 use super::event_bus::EventBus;
-use super::transaction::{Transaction, is_deadlock};
+use super::transaction::{Transaction, is_retryable};
 use crate::error::{ApiError, ApiResult};
 
 const POOL_COUNT: NonZeroU32 = NonZeroU32::new(2).unwrap();
@@ -49,7 +49,8 @@ impl Database {
 
     /// Commits what `operation` did if it returns `Ok`, and rolls it back otherwise.
     ///
-    /// `operation` runs again after a deadlock, so all its effects must go through the transaction.
+    /// `operation` runs again after a deadlock or a `StaleRead`, so all its effects must go through
+    /// the transaction.
     pub async fn run_transaction<T>(
         &self,
         operation: impl AsyncFnOnce(&mut Transaction) -> ApiResult<T> + Clone,
@@ -64,7 +65,7 @@ impl Database {
                 }
                 Err(error) => {
                     transaction.roll_back().await?;
-                    if !is_deadlock(&error) || attempt_count == MAX_TRANSACTION_ATTEMPTS {
+                    if !is_retryable(&error) || attempt_count == MAX_TRANSACTION_ATTEMPTS {
                         return Err(error);
                     }
                 }

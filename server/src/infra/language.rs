@@ -1,9 +1,20 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use super::text_enum::impl_text_type;
+
 /// The language of a user's emails and notifications.
 #[derive(
-    Clone, Copy, Debug, Default, Deserialize, Serialize, ToSchema, clap::ValueEnum, sqlx::Type,
+    Clone,
+    Copy,
+    Debug,
+    Default,
+    Deserialize,
+    Serialize,
+    ToSchema,
+    clap::ValueEnum,
+    sqlx::Decode,
+    sqlx::Encode,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
@@ -12,6 +23,8 @@ pub enum Language {
     En,
     Fr,
 }
+
+impl_text_type!(Language);
 
 impl Language {
     pub fn select_text<T>(self, english: T, french: T) -> T {

@@ -1,5 +1,6 @@
 //! Plumbing that features build on. Nothing here imports a feature.
 
+pub mod batch_queue;
 pub mod blocking_pool;
 pub mod clock;
 pub mod connection_pool;
@@ -13,4 +14,5 @@ pub mod language;
 pub mod media;
 pub mod scheduler;
 pub mod search;
+pub mod text_enum;
 pub mod transaction;

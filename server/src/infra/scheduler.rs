@@ -1,6 +1,6 @@
 //! Runs background jobs. Each job has one task and a database lock, so its runs never overlap.
 
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use chrono::{DateTime, Utc};
 use futures_util::future::BoxFuture;
@@ -127,8 +127,10 @@ async fn run_job(job: &Job, state: &AppState, locks: &JobLocks) -> ApiResult<()>
     if !locks.try_acquire(job.name).await? {
         return Ok(());
     }
+    let start_time = Instant::now();
     // A task per run keeps the loop alive when the job panics.
     let result = tokio::spawn((job.function)(state.clone(), state.clock.now())).await;
+    metrics::gauge!("arnica_job_duration_seconds", "job" => job.name).set(start_time.elapsed());
     locks.release_lock(job.name).await?;
     result.map_err(anyhow::Error::from)?
 }

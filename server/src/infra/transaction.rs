@@ -11,6 +11,11 @@ use crate::error::{ApiError, ApiResult};
 
 const DEADLOCK_SQLSTATE: &str = "40001";
 
+/// A concurrent transaction changed a row after this one read it. `run_transaction` starts again.
+#[derive(Debug, thiserror::Error)]
+#[error("a row changed between its read and its guarded update")]
+pub struct StaleRead;
+
 /// An open transaction, from `Database::run_transaction`. Query functions accept it as their
 /// `&mut MySqlConnection`.
 pub struct Transaction {
@@ -78,11 +83,12 @@ impl DerefMut for Transaction {
     }
 }
 
-pub(super) fn is_deadlock(error: &ApiError) -> bool {
-    let ApiError::Internal(cause) = error else {
-        return false;
-    };
-    cause
+pub(super) fn is_retryable(error: &ApiError) -> bool {
+    matches!(error, ApiError::Internal(cause) if cause.is::<StaleRead>() || is_deadlock(cause))
+}
+
+fn is_deadlock(error: &anyhow::Error) -> bool {
+    error
         .downcast_ref()
         .and_then(sqlx::Error::as_database_error)
         .is_some_and(|error| error.code().as_deref() == Some(DEADLOCK_SQLSTATE))

@@ -80,15 +80,20 @@ pub async fn advance_read_marker(
 ) -> ApiResult<()> {
     let mut thread = queries::lock_thread(transaction, reader, thread_id).await?;
     let new_count = sequence_number.min(thread.message_count);
-    let (read_count, kind) = match reader.pharmacy_id {
-        Some(_) => (&mut thread.staff_read_count, MessageFromPatient),
-        None => (&mut thread.patient_read_count, MessageFromPharmacy),
+    let is_patient = reader.pharmacy_id.is_none();
+    let (read_count, unread_count, kind) = if is_patient {
+        (&mut thread.patient_read_count, &mut thread.patient_unread_count, MessageFromPharmacy)
+    } else {
+        (&mut thread.staff_read_count, &mut thread.staff_unread_count, MessageFromPatient)
     };
     if new_count <= *read_count {
         return Ok(());
     }
 
     *read_count = new_count;
+    *unread_count =
+        message_queries::count_messages_after(transaction, thread.id, new_count, is_patient)
+            .await?;
     queries::update_thread(transaction, &thread).await?;
     if new_count == thread.message_count {
         notifications::mark_target_read(transaction, kind, thread.id).await?;

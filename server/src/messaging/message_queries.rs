@@ -81,6 +81,24 @@ pub async fn find_message(
     }
 }
 
+/// Counts one side's messages that follow `sequence_number`.
+pub async fn count_messages_after(
+    connection: &mut MySqlConnection,
+    thread_id: Uuid,
+    sequence_number: u32,
+    is_from_staff: bool,
+) -> sqlx::Result<u32> {
+    sqlx::query_scalar!(
+        "SELECT CAST(COUNT(*) AS UNSIGNED) AS `total!: u32` FROM messages
+         WHERE thread_id = ? AND sequence_number > ? AND is_from_staff = ?",
+        thread_id,
+        sequence_number,
+        is_from_staff,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 pub async fn get_image_file_id(
     connection: &mut MySqlConnection,
     thread: &ThreadRow,

@@ -17,6 +17,8 @@ pub struct ThreadRow {
     last_message_at: DateTime<Utc>,
     pub patient_read_count: u32,
     pub staff_read_count: u32,
+    pub patient_unread_count: u32,
+    pub staff_unread_count: u32,
     pub needs_reply: bool,
     first_name: Option<String>,
     last_name: Option<String>,
@@ -27,6 +29,11 @@ impl ThreadRow {
         self.message_count += 1;
         self.last_message_at = now;
         self.needs_reply = !is_from_staff;
+        if is_from_staff {
+            self.patient_unread_count += 1;
+        } else {
+            self.staff_unread_count += 1;
+        }
     }
 }
 
@@ -57,8 +64,8 @@ pub async fn get_thread(
     sqlx::query_as!(
         ThreadRow,
         "SELECT t.id, t.patient_id, t.pharmacy_id, t.chat_ref, t.message_count, t.last_message_at,
-                t.patient_read_count, t.staff_read_count, t.needs_reply,
-                profiles.first_name, profiles.last_name
+                t.patient_read_count, t.staff_read_count, t.patient_unread_count,
+                t.staff_unread_count, t.needs_reply, profiles.first_name, profiles.last_name
          FROM threads t
          LEFT JOIN profiles ON profiles.owner_id = t.patient_id AND profiles.is_self = TRUE
          WHERE t.id = ? AND (t.patient_id = ? OR t.pharmacy_id = ?)
@@ -124,12 +131,15 @@ pub async fn ensure_thread(
 pub async fn update_thread(connection: &mut MySqlConnection, row: &ThreadRow) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE threads SET message_count = ?, last_message_at = ?, patient_read_count = ?,
-                            staff_read_count = ?, needs_reply = ?
+                            staff_read_count = ?, patient_unread_count = ?, staff_unread_count = ?,
+                            needs_reply = ?
          WHERE id = ?",
         row.message_count,
         row.last_message_at,
         row.patient_read_count,
         row.staff_read_count,
+        row.patient_unread_count,
+        row.staff_unread_count,
         row.needs_reply,
         row.id,
     )

@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::email_fallback::ACKNOWLEDGEMENT_TIMEOUT;
 use super::models::Notification;
-use super::queries::{self, NotificationRow, Recipient};
+use super::queries::{self, NewNotification, NotificationRow};
 use super::{NotificationKind, events};
 use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
@@ -15,18 +15,18 @@ pub async fn notify_user(
     target_id: Uuid,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    deliver_to_user(transaction, user_id, NotificationRow::new(kind, target_id, now)).await
+    notify_users(transaction, kind, &[(user_id, target_id)], now).await
 }
 
-/// Like `notify_user`, for a caller that has already read `recipient` for the category of `kind`.
-pub async fn notify_recipient(
+/// Like `notify_user` for each `(user_id, target_id)`, in as many statements as for one.
+pub async fn notify_users(
     transaction: &mut Transaction,
-    recipient: Recipient,
     kind: NotificationKind,
-    target_id: Uuid,
+    targets: &[(Uuid, Uuid)],
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    deliver_to_recipient(transaction, recipient, NotificationRow::new(kind, target_id, now)).await
+    let build_row = |&(user_id, target_id)| (user_id, NotificationRow::new(kind, target_id, now));
+    deliver_rows(transaction, kind, targets.iter().map(build_row).collect()).await
 }
 
 /// Notifies a user of their own action. The notification is already read, and is never emailed.
@@ -38,7 +38,7 @@ pub async fn notify_acting_user(
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     let row = NotificationRow { is_read: true, ..NotificationRow::new(kind, target_id, now) };
-    deliver_to_user(transaction, user_id, row).await
+    deliver_rows(transaction, kind, vec![(user_id, row)]).await
 }
 
 pub async fn notify_pharmacy_staff(
@@ -48,10 +48,9 @@ pub async fn notify_pharmacy_staff(
     target_id: Uuid,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    for user_id in queries::list_active_staff_ids(transaction, pharmacy_id).await? {
-        notify_user(transaction, user_id, kind, target_id, now).await?;
-    }
-    Ok(())
+    let user_ids = queries::list_active_staff_ids(transaction, pharmacy_id).await?;
+    let targets = Vec::from_iter(user_ids.into_iter().map(|user_id| (user_id, target_id)));
+    notify_users(transaction, kind, &targets, now).await
 }
 
 /// Deletes every user's notifications about a record.
@@ -77,27 +76,33 @@ pub async fn mark_target_read(
     Ok(())
 }
 
-async fn deliver_to_user(
+/// Stores and publishes each row, which has `kind`, for the user whose id precedes it.
+async fn deliver_rows(
     transaction: &mut Transaction,
-    user_id: Uuid,
-    row: NotificationRow,
+    kind: NotificationKind,
+    rows: Vec<(Uuid, NotificationRow)>,
 ) -> ApiResult<()> {
-    match queries::find_recipient(transaction, user_id, row.kind.get_category()).await? {
-        Some(recipient) => deliver_to_recipient(transaction, recipient, row).await,
-        None => Ok(()),
+    if rows.is_empty() {
+        return Ok(());
     }
-}
+    let user_ids = Vec::from_iter(rows.iter().map(|(user_id, _)| *user_id));
+    let recipients = queries::list_recipients(transaction, &user_ids, kind.get_category()).await?;
+    let notifications = Vec::from_iter(rows.into_iter().filter_map(|(user_id, row)| {
+        let recipient = *recipients.iter().find(|recipient| recipient.user_id == user_id)?;
+        let needs_acknowledgement = !recipient.is_muted && !row.is_read;
+        let email_due_at =
+            needs_acknowledgement.then_some(row.created_at + ACKNOWLEDGEMENT_TIMEOUT);
+        Some(NewNotification { recipient, row, email_due_at })
+    }));
+    queries::insert_notifications(transaction, &notifications).await?;
 
-async fn deliver_to_recipient(
-    transaction: &mut Transaction,
-    Recipient { user_id, language, is_muted }: Recipient,
-    row: NotificationRow,
-) -> ApiResult<()> {
-    let needs_acknowledgement = !is_muted && !row.is_read;
-    let email_due_at = needs_acknowledgement.then_some(row.created_at + ACKNOWLEDGEMENT_TIMEOUT);
-    queries::insert_notification(transaction, user_id, &row, email_due_at).await?;
-    if is_muted {
-        return events::queue_updated_event(transaction, user_id);
+    for NewNotification { recipient, row, .. } in notifications {
+        if recipient.is_muted {
+            events::queue_updated_event(transaction, recipient.user_id)?;
+        } else {
+            let notification = Notification::from_row(row, recipient.language);
+            events::queue_new_event(transaction, recipient.user_id, notification)?;
+        }
     }
-    events::queue_new_event(transaction, user_id, Notification::from_row(row, language))
+    Ok(())
 }

@@ -15,11 +15,10 @@ use utoipa_axum::routes;
 
 pub use self::delivery::{
     delete_target_notifications, mark_target_read, notify_acting_user, notify_pharmacy_staff,
-    notify_recipient, notify_user,
+    notify_user, notify_users,
 };
 pub use self::email_fallback::queue_fallback_emails;
 pub use self::kinds::NotificationKind;
-pub use self::queries::Recipient;
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {

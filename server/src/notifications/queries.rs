@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use sqlx::MySqlConnection;
+use sqlx::{MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::kinds::{NotificationCategory, NotificationKind};
@@ -20,7 +20,7 @@ impl NotificationRow {
     }
 }
 
-#[derive(Clone, Copy)]
+#[derive(Clone, Copy, sqlx::FromRow)]
 pub struct Recipient {
     pub user_id: Uuid,
     pub language: Language,
@@ -28,25 +28,32 @@ pub struct Recipient {
     pub is_muted: bool,
 }
 
-/// Returns `None` for a user who has requested deletion.
-pub async fn find_recipient(
+pub struct NewNotification {
+    pub recipient: Recipient,
+    pub row: NotificationRow,
+    pub email_due_at: Option<DateTime<Utc>>,
+}
+
+/// Omits the users who have requested deletion. `user_ids` must not be empty.
+pub async fn list_recipients(
     connection: &mut MySqlConnection,
-    user_id: Uuid,
+    user_ids: &[Uuid],
     category: NotificationCategory,
-) -> sqlx::Result<Option<Recipient>> {
-    sqlx::query_as!(
-        Recipient,
-        "SELECT users.id AS user_id, language AS `language: Language`,
-                muted.user_id IS NOT NULL AS `is_muted!: bool`
+) -> sqlx::Result<Vec<Recipient>> {
+    QueryBuilder::new(
+        "SELECT users.id AS user_id, language, muted.user_id IS NOT NULL AS is_muted
          FROM users
          LEFT JOIN deletion_requests ON deletion_requests.user_id = users.id
          LEFT JOIN muted_notification_categories muted
-                ON muted.user_id = users.id AND muted.category = ?
-         WHERE users.id = ? AND deletion_requests.user_id IS NULL",
-        category,
-        user_id,
+                ON muted.user_id = users.id AND muted.category = ",
     )
-    .fetch_optional(connection)
+    .push_bind(category)
+    .push(" WHERE deletion_requests.user_id IS NULL AND users.id IN")
+    .push_tuples(user_ids, |mut tuple, user_id| {
+        tuple.push_bind(user_id);
+    })
+    .build_query_as()
+    .fetch_all(connection)
     .await
 }
 
@@ -62,23 +69,27 @@ pub async fn list_active_staff_ids(
     .await
 }
 
-pub async fn insert_notification(
+pub async fn insert_notifications(
     connection: &mut MySqlConnection,
-    user_id: Uuid,
-    row: &NotificationRow,
-    email_due_at: Option<DateTime<Utc>>,
+    notifications: &[NewNotification],
 ) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO notifications (id, user_id, kind, target_id, is_read, email_due_at, created_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?)",
-        row.id,
-        user_id,
-        row.kind,
-        row.target_id,
-        row.is_read,
-        email_due_at,
-        row.created_at,
+    if notifications.is_empty() {
+        return Ok(());
+    }
+    QueryBuilder::new(
+        "INSERT INTO notifications (id, user_id, kind, target_id, is_read, email_due_at, created_at) ",
     )
+    .push_values(notifications, |mut values, NewNotification { recipient, row, email_due_at }| {
+        values
+            .push_bind(row.id)
+            .push_bind(recipient.user_id)
+            .push_bind(row.kind)
+            .push_bind(row.target_id)
+            .push_bind(row.is_read)
+            .push_bind(email_due_at)
+            .push_bind(row.created_at);
+    })
+    .build()
     .execute(connection)
     .await?;
     Ok(())

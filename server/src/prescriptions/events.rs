@@ -2,7 +2,7 @@ use serde::Serialize;
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::queries::{self, PrescriptionRow};
+use super::rows::{self, PrescriptionRow};
 use super::status::PrescriptionStatus;
 use crate::auth::Caller;
 use crate::error::ApiResult;
@@ -42,7 +42,7 @@ pub async fn authorize_room(
     caller: Caller,
     prescription_id: Uuid,
 ) -> ApiResult<Room> {
-    let row = queries::get_prescription(connection, caller, prescription_id).await?;
+    let row = rows::get_prescription(connection, caller, prescription_id).await?;
     Ok(Room::new(ROOM_KIND, row.id))
 }
 

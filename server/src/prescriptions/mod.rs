@@ -14,10 +14,13 @@ mod queries;
 mod reminders;
 mod renewal_handlers;
 mod renewal_queries;
+mod rows;
 mod staff_handlers;
 mod staff_models;
 mod staff_queries;
 mod status;
+mod status_queries;
+mod status_queue;
 mod status_transitions;
 mod views;
 
@@ -29,8 +32,12 @@ pub use self::events::{ROOM_KIND, authorize_room};
 pub use self::models::PrescriptionSummary;
 pub use self::pickup_codes::check_uncollected;
 pub use self::profile_deletion::delete_profile_prescriptions;
-pub use self::queries::{PrescriptionRow, get_prescription, has_prescriptions};
+pub use self::queries::has_prescriptions;
 pub use self::reminders::{send_collection_reminders, send_renewal_reminders};
+pub use self::rows::{PrescriptionRow, get_prescription};
+pub use self::status::PrescriptionStatus;
+pub use self::status_queue::StatusQueue;
+pub use self::status_transitions::StatusChange;
 pub use self::views::{list_active_prescriptions, list_due_renewals};
 use crate::state::AppState;
 

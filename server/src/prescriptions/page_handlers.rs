@@ -2,7 +2,7 @@ use axum::body::Bytes;
 use uuid::Uuid;
 
 use super::models::{MAX_PAGES, PageUploadFields, PageUploadForm, PrescriptionPage, UploadedPage};
-use super::queries::{self, PrescriptionRow};
+use super::rows::{self, PrescriptionRow};
 use super::status::PrescriptionStatus;
 use super::{PrescriptionError, events, page_queries};
 use crate::auth::{Patient, Pharmacist};
@@ -28,7 +28,7 @@ pub async fn upload_prescription_page(
 ) -> ApiResult<Json<UploadedPage>> {
     let order = upload.fields.order;
     let mut connection = state.database.acquire().await?;
-    let row = queries::get_prescription(&mut connection, patient, prescription_id).await?;
+    let row = rows::get_prescription(&mut connection, patient, prescription_id).await?;
     drop(connection);
 
     let page = match check_upload(&row, order)? {
@@ -53,7 +53,7 @@ pub async fn get_prescription_page(
     Query(query): Query<ImageQuery>,
 ) -> ApiResult<Jpeg> {
     let mut connection = state.database.acquire().await?;
-    let row = queries::get_prescription(&mut connection, patient, prescription_id).await?;
+    let row = rows::get_prescription(&mut connection, patient, prescription_id).await?;
     let file_id = get_page_file_id(&row, page_id)?;
     drop(connection);
     let image = state.media_store.read_image(file_id, query.size).await?;
@@ -80,7 +80,7 @@ pub async fn get_staff_prescription_page(
     let file_id = state
         .database
         .run_transaction(async |transaction| {
-            let row = queries::get_prescription(transaction, pharmacist, prescription_id).await?;
+            let row = rows::get_prescription(transaction, pharmacist, prescription_id).await?;
             if !row.status.shows_pages_to_staff() {
                 return Err(ApiError::NotFound);
             }
@@ -119,7 +119,7 @@ async fn add_page(
         .database
         .run_transaction(async |transaction| {
             // The prescription may have changed while the image was being processed.
-            let mut row = queries::lock_prescription(transaction, patient, prescription_id).await?;
+            let mut row = rows::lock_prescription(transaction, patient, prescription_id).await?;
             if let Some(page) = check_upload(&row, order)? {
                 return Ok(page);
             }

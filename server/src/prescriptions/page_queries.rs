@@ -5,7 +5,7 @@ use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::models::PrescriptionPage;
-use super::queries::PrescriptionRow;
+use super::rows::PrescriptionRow;
 
 /// Also adds the page to `row`.
 pub async fn insert_page(

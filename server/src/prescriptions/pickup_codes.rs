@@ -2,7 +2,7 @@ use sqlx::MySqlConnection;
 use uuid::Uuid;
 
 use super::PrescriptionError;
-use super::queries::{self, PrescriptionRow};
+use super::rows::{self, PrescriptionRow};
 use super::status::PrescriptionStatus;
 use crate::auth::Pharmacist;
 use crate::codes::{self, CodeKind, CodeTarget};
@@ -28,7 +28,7 @@ pub async fn check_uncollected(
     pharmacist: Pharmacist,
     prescription_id: Uuid,
 ) -> ApiResult<()> {
-    let row = queries::get_prescription(connection, pharmacist, prescription_id).await?;
+    let row = rows::get_prescription(connection, pharmacist, prescription_id).await?;
     if row.status == PrescriptionStatus::Collected {
         return Err(PrescriptionError::AlreadyCollected.into());
     }

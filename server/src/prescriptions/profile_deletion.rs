@@ -1,7 +1,7 @@
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
-use super::{events, queries};
+use super::{events, queries, rows};
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::infra::transaction::Transaction;
@@ -22,7 +22,7 @@ pub async fn delete_profile_prescriptions(
     .await?;
 
     for prescription_id in prescription_ids {
-        let row = queries::get_prescription(transaction, patient, prescription_id).await?;
+        let row = rows::get_prescription(transaction, patient, prescription_id).await?;
         queries::delete_prescription(transaction, &row).await?;
         events::queue_deleted_event(transaction, &row)?;
         notifications::delete_target_notifications(transaction, row.id).await?;

@@ -4,7 +4,7 @@ use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
 use uuid::Uuid;
 
 use super::models::PrescriptionNoticeKind;
-use super::queries::{self, PrescriptionRow};
+use super::rows::{self, PrescriptionRow};
 use super::staff_models::{AddNoticeRequest, SetReadyByRequest, StaffPrescriptionDetail};
 use super::{PrescriptionError, events, staff_queries, views};
 use crate::auth::Pharmacist;
@@ -88,7 +88,7 @@ async fn lock_unprepared_row(
     pharmacist: Pharmacist,
     prescription_id: Uuid,
 ) -> ApiResult<PrescriptionRow> {
-    let row = queries::lock_prescription(transaction, pharmacist, prescription_id).await?;
+    let row = rows::lock_prescription(transaction, pharmacist, prescription_id).await?;
     if !row.status.is_awaiting_preparation() {
         return Err(PrescriptionError::StatusConflict(row.status).into());
     }

@@ -5,8 +5,10 @@ use super::models::{
     CreatePrescriptionRequest, PrescriptionDetail, RenewalSettings, RepeatPrescriptionRequest,
     SendPrescriptionRequest, TITLE_LABEL,
 };
-use super::queries::{self, PrescriptionRow};
-use super::{PrescriptionError, events, page_queries, renewal_queries, status_transitions, views};
+use super::rows::{self, PrescriptionRow};
+use super::{
+    PrescriptionError, events, page_queries, queries, renewal_queries, status_transitions, views,
+};
 use crate::auth::Patient;
 use crate::error::ApiResult;
 use crate::http::{Json, Path};
@@ -31,7 +33,7 @@ pub async fn set_prescription_renewal(
     state
         .database
         .run_transaction(async |transaction| {
-            let mut row = queries::lock_prescription(transaction, patient, prescription_id).await?;
+            let mut row = rows::lock_prescription(transaction, patient, prescription_id).await?;
             save_renewal(transaction, &mut row, settings, now).await?;
             views::load_detail(transaction, &state.cipher, row, now).await
         })
@@ -59,7 +61,7 @@ pub async fn repeat_prescription(
         .database
         .run_transaction(async |transaction| {
             let mut original =
-                queries::lock_prescription(transaction, patient, prescription_id).await?;
+                rows::lock_prescription(transaction, patient, prescription_id).await?;
             profiles::lock_owned_profile(transaction, patient.user_id, original.profile_id).await?;
             let title = original.title.clone();
             let request = CreatePrescriptionRequest {
@@ -70,7 +72,7 @@ pub async fn repeat_prescription(
             };
             let is_new =
                 queries::insert_prescription(transaction, cipher, patient, &request, now).await?;
-            let mut copy = queries::get_prescription(transaction, patient, body.id).await?;
+            let mut copy = rows::get_prescription(transaction, patient, body.id).await?;
             if is_new {
                 send_copy(transaction, &mut original, &mut copy, now).await?;
             }

@@ -1,7 +1,8 @@
 use chrono::{DateTime, Utc};
 use sqlx::MySqlConnection;
 
-use super::queries::{PrescriptionRow, SummaryRow};
+use super::queries::SummaryRow;
+use super::rows::PrescriptionRow;
 use super::status::PrescriptionStatus;
 use crate::auth::Patient;
 

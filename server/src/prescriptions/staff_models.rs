@@ -12,7 +12,7 @@ use crate::http::SortOrder;
 use crate::http::text::{split_commas, trim_optional_text};
 
 /// All that staff see of a profile.
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema, sqlx::FromRow)]
 #[serde(rename_all = "camelCase")]
 pub struct PatientIdentity {
     pub first_name: String,
@@ -91,10 +91,6 @@ pub struct StaffPrescriptionFilter {
 }
 
 impl StaffPrescriptionFilter {
-    pub fn includes_closed(&self) -> bool {
-        self.status.is_empty() || self.status.iter().any(|status| status.is_closed())
-    }
-
     /// Open work is a queue, and closed work is a history.
     pub fn get_sort_order(&self) -> SortOrder {
         if !self.status.is_empty() && self.status.iter().all(|status| status.is_closed()) {

@@ -2,10 +2,9 @@ use chrono::{DateTime, NaiveDate, Utc};
 use sqlx::MySqlConnection;
 use uuid::Uuid;
 
-use super::queries::PrescriptionRow;
+use super::rows::PrescriptionRow;
 use super::staff_models::{StaffPrescriptionCounts, StaffPrescriptionFilter};
-use super::status::{PrescriptionStatus, format_status_set};
-use crate::account::format_staff_name;
+use super::status::{PrescriptionStatus, format_status_set, includes_closed};
 use crate::auth::Pharmacist;
 use crate::http::{SortOrder, TimeCursor};
 use crate::infra::search::build_like_pattern;
@@ -35,10 +34,9 @@ pub async fn list_prescriptions(
 ) -> sqlx::Result<Vec<StaffSummaryRow>> {
     let status_set = format_status_set(&filter.status);
     let name_pattern = build_like_pattern(&filter.search);
-    // The direction of `ORDER BY` cannot be a parameter, so each has its own statement.
     // Without `STRAIGHT_JOIN`, MySQL starts by scanning every profile for the `LIKE` pattern.
-    match filter.get_sort_order() {
-        SortOrder::OldestFirst => {
+    macro_rules! select_page {
+        ($is_closed:expr, $order_clauses:literal) => {
             sqlx::query_as!(
                 StaffSummaryRow,
                 "SELECT p.id, p.status AS `status: PrescriptionStatus`, p.note, p.page_count,
@@ -48,14 +46,13 @@ pub async fn list_prescriptions(
                  FROM prescriptions p
                  STRAIGHT_JOIN profiles ON profiles.id = p.profile_id
                  LEFT JOIN users ON users.id = p.handler_id
-                 WHERE p.pharmacy_id = ? AND p.is_closed IN (FALSE, ?)
+                 WHERE p.pharmacy_id = ? AND p.is_closed = ?
                    AND (? IS NULL OR FIND_IN_SET(p.status, ?)) AND profiles.search_text LIKE ?
-                   AND (p.sent_at > ? OR (p.sent_at = ? AND p.id > ?))
-                   AND p.owner_id NOT IN (SELECT user_id FROM deletion_requests)
-                 ORDER BY p.sent_at, p.id
-                 LIMIT ?",
+                   AND p.owner_id NOT IN (SELECT user_id FROM deletion_requests) "
+                    + $order_clauses
+                    + " LIMIT ?",
                 pharmacist.pharmacy_id,
-                filter.includes_closed(),
+                $is_closed,
                 status_set,
                 status_set,
                 name_pattern,
@@ -64,37 +61,33 @@ pub async fn list_prescriptions(
                 cursor.id,
                 row_limit,
             )
-            .fetch_all(connection)
-            .await
-        }
-        SortOrder::NewestFirst => {
-            sqlx::query_as!(
-                StaffSummaryRow,
-                "SELECT p.id, p.status AS `status: PrescriptionStatus`, p.note, p.page_count,
-                        p.first_page_id, p.is_repeat, p.sent_at AS `sent_at!`, p.updated_at,
-                        profiles.first_name, profiles.last_name, profiles.birth_date,
-                        users.first_name AS handler_first_name, users.last_name AS handler_last_name
-                 FROM prescriptions p
-                 STRAIGHT_JOIN profiles ON profiles.id = p.profile_id
-                 LEFT JOIN users ON users.id = p.handler_id
-                 WHERE p.pharmacy_id = ? AND p.is_closed = TRUE
-                   AND FIND_IN_SET(p.status, ?) AND profiles.search_text LIKE ?
-                   AND (p.sent_at < ? OR (p.sent_at = ? AND p.id < ?))
-                   AND p.owner_id NOT IN (SELECT user_id FROM deletion_requests)
-                 ORDER BY p.sent_at DESC, p.id DESC
-                 LIMIT ?",
-                pharmacist.pharmacy_id,
-                status_set,
-                name_pattern,
-                cursor.time,
-                cursor.time,
-                cursor.id,
-                row_limit,
-            )
-            .fetch_all(connection)
-            .await
-        }
+            .fetch_all(&mut *connection)
+        };
     }
+    if let SortOrder::NewestFirst = filter.get_sort_order() {
+        return select_page!(
+            true,
+            "AND (p.sent_at < ? OR (p.sent_at = ? AND p.id < ?)) ORDER BY p.sent_at DESC, p.id DESC"
+        )
+        .await;
+    }
+
+    // The index orders open and closed rows separately, so one statement would sort all of them.
+    let closed_flags =
+        if includes_closed(&filter.status) { vec![false, true] } else { vec![false] };
+    let mut rows = Vec::new();
+    for is_closed in closed_flags {
+        let page = select_page!(
+            is_closed,
+            "AND (p.sent_at > ? OR (p.sent_at = ? AND p.id > ?)) ORDER BY p.sent_at, p.id"
+        );
+        rows.extend(page.await?);
+    }
+    rows.sort_by_key(|row| (row.sent_at, row.id));
+    // A prescription that closes between the two statements is in both results.
+    rows.dedup_by_key(|row| row.id);
+    rows.truncate(row_limit as usize);
+    Ok(rows)
 }
 
 pub async fn count_prescriptions(
@@ -114,16 +107,6 @@ pub async fn count_prescriptions(
     )
     .fetch_one(connection)
     .await
-}
-
-pub async fn get_staff_name(
-    connection: &mut MySqlConnection,
-    pharmacist: Pharmacist,
-) -> sqlx::Result<Option<String>> {
-    sqlx::query!("SELECT first_name, last_name FROM users WHERE id = ?", pharmacist.user_id)
-        .map(|user| format_staff_name(user.first_name, user.last_name))
-        .fetch_one(connection)
-        .await
 }
 
 /// Writes the ready-by time and the notices. `row` must be locked.

@@ -1,7 +1,11 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-#[derive(Clone, Copy, Debug, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Type)]
+use crate::infra::text_enum::impl_text_type;
+
+#[derive(
+    Clone, Copy, Debug, PartialEq, Deserialize, Serialize, ToSchema, sqlx::Decode, sqlx::Encode,
+)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 pub enum PrescriptionStatus {
@@ -14,6 +18,8 @@ pub enum PrescriptionStatus {
     Rejected,
     Cancelled,
 }
+
+impl_text_type!(PrescriptionStatus);
 
 impl PrescriptionStatus {
     /// Returns the statuses that a pharmacist may set next.
@@ -55,4 +61,9 @@ impl std::fmt::Display for PrescriptionStatus {
 pub fn format_status_set(statuses: &[PrescriptionStatus]) -> Option<String> {
     let names: Vec<String> = statuses.iter().map(ToString::to_string).collect();
     (!names.is_empty()).then(|| names.join(","))
+}
+
+/// Says whether a status filter matches any closed prescription.
+pub fn includes_closed(statuses: &[PrescriptionStatus]) -> bool {
+    statuses.is_empty() || statuses.iter().any(|status| status.is_closed())
 }

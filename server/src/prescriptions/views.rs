@@ -8,8 +8,9 @@ use super::models::{
     NOTE_LABEL, PrescriptionDetail, PrescriptionNotice, PrescriptionNoticeKind,
     PrescriptionSummary, PrescriptionTimelineEvent, REJECT_REASON_LABEL, TITLE_LABEL,
 };
-use super::queries::{self, PrescriptionRow, SummaryRow};
+use super::queries::{self, SummaryRow};
 use super::renewal_queries;
+use super::rows::PrescriptionRow;
 use super::staff_models::{PatientIdentity, StaffPrescriptionDetail, StaffPrescriptionSummary};
 use super::staff_queries::StaffSummaryRow;
 use super::status::PrescriptionStatus;

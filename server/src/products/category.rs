@@ -3,6 +3,7 @@ use strum::{EnumIter, IntoEnumIterator};
 use utoipa::ToSchema;
 
 use crate::infra::search::normalize_search_text;
+use crate::infra::text_enum::impl_text_type;
 
 #[derive(
     Clone,
@@ -17,7 +18,8 @@ use crate::infra::search::normalize_search_text;
     EnumIter,
     Serialize,
     ToSchema,
-    sqlx::Type,
+    sqlx::Decode,
+    sqlx::Encode,
 )]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
@@ -35,6 +37,8 @@ pub enum ProductCategory {
     #[default]
     Other,
 }
+
+impl_text_type!(ProductCategory);
 
 impl ProductCategory {
     /// Matches an API value, or an English or French name.

@@ -1,7 +1,7 @@
 use uuid::Uuid;
 
 use super::models::{Product, ProductCategories, ProductFilter};
-use super::queries;
+use super::{catalogue, queries};
 use crate::auth::Patient;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Page, PageQuery, Path, Query};
@@ -25,7 +25,7 @@ pub async fn list_products(
 ) -> ApiResult<Json<Page<Product>>> {
     let connection = &mut state.database.acquire().await?;
     check_offers_app(connection, pharmacy_id).await?;
-    queries::load_page(connection, pharmacy_id, false, &filter, &page).await.map(Json)
+    catalogue::load_page(connection, pharmacy_id, false, &filter, &page).await.map(Json)
 }
 
 /// Lists the categories in which a pharmacy has products.
@@ -42,7 +42,7 @@ pub async fn list_product_categories(
 ) -> ApiResult<Json<ProductCategories>> {
     let connection = &mut state.database.acquire().await?;
     check_offers_app(connection, pharmacy_id).await?;
-    let mut categories = queries::list_categories(connection, pharmacy_id).await?;
+    let mut categories = catalogue::list_categories(connection, pharmacy_id).await?;
     categories.sort();
     Ok(Json(ProductCategories { categories }))
 }

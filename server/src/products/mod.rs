@@ -1,5 +1,6 @@
 //! Each pharmacy's catalogue and its stock.
 
+mod catalogue;
 mod category;
 mod errors;
 mod events;

@@ -11,7 +11,7 @@ pub const MAX_DESCRIPTION_LENGTH: usize = 2000;
 pub const MAX_PRICE_CENTS: i32 = 1_000_000;
 pub const MAX_STOCK: i32 = 100_000;
 
-#[derive(Clone, Default, PartialEq, Serialize, ToSchema)]
+#[derive(Clone, Default, PartialEq, Serialize, ToSchema, sqlx::FromRow)]
 #[serde(rename_all = "camelCase")]
 pub struct Product {
     pub id: Uuid,

@@ -2,10 +2,12 @@ use sqlx::{MySql, MySqlConnection, QueryBuilder};
 use uuid::Uuid;
 
 use super::category::ProductCategory;
-use super::models::{Product, ProductFilter};
+use super::models::Product;
 use crate::error::{ApiError, ApiResult};
-use crate::http::{Page, PageQuery};
-use crate::infra::search::{build_like_pattern, normalize_search_text};
+use crate::infra::search::normalize_search_text;
+
+/// The size of the column. Only transliterated symbols, such as emoji, can exceed it.
+const MAX_SEARCH_TEXT_LENGTH: usize = 2000;
 
 macro_rules! select_products {
     ($clauses:literal, $($argument:expr),+ $(,)?) => {
@@ -18,52 +20,6 @@ macro_rules! select_products {
             $($argument),+
         )
     };
-}
-
-pub async fn load_page(
-    connection: &mut MySqlConnection,
-    pharmacy_id: Uuid,
-    is_archived: bool,
-    filter: &ProductFilter,
-    page: &PageQuery,
-) -> ApiResult<Page<Product>> {
-    let (last_name, last_id): (String, Uuid) = page.decode_cursor()?.unwrap_or_default();
-    let hex_ids: Vec<String> = filter.ids.iter().map(|id| format!("{:X}", id.simple())).collect();
-    let products = select_products!(
-        "WHERE pharmacy_id = ? AND is_archived = ? AND search_text LIKE ?
-           AND (? OR category = ?) AND (? OR FIND_IN_SET(HEX(id), ?))
-           AND (name > ? OR (name = ? AND id > ?))
-         ORDER BY name, id
-         LIMIT ?",
-        pharmacy_id,
-        is_archived,
-        build_like_pattern(&filter.search),
-        filter.category.is_none(),
-        filter.category,
-        hex_ids.is_empty(),
-        hex_ids.join(","),
-        last_name,
-        last_name,
-        last_id,
-        page.get_row_limit(),
-    )
-    .fetch_all(connection)
-    .await?;
-    Ok(page.build_page(products, |product| (product.name.clone(), product.id))?)
-}
-
-pub async fn list_categories(
-    connection: &mut MySqlConnection,
-    pharmacy_id: Uuid,
-) -> sqlx::Result<Vec<ProductCategory>> {
-    sqlx::query!(
-        "SELECT DISTINCT category AS `category: ProductCategory`
-         FROM products WHERE pharmacy_id = ? AND NOT is_archived",
-        pharmacy_id,
-    )
-    .map(|row| row.category)
-    .fetch_all(connection)
-    .await
 }
 
 pub async fn get_product(
@@ -136,6 +92,7 @@ fn build_insertion(products: &[&Product]) -> QueryBuilder<MySql> {
                                search_text) ",
     );
     builder.push_values(products, |mut values, product| {
+        let search_text = normalize_search_text(&product.name);
         values
             .push_bind(product.id)
             .push_bind(product.pharmacy_id)
@@ -148,7 +105,7 @@ fn build_insertion(products: &[&Product]) -> QueryBuilder<MySql> {
             .push_bind(product.loyalty_eligible)
             .push_bind(product.is_archived)
             .push_bind(product.photo_id)
-            .push_bind(normalize_search_text(&product.name));
+            .push_bind(format!("{search_text:.MAX_SEARCH_TEXT_LENGTH$}"));
     });
     builder
 }

@@ -4,7 +4,7 @@ use super::models::{
     AdjustStockRequest, ArchiveFilter, ArchiveProductRequest, Product, ProductFilter,
     SaveProductRequest,
 };
-use super::{queries, queue_catalogue_event, stock};
+use super::{catalogue, queries, queue_catalogue_event, stock};
 use crate::auth::Pharmacist;
 use crate::error::ApiResult;
 use crate::http::{Json, Page, PageQuery, Path, Query};
@@ -27,7 +27,7 @@ pub async fn list_staff_products(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Product>>> {
     let connection = &mut state.database.acquire().await?;
-    queries::load_page(connection, pharmacist.pharmacy_id, archive.is_archived, &filter, &page)
+    catalogue::load_page(connection, pharmacist.pharmacy_id, archive.is_archived, &filter, &page)
         .await
         .map(Json)
 }

@@ -7,7 +7,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 
 use super::frames::{ClientFrame, ServerFrame};
 use super::rooms::authorize_room;
-use crate::auth::{self, AuthError, Caller, SessionEvent};
+use crate::auth::{AuthError, Caller, SessionEvent};
 use crate::error::{ApiError, ApiResult};
 use crate::infra::event_bus::{Delivery, Room, Subscriber};
 use crate::state::AppState;
@@ -33,8 +33,7 @@ impl Connection {
         // Subscribing before the check leaves no gap in which a revocation could be missed.
         let mut session_subscriber = state.database.event_bus.create_subscriber();
         session_subscriber.join_room(Room::for_session(session_id));
-        let mut connection = state.database.acquire().await?;
-        let caller = auth::check_session(&mut connection, session_id, now).await?;
+        let caller = state.session_checker.check_session(session_id, now).await?;
 
         let mut event_subscriber = state.database.event_bus.create_subscriber();
         event_subscriber.join_room(Room::for_user(caller.user_id));
@@ -114,8 +113,7 @@ impl Connection {
         let now = self.state.clock.now();
         let is_pharmacist = self.caller.pharmacy_id.is_some();
         if is_pharmacist || now - self.session_checked_at >= SESSION_CHECK_INTERVAL {
-            let mut connection = self.state.database.acquire().await?;
-            auth::check_session(&mut connection, self.caller.session_id, now).await?;
+            self.state.session_checker.check_session(self.caller.session_id, now).await?;
             self.session_checked_at = now;
         }
         Ok(())

@@ -15,6 +15,7 @@ mod instances;
 mod limits;
 mod loyalty;
 mod messaging;
+mod migrations;
 mod notifications;
 mod operations;
 mod pharmacies;

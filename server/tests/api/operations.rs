@@ -56,6 +56,22 @@ async fn metrics_are_served_only_on_their_own_port() {
 }
 
 #[tokio::test]
+async fn metrics_have_the_duration_of_a_job_that_has_run() {
+    let mut server = start_server(&[("ARNICA_METRICS_ADDRESS", "127.0.0.1:0")]).await;
+    let metrics_client = TestClient::new(server.read_metrics_address());
+    let prefix = r#"arnica_job_duration_seconds{job="arnica_server::infra::email::outbox::deliver_due_emails"} "#;
+
+    server.client.post("/auth/signup", build_sign_up(EMAIL, PASSWORD)).await;
+
+    let duration_seconds: f64 = wait_until(async || {
+        let text = String::from_utf8(metrics_client.get("/metrics").await.bytes).unwrap();
+        text.lines().find_map(|line| line.strip_prefix(prefix)?.parse().ok())
+    })
+    .await;
+    assert!(duration_seconds > 0.0);
+}
+
+#[tokio::test]
 async fn json_log_has_one_object_per_line() {
     let server = start_server(&[("ARNICA_LOG_FORMAT", "json")]).await;
     server.client.get("/health/live").await;

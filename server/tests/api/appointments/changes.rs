@@ -35,6 +35,20 @@ async fn cancelled_appointment_moves_to_the_past_list() {
 }
 
 #[tokio::test]
+async fn past_list_orders_a_rescheduled_appointment_by_its_new_start() {
+    let fixture = BookingFixture::spawn(1).await;
+    let rescheduled_path = fixture.book_slot(0).await;
+    move_to_second_slot(&fixture, &rescheduled_path).await.expect_json();
+    for path in [rescheduled_path, fixture.book_slot(0).await] {
+        fixture.cancel_appointment(&path).await.expect_json();
+    }
+
+    let slot_ids = fixture.patient.list_field("/appointments?period=past&limit=1", "slotId").await;
+
+    assert_eq!(slot_ids, [get_id(&fixture.slots[1]), get_id(&fixture.slots[0])]);
+}
+
+#[tokio::test]
 async fn changes_fail_after_the_deadline() {
     let mut fixture = BookingFixture::spawn(1).await;
     let path = fixture.book_slot(0).await;

@@ -2,6 +2,6 @@ mod agenda;
 mod booking;
 mod changes;
 mod closed_days;
-mod fixture;
+pub mod fixture;
 mod reminders;
 mod slots;

@@ -1,3 +1,5 @@
+use futures_util::future::join_all;
+
 use crate::support::*;
 
 #[tokio::test]
@@ -148,4 +150,26 @@ async fn sign_out_keeps_other_sessions() {
     app.create_session(&patient.email).await.sign_out().await;
 
     patient.get("/account").await.assert_status(StatusCode::OK);
+}
+
+#[tokio::test]
+async fn sessions_that_are_checked_together_each_get_their_own_result() {
+    let app = TestApp::spawn().await;
+    let patients =
+        [app.create_patient().await, app.create_patient().await, app.create_patient().await];
+    let now = app.state.clock.now();
+    let mut checks = Vec::new();
+    for patient in patients.iter().rev() {
+        let tokens = patient.refresh_session().await.expect_json();
+        let token = tokens["accessToken"].as_str().unwrap();
+        let session_id = app.state.signing_key.verify_access_token(token, now).unwrap();
+        checks.push(app.state.session_checker.check_session(session_id, now));
+    }
+    patients[1].sign_out().await;
+
+    let results = join_all(checks).await;
+
+    let user_ids =
+        Vec::from_iter(results.into_iter().map(|result| Some(result.ok()?.user_id.to_string())));
+    assert_eq!(user_ids, [Some(patients[2].id.clone()), None, Some(patients[0].id.clone())]);
 }

@@ -1,3 +1,4 @@
+mod batch_queue;
 mod connection_pool;
 mod email;
 mod media;

@@ -58,3 +58,16 @@ async fn reading_a_thread_cancels_its_fallback_emails() {
 
     assert_eq!(app.count_rows("notifications WHERE is_read AND email_due_at IS NULL").await, 2);
 }
+
+#[tokio::test]
+async fn staff_count_has_only_the_patient_messages_after_their_marker() {
+    let (_app, fixture, path) = TestApp::spawn_with_thread().await;
+    for author in [&fixture.patient, &fixture.patient, &fixture.pharmacist, &fixture.patient] {
+        author.send_text(&path, "Hello").await.expect_json();
+    }
+
+    fixture.pharmacist.mark_thread_read(&path, 1).await;
+
+    let page = fixture.pharmacist.get("/staff/threads").await.expect_json();
+    assert_eq!(page["items"][0]["unreadCount"], 2);
+}

@@ -65,11 +65,8 @@ async fn filter_follows_overnight_hours_and_exceptions() {
 #[tokio::test]
 async fn migration_indexes_the_stored_hours_and_exceptions() {
     let (app, user) = spawn_with_irregular_week().await;
-    app.execute_sql("DELETE FROM pharmacy_open_windows").await;
-    let sql = format!("DELETE FROM _sqlx_migrations WHERE version = {WEIGHTS_MIGRATION_VERSION}");
-    app.execute_sql(&sql).await;
 
-    assert_success(&mut app.build_command(&["migrate"]));
+    app.repeat_migration(WEIGHTS_MIGRATION_VERSION, "DELETE FROM pharmacy_open_windows").await;
 
     assert_irregular_week(&app, user).await;
 }

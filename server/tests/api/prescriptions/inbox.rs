@@ -95,6 +95,19 @@ async fn unfiltered_inbox_has_everything_except_stored_prescriptions() {
 }
 
 #[tokio::test]
+async fn unfiltered_inbox_pages_open_and_closed_prescriptions_together() {
+    let (_app, fixture) = TestApp::spawn_with_prescription_fixture().await;
+    let mut expected_ids = Vec::new();
+    for status in ["sent", "cancelled", "cancelled", "sent", "cancelled"] {
+        expected_ids.push(fixture.create_prescription(status).await);
+    }
+
+    let ids = list_ids(&fixture, "limit=2").await;
+
+    assert_eq!(ids, expected_ids);
+}
+
+#[tokio::test]
 async fn search_matches_the_names_in_either_order_without_accents() {
     let (_app, mut fixture) = TestApp::spawn_with_prescription_fixture().await;
     fixture.create_prescription("cancelled").await;

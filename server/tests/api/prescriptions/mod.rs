@@ -9,5 +9,6 @@ mod progress;
 mod renewals;
 mod repeats;
 mod sending;
+mod status_batches;
 mod status_transitions;
 mod storage;

@@ -15,14 +15,22 @@ const STAFF_TRANSITIONS: [(&str, &[&str]); 7] = [
     ("cancelled", &[]),
 ];
 
-/// Locks every prescription until both `requests` have read the old status and wait to write.
-async fn run_race<T>(app: &TestApp, requests: impl Future<Output = T>) -> T {
+/// Locks every prescription until both requests have read the old status and wait to write. The
+/// second starts once the first waits, so that each has its own transaction.
+async fn run_race<T>(
+    app: &TestApp,
+    (first, second): (impl Future<Output = T>, impl Future<Output = T>),
+) -> (T, T) {
     let lock = app.lock_rows("prescriptions").await;
+    let delayed_second = async {
+        app.wait_for_statements("UPDATE prescriptions", 1).await;
+        second.await
+    };
     let release_lock = async {
         app.wait_for_statements("UPDATE prescriptions", 2).await;
         drop(lock);
     };
-    tokio::join!(requests, release_lock).0
+    tokio::join!(join(first, delayed_second), release_lock).0
 }
 
 #[tokio::test]
@@ -134,8 +142,7 @@ async fn repeated_cancel_returns_the_same_prescription() {
     let id = fixture.create_prescription("sent").await;
     let cancel_prescription = || fixture.patient.cancel_prescription(&id);
 
-    let (first, concurrent) =
-        run_race(&app, join(cancel_prescription(), cancel_prescription())).await;
+    let (first, concurrent) = run_race(&app, (cancel_prescription(), cancel_prescription())).await;
     let later = cancel_prescription().await;
 
     assert_eq!(concurrent.expect_json(), first.json);
@@ -146,7 +153,7 @@ async fn repeated_cancel_returns_the_same_prescription() {
 async fn only_one_of_a_concurrent_cancel_and_receive_succeeds() {
     let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
     let id = fixture.create_prescription("sent").await;
-    let requests = join(
+    let requests = (
         fixture.patient.cancel_prescription(&id),
         fixture.pharmacist.set_prescription_status(&id, "received"),
     );
@@ -162,7 +169,7 @@ async fn only_one_of_two_pharmacists_pressing_the_same_button_succeeds() {
     let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
     let colleague = app.create_pharmacist(&fixture.pharmacy).await;
     let id = fixture.create_prescription("sent").await;
-    let requests = join(
+    let requests = (
         fixture.pharmacist.set_prescription_status(&id, "received"),
         colleague.set_prescription_status(&id, "received"),
     );

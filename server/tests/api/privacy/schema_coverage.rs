@@ -41,11 +41,12 @@ const HASH_COLUMNS: &[&str] = &[
     "revoked_refresh_tokens.token_hash",
     "sessions.refresh_token_hash",
 ];
-/// Public directory text that is stored as bytes to be compared faster.
+/// Public text that is stored as bytes to be compared faster.
 const INDEX_COLUMNS: &[&str] = &[
     "pharmacy_open_windows.timezone",
     "pharmacy_search_prefixes.prefix",
     "pharmacy_search_prefixes.sort_key",
+    "products.search_text",
 ];
 
 /// Returns the tables in which the erasure test must first find, then not find, its patient.

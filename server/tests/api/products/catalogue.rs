@@ -24,6 +24,39 @@ async fn list_pages_by_name_and_applies_each_filter() {
 }
 
 #[tokio::test]
+async fn name_whose_transliteration_exceeds_the_column_is_saved_and_found() {
+    let (_app, shop) = TestApp::spawn_with_shop_fixture().await;
+    let name = format!("Gel {}", "😛".repeat(196));
+    shop.create_product(&name, 1).await;
+
+    let path = format!("{}?search=gel", shop.get_products_path());
+
+    assert_eq!(shop.patient.list_field(&path, "name").await, [name]);
+}
+
+#[tokio::test]
+async fn categories_are_those_of_the_products_on_sale() {
+    let (_app, shop) = TestApp::spawn_with_shop_fixture().await;
+    for (category, is_archived) in
+        [("baby", false), ("baby", false), ("vitamins", false), ("hygiene", true)]
+    {
+        let path = format!("/staff/products/{}", Uuid::new_v4());
+        let mut body = ShopFixture::build_product("Cream", 690, 1);
+        body["category"] = json!(category);
+        shop.pharmacist.put(&path, body).await.expect_json();
+        let body = json!({ "isArchived": is_archived });
+        shop.pharmacist.put(&format!("{path}/archived"), body).await.expect_json();
+    }
+
+    let path = format!("/pharmacies/{}/product-categories", shop.pharmacy.id);
+
+    assert_eq!(
+        shop.patient.get(&path).await.expect_json()["categories"],
+        json!(["vitamins", "baby"])
+    );
+}
+
+#[tokio::test]
 async fn archived_product_is_neither_listed_nor_reservable() {
     let (_app, shop) = TestApp::spawn_with_shop_fixture().await;
     let id = shop.create_product("Cream", 5).await;

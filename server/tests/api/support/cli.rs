@@ -19,6 +19,13 @@ pub fn build_command(arguments: &[&str], database: &TestDatabase) -> Command {
 }
 
 impl TestApp {
+    /// Runs `undo_sql`, which restores the state before the migration `version`, and then `migrate`.
+    pub async fn repeat_migration(&self, version: i64, undo_sql: &str) {
+        self.execute_sql(undo_sql).await;
+        self.execute_sql(&format!("DELETE FROM _sqlx_migrations WHERE version = {version}")).await;
+        assert_success(&mut self.build_command(&["migrate"]));
+    }
+
     pub fn build_command(&self, arguments: &[&str]) -> Command {
         build_command(arguments, &self.database)
     }
