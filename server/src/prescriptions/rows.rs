@@ -24,7 +24,7 @@ const SELECT_JOINED_ROWS: &str = "
            staff.first_name AS handler_first_name, staff.last_name AS handler_last_name,
            pages.id AS page_id, page_order, media_file_id
     FROM prescriptions p FORCE INDEX (PRIMARY)
-    STRAIGHT_JOIN profiles ON profiles.id = p.profile_id
+    JOIN profiles ON profiles.id = p.profile_id
     LEFT JOIN users staff ON staff.id = p.handler_id
     LEFT JOIN deletion_requests ON deletion_requests.user_id = p.owner_id
     LEFT JOIN prescription_pages pages ON pages.prescription_id = p.id

@@ -1,6 +1,6 @@
-//! A pharmacy's product list and its categories. Their SQL is built at run time, so that each
-//! filter can use an index.
+//! A pharmacy's product list and its categories.
 
+use serde_json::json;
 use sqlx::{MySqlConnection, QueryBuilder};
 use strum::IntoEnumIterator;
 use uuid::Uuid;
@@ -11,6 +11,7 @@ use crate::error::ApiResult;
 use crate::http::{Page, PageQuery};
 use crate::infra::search::build_like_pattern;
 
+/// The SQL is built at run time, so that each filter can use an index.
 pub async fn load_page(
     connection: &mut MySqlConnection,
     pharmacy_id: Uuid,
@@ -43,15 +44,17 @@ pub async fn list_categories(
     connection: &mut MySqlConnection,
     pharmacy_id: Uuid,
 ) -> sqlx::Result<Vec<ProductCategory>> {
-    let mut query = QueryBuilder::default();
-    let mut subqueries = query.separated(" UNION ALL ");
-    for category in ProductCategory::iter() {
-        subqueries
-            .push("(SELECT category FROM products WHERE is_archived = FALSE AND pharmacy_id = ")
-            .push_bind_unseparated(pharmacy_id)
-            .push_unseparated(" AND category = ")
-            .push_bind_unseparated(category)
-            .push_unseparated(" LIMIT 1)");
-    }
-    query.build_query_scalar().fetch_all(connection).await
+    sqlx::query_scalar!(
+        "SELECT name AS `name!: ProductCategory`
+         FROM JSON_TABLE(?, '$[*]' COLUMNS (
+             name VARCHAR(32) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci PATH '$'
+         )) categories
+         WHERE (SELECT TRUE FROM products FORCE INDEX (products_category)
+                WHERE pharmacy_id = ? AND is_archived = FALSE AND category = categories.name
+                LIMIT 1)",
+        json!(Vec::from_iter(ProductCategory::iter())).to_string(),
+        pharmacy_id,
+    )
+    .fetch_all(connection)
+    .await
 }
