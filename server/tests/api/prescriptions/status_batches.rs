@@ -6,26 +6,32 @@ use futures_util::future::join_all;
 
 use crate::support::*;
 
-/// Sets each prescription to `received`, and returns the HTTP status of each result. A test has one
-/// thread, so all the changes are queued before the first batch starts.
-async fn receive_in_one_batch(app: &TestApp, requests: &[(&TestUser, &str)]) -> Vec<u16> {
-    let mut calls = Vec::new();
-    for (user, prescription_id) in requests {
-        let account = user.get("/account").await.expect_json();
-        calls.push(app.state.status_queue.commit_change(StatusChange {
-            pharmacist: Pharmacist {
-                user_id: user.id.parse().unwrap(),
-                pharmacy_id: account["pharmacyId"].as_str().unwrap().parse().unwrap(),
-            },
-            prescription_id: prescription_id.parse().unwrap(),
-            status: PrescriptionStatus::Received,
-            encrypted_reason: None,
-        }));
+async fn build_change(user: &TestUser, id: &str, status: PrescriptionStatus) -> StatusChange {
+    let account = user.get("/account").await.expect_json();
+    let pharmacist = Pharmacist {
+        user_id: user.id.parse().unwrap(),
+        pharmacy_id: account["pharmacyId"].as_str().unwrap().parse().unwrap(),
+    };
+    StatusChange {
+        pharmacist,
+        prescription_id: id.parse().unwrap(),
+        status,
+        encrypted_reason: None,
     }
-    let results = join_all(calls).await.into_iter();
-    results
-        .map(|result| result.err().map_or(200, |error| error.to_body().status.as_u16()))
-        .collect()
+}
+
+/// Returns the HTTP status of each change. A test has one thread, so all the changes are queued
+/// before the first batch starts.
+async fn commit_in_one_batch(app: &TestApp, changes: Vec<StatusChange>) -> Vec<u16> {
+    let calls = changes.into_iter().map(|change| app.state.status_queue.commit_change(change));
+    let errors = join_all(calls).await.into_iter().map(Result::err);
+    errors.map(|error| error.map_or(200, |error| error.to_body().status.as_u16())).collect()
+}
+
+async fn receive_in_one_batch(app: &TestApp, requests: &[(&TestUser, &str)]) -> Vec<u16> {
+    let changes =
+        requests.iter().map(|(user, id)| build_change(user, id, PrescriptionStatus::Received));
+    commit_in_one_batch(app, join_all(changes).await).await
 }
 
 async fn count_unread_status_notifications(app: &TestApp) -> i64 {
@@ -45,6 +51,34 @@ async fn batch_commits_its_changes_at_one_time() {
     assert_eq!(statuses, [200, 200]);
     let sql = "SELECT COUNT(DISTINCT received_at) FROM prescriptions";
     assert_eq!(app.query_scalar::<i64>(sql).await, 1);
+}
+
+#[tokio::test]
+async fn each_prescription_of_a_batch_gets_its_own_status_and_reason() {
+    let (app, fixture) = TestApp::spawn_with_prescription_fixture().await;
+    let cases = [
+        ("sent", PrescriptionStatus::Received, None),
+        ("received", PrescriptionStatus::Rejected, Some("Ordonnance expirée")),
+        ("ready", PrescriptionStatus::Collected, None),
+    ];
+    let mut changes = Vec::new();
+    for (initial_status, status, reason) in cases {
+        let id = fixture.create_prescription(initial_status).await;
+        let change = build_change(&fixture.pharmacist, &id, status).await;
+        let label = "prescriptions.reject_reason";
+        let encrypted_reason =
+            app.state.cipher.encrypt_optional_text(label, change.prescription_id, reason);
+        changes.push(StatusChange { encrypted_reason, ..change });
+    }
+
+    commit_in_one_batch(&app, changes.clone()).await;
+
+    for (change, (_, status, reason)) in changes.iter().zip(cases) {
+        let detail = fixture.get_detail(&change.prescription_id.to_string()).await;
+        let expected_event = json!({ "status": status, "createdAt": detail["updatedAt"] });
+        assert_eq!(detail["events"].as_array().unwrap().last(), Some(&expected_event));
+        assert_eq!(detail["rejectReason"], json!(reason));
+    }
 }
 
 #[tokio::test]
