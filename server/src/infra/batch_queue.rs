@@ -52,6 +52,7 @@ impl<Input: Clone + Send + 'static, Output: Send + 'static> BatchQueue<Input, Ou
         if let Ok(result) = result_receiver.await {
             return result;
         }
+        // The batch failed and dropped `result_sender`, so this input runs alone.
         let mut outputs = (self.function)(vec![input]).await?;
         Ok(outputs.pop().context("the batch function returned no output")?)
     }

@@ -91,8 +91,10 @@ pub async fn advance_read_marker(
     }
 
     *read_count = new_count;
+    // Each side counts the messages of the other.
+    let is_from_staff = is_patient;
     *unread_count =
-        message_queries::count_messages_after(transaction, thread.id, new_count, is_patient)
+        message_queries::count_messages_after(transaction, thread.id, new_count, is_from_staff)
             .await?;
     queries::update_thread(transaction, &thread).await?;
     if new_count == thread.message_count {
